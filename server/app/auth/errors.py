@@ -1,0 +1,22 @@
+from app.errors import ApiError
+
+
+class InvalidCodeError(ApiError):
+    """The sign-in code is wrong, used or expired."""
+
+    status_code = 401
+    code = "invalid_code"
+
+
+class InvalidTokenError(ApiError):
+    """The access token is missing, invalid or expired."""
+
+    status_code = 401
+    code = "invalid_token"
+
+
+class SessionExpiredError(ApiError):
+    """The refresh token is unknown or expired."""
+
+    status_code = 401
+    code = "session_expired"

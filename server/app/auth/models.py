@@ -1,0 +1,27 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.accounts.models import Account
+from app.database import Base
+
+
+class SignInCode(Base):
+    __tablename__ = "sign_in_codes"
+
+    email_hash: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+
+
+class DeviceSession(Base):
+    __tablename__ = "device_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    account_id: Mapped[UUID] = mapped_column(ForeignKey(Account.id, ondelete="CASCADE"), index=True)
+    refresh_token_hash: Mapped[str] = mapped_column(unique=True)
+    previous_refresh_token_hash: Mapped[str | None] = mapped_column(unique=True)
+    authenticated_at: Mapped[datetime]
+    expires_at: Mapped[datetime]

@@ -1,0 +1,72 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import socketio
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from app import health
+from app.auth import jobs as auth_jobs
+from app.auth.router import router as auth_router
+from app.auth.sockets import register_connection_handlers
+from app.clock import Clock
+from app.config import Settings
+from app.context import AppContext
+from app.database import Database
+from app.errors import InvalidRequestError, describe_errors, install_error_handlers
+from app.mail import Mailer
+from app.records.router import router as records_router
+from app.scheduler import create_scheduler
+from app.sync.router import router as sync_router
+
+MAX_BODY_BYTES = 8 * 1024 * 1024
+MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
+
+ROUTERS = [health.router, auth_router, records_router, sync_router]
+JOBS = [*auth_jobs.JOBS]
+
+
+def create_socket_server() -> socketio.AsyncServer:
+    return socketio.AsyncServer(
+        async_mode="asgi",
+        transports=["websocket"],
+        max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
+        # No Origin check: the handshake is authenticated by a token, never by a cookie.
+        cors_allowed_origins=[],
+    )
+
+
+def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
+    context = AppContext(
+        settings=settings,
+        database=Database(settings.database_url),
+        mailer=mailer,
+        clock=clock,
+        socket_server=create_socket_server(),
+    )
+
+    @asynccontextmanager
+    async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        scheduler = create_scheduler(context, JOBS)
+        scheduler.start()
+        yield
+        scheduler.shutdown(wait=False)
+        await context.socket_server.shutdown()
+        await context.database.engine.dispose()
+
+    app = FastAPI(
+        title="Alongside API",
+        version="0.1.0",
+        lifespan=lifespan,
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses=describe_errors(InvalidRequestError),
+    )
+    app.state.context = context
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    install_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    register_connection_handlers(context)
+    app.mount("/socket.io", socketio.ASGIApp(context.socket_server, socketio_path=None))
+    return app

@@ -1,0 +1,31 @@
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.accounts.models import Account, Profile
+from app.database import Base
+
+
+class Record(Base):
+    __tablename__ = "records"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["account_id", "profile_id"], [Profile.account_id, Profile.id], ondelete="CASCADE"
+        ),
+        Index(None, "account_id", "revision"),
+    )
+
+    account_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    type: Mapped[str]
+    # NULL in a profile's own record, whose tombstone must outlive the cascade.
+    profile_id: Mapped[UUID | None]
+    revision: Mapped[int] = mapped_column(BigInteger)
+    updated_at: Mapped[int] = mapped_column(BigInteger)
+    is_deleted: Mapped[bool]
+    key_version: Mapped[int]
+    nonce: Mapped[str]
+    ciphertext: Mapped[str]

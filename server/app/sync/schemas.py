@@ -1,0 +1,15 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from app.records.schemas import EncryptedRecord
+from app.schemas import Schema
+
+
+class SyncPage(Schema):
+    records: list[EncryptedRecord]
+    revision: int = Field(description="The `since` of the next request")
+    latest_revision: int = Field(description="More pages follow while `revision` is below this")
+    sync_epoch: UUID
+    key_version: int
+    server_time: int = Field(description="Epoch milliseconds")

@@ -1,0 +1,37 @@
+from fastapi import FastAPI
+from pydantic import SecretStr
+from starlette.middleware.cors import CORSMiddleware
+
+from app.clock import Clock, get_system_time
+from app.config import Settings
+from app.mail import Mailer
+from app.main import create_app
+from dev.mailer import ConsoleMailer
+from dev.router import router
+
+DEVELOPMENT_SECRET_KEY = SecretStr("alongside-development-key-0123456789")
+
+
+def build_development_settings(database_url: str) -> Settings:
+    return Settings(
+        database_url=database_url,
+        secret_key=DEVELOPMENT_SECRET_KEY,
+        code_requests_per_ip_per_hour=100_000,
+    )
+
+
+def create_app_with_stand_ins(
+    settings: Settings, mailer: Mailer | None = None, clock: Clock = get_system_time
+) -> FastAPI:
+    """Return the production routes with stand-ins for the outside services."""
+    return create_app(settings, mailer or ConsoleMailer(), clock)
+
+
+def create_development_app(database_url: str) -> FastAPI:
+    app = create_app_with_stand_ins(build_development_settings(database_url))
+    app.include_router(router)
+    # The browser preview is served from another port.
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
+    )
+    return app
