@@ -1,0 +1,44 @@
+import { expoClipboard, type Clipboard } from './clipboard';
+import { expoClock, type Clock } from './clock';
+import { expoDateTimePicker, type DateTimePicker } from './dateTimePicker';
+import { expoHaptics, type Haptics } from './haptics';
+import { expoLifecycle, type Lifecycle } from './lifecycle';
+import { createExpoNetwork, type Network } from './network';
+import { expoPrinter, type Printer } from './printer';
+import { expoScreenCapture, type ScreenCapture } from './screenCapture';
+import { expoSecureStorage, type SecureStorage } from './secureStorage';
+import { expoSqlite, type Sqlite } from './sqlite';
+
+/** The phone capabilities that services use. */
+export interface ServiceAdapters {
+  clock: Clock;
+  lifecycle: Lifecycle;
+  network: Network;
+  secureStorage: SecureStorage;
+  sqlite: Sqlite;
+}
+
+/** Every phone capability. An entry point passes these to createAppRoot. */
+export interface Adapters extends ServiceAdapters {
+  clipboard: Clipboard;
+  dateTimePicker: DateTimePicker;
+  haptics: Haptics;
+  printer: Printer;
+  screenCapture: ScreenCapture;
+}
+
+export function createExpoAdapters(): Adapters {
+  return {
+    clock: expoClock,
+    lifecycle: expoLifecycle,
+    network: createExpoNetwork(),
+    secureStorage: expoSecureStorage,
+    sqlite: expoSqlite,
+
+    clipboard: expoClipboard,
+    dateTimePicker: expoDateTimePicker,
+    haptics: expoHaptics,
+    printer: expoPrinter,
+    screenCapture: expoScreenCapture,
+  };
+}

@@ -1,0 +1,51 @@
+import { calculateSum, groupBy } from '@/utils/collections';
+
+import type { LocalDate } from '../time';
+import type { EntryData, EntryValue } from './records';
+
+export interface DailyPoint {
+  date: LocalDate;
+  /** The mean of the day's entries: the share of yes for yes/no, and 1 for text. */
+  mean: number;
+  total: number;
+  entryCount: number;
+}
+
+export interface SeriesSummary {
+  /** The mean of the daily means, so a day with many entries counts once. */
+  mean: number;
+  min: number;
+  max: number;
+  total: number;
+  entryCount: number;
+  dayCount: number;
+}
+
+function toNumber(value: EntryValue): number {
+  return typeof value === 'string' ? 1 : Number(value);
+}
+
+/** Returns one point for each day that has entries, oldest first. Other days are gaps. */
+export function buildDailySeries(
+  entries: readonly Pick<EntryData, 'localDate' | 'value'>[],
+): DailyPoint[] {
+  return [...groupBy(entries, (entry) => entry.localDate)]
+    .map(([date, dayEntries]) => {
+      const total = calculateSum(dayEntries.map((entry) => toNumber(entry.value)));
+      return { date, mean: total / dayEntries.length, total, entryCount: dayEntries.length };
+    })
+    .sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+export function summarizeSeries(points: readonly DailyPoint[]): SeriesSummary | null {
+  if (points.length === 0) return null;
+  const means = points.map((point) => point.mean);
+  return {
+    mean: calculateSum(means) / points.length,
+    min: Math.min(...means),
+    max: Math.max(...means),
+    total: calculateSum(points.map((point) => point.total)),
+    entryCount: calculateSum(points.map((point) => point.entryCount)),
+    dayCount: points.length,
+  };
+}

@@ -1,0 +1,87 @@
+export const onboarding = {
+  welcome: {
+    tagline: 'Duchenne care, together',
+    continue: 'Continue with email',
+    track: {
+      title: 'Keep track of each day',
+      message: 'Symptoms and health, even without a signal.',
+    },
+    family: {
+      title: 'Made for the whole family',
+      message: 'Up to five profiles, on all of your phones.',
+    },
+    private: { title: 'Private to you', message: 'Only your family can open your health data.' },
+  },
+  signIn: {
+    title: 'Sign in or sign up',
+    message: 'We will email you a 6-digit code. There is no password to remember.',
+    renewMessage: 'We will email you a 6-digit code. Everything on this phone stays as it is.',
+    emailLabel: 'Email address',
+    invalidEmail: 'Enter an email address, like name@example.org.',
+    sendCode: 'Send code',
+    secondParentTitle: 'Is your family already here?',
+    secondParentMessage:
+      'A second parent signs in with the family’s email address and recovery phrase, then chooses their own profile.',
+    codeTitle: 'Check your email',
+    codeMessage: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    codeLabel: 'Code',
+    invalidCodeFormat: 'Enter the 6 digits from the email.',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    codeSent: 'New code sent',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of this phone?',
+    message:
+      'Your data and reminders are removed from this phone. To come back, you will need your email and your recovery phrase.',
+    pendingWarning_one:
+      '{{count}} change has not been synced. It will be lost if you sign out now.',
+    pendingWarning_other:
+      '{{count}} changes have not been synced. They will be lost if you sign out now.',
+  },
+  keySetup: {
+    introTitle: 'Your security key',
+    introMessage: 'Before you start, we create a personal key for {{email}}.',
+    locked: {
+      title: 'It locks your health data',
+      message: 'Nobody else can read it, not even us.',
+    },
+    phrase: { title: 'It is 24 words', message: 'We call them your recovery phrase.' },
+    otherPhone: {
+      title: 'It opens your data elsewhere',
+      message: 'Type it on a new phone, or on the other parent’s.',
+    },
+    warning: 'Without the phrase, your data cannot be recovered. We do not have a copy.',
+    showPhrase: 'Show my phrase',
+    phraseTitle: 'Your recovery phrase',
+    phraseMessage: 'Write these words down in order, or print them. Keep them somewhere safe.',
+    print: 'Print a recovery sheet',
+    saved: 'I have saved it',
+    confirmTitle: 'Check your copy',
+    confirmMessage: 'Type these three words from your recovery phrase.',
+    wordLabel: 'Word {{number}}',
+    confirm: 'Confirm',
+  },
+  recoverySheet: {
+    title: 'Alongside recovery sheet',
+    account: 'For the account {{email}}',
+    usage:
+      'To open your data on another phone, sign in to Alongside with this email address, then type the 24 words in order.',
+    warning:
+      'Keep this sheet somewhere safe. Anyone who has it and can read your email can see your family’s health data. Without it, your data cannot be recovered.',
+  },
+  keyRestore: {
+    title: 'Welcome back',
+    message: 'Type or paste your family’s 24-word recovery phrase to open your data on this phone.',
+    label: 'Recovery phrase',
+    wordCount: '{{typed}} of {{total}} words',
+    paste: 'Paste',
+    submit: 'Open my data',
+    otherAccount: 'Use another account',
+  },
+  firstDownload: {
+    title: 'Getting your data ready',
+    message: 'We are bringing your history to this phone. Please keep the app open.',
+  },
+};

@@ -1,0 +1,5 @@
+export const settings = {
+  settings: {
+    account: 'Account',
+  },
+};

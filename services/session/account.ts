@@ -1,0 +1,48 @@
+import type { Unsubscribe } from '@/utils/observable';
+
+import { createAccountCore, type AccountCore, type AccountOptions } from './accountCore';
+
+/** A signed-in account whose key is on this phone, with its running services. */
+export interface Account extends AccountCore {
+  /** Reconnects and synchronizes, as after a new sign-in. */
+  resume(): void;
+  close(): Promise<void>;
+}
+
+function startSyncTriggers(core: AccountCore, resume: () => void): Unsubscribe[] {
+  const { adapters, connection, records, sync } = core;
+  connection.socket.on('connect', sync.synchronize).on('sync:changed', sync.synchronize);
+  return [
+    records.subscribe(({ origin }) => {
+      if (origin === 'local') void sync.handleLocalWrite();
+    }),
+    adapters.lifecycle.subscribeToForeground(resume),
+    adapters.network.subscribe((isConnected) => {
+      core.isOnline.setValue(isConnected);
+      if (isConnected) resume();
+    }),
+  ];
+}
+
+export async function openAccount(options: AccountOptions): Promise<Account> {
+  const core = await createAccountCore(options);
+
+  function resume(): void {
+    core.connection.connect();
+    void core.sync.synchronize();
+  }
+
+  const subscriptions = startSyncTriggers(core, resume);
+  resume();
+
+  return {
+    ...core,
+    resume,
+    async close() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      core.connection.close();
+      core.sync.stop();
+      await core.database.close();
+    },
+  };
+}
