@@ -1,0 +1,43 @@
+const resolveAsset = (fileName) => require.resolve(`./assets/${fileName}`);
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Alongside',
+  slug: 'alongside',
+  description: 'Duchenne care, together',
+  scheme: 'alongside',
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: resolveAsset('icon.png'),
+  ios: {
+    bundleIdentifier: 'org.alongside.app',
+    supportsTablet: true,
+  },
+  android: {
+    package: 'org.alongside.app',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: resolveAsset('adaptive-icon.png'),
+      monochromeImage: resolveAsset('adaptive-icon.png'),
+      backgroundColor: '#27742C',
+    },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-localization',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: resolveAsset('splash-light.png'),
+        imageWidth: 120,
+        backgroundColor: '#F7F8FA',
+        dark: { image: resolveAsset('splash-dark.png'), backgroundColor: '#1C1C1E' },
+      },
+    ],
+  ],
+};

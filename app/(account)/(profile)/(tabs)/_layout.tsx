@@ -1,0 +1,28 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabBar, type Tab } from '@/components/navigation/TabBar';
+
+export default function TabsLayout(): ReactNode {
+  const { t } = useTranslation();
+  const tabs: Tab[] = [
+    { routeName: 'index', label: t('tabs.home'), icon: 'home-outline', activeIcon: 'home' },
+    {
+      routeName: 'trackers',
+      label: t('tabs.trackers'),
+      icon: 'stats-chart-outline',
+      activeIcon: 'stats-chart',
+    },
+  ];
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
+      {tabs.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,1 @@
+export { TrackerList as default } from '@/components/trackers/TrackerList';

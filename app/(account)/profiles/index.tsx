@@ -1,0 +1,1 @@
+export { ProfilePicker as default } from '@/components/profiles/ProfilePicker';

@@ -1,0 +1,1 @@
+export { FirstSetup as default } from '@/components/profiles/FirstSetup';

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/context/FormatContext';
+import { useActiveProfile } from '@/context/ProfilesContext';
+import { useLocalNow } from '@/hooks/useNow';
+
+import { TabScreen } from '../navigation/TabScreen';
+import { TimeZoneNotice } from '../profiles/TimeZoneNotice';
+import { SyncIndicator } from '../sync/SyncIndicator';
+import { SyncNotices } from '../sync/SyncNotices';
+import { TrackerShortcuts } from '../trackers/TrackerShortcuts';
+
+export function Home(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { activeProfile, subjects } = useActiveProfile();
+  const [firstSubject = activeProfile] = subjects;
+  const today = useLocalNow(firstSubject.timeZone).date;
+  return (
+    <TabScreen title={t('tabs.home')} subtitle={formatDate(today, 'long')}>
+      <SyncNotices />
+      {subjects.map((subject) => (
+        <TimeZoneNotice key={subject.id} profile={subject} />
+      ))}
+      {subjects.map((subject) => (
+        <TrackerShortcuts
+          key={subject.id}
+          profile={subject}
+          isHiddenWhenEmpty={subject.role !== 'patient' && subjects.length > 1}
+        />
+      ))}
+      <SyncIndicator />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import { router, type Href } from 'expo-router';
+import type { ParseKeys } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CARD_SHADOW, RADIUS, SPACING, TAB_BAR_HEIGHT, type IconName } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { createStyleHook } from '@/hooks/useStyles';
+
+import { Divider } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+const FADE_DURATION_MS = 150;
+
+const MENU_ITEMS: { labelKey: ParseKeys; icon: IconName; href: Href }[] = [
+  { labelKey: 'menu.switchProfile', icon: 'people-outline', href: '/profiles' },
+  { labelKey: 'menu.settings', icon: 'settings-outline', href: '/settings' },
+];
+
+export function MoreMenu({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const contentStyle = useContentStyle();
+  const insets = useSafeAreaInsets();
+  const verticalPadding = {
+    paddingTop: insets.top + SPACING.md,
+    paddingBottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.md,
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('tabs.more')}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <View pointerEvents="box-none" style={[contentStyle, styles.anchor, verticalPadding]}>
+        <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.menu}>
+          <ScrollView>
+            {MENU_ITEMS.map(({ labelKey, icon, href }, index) => (
+              <View key={labelKey}>
+                {index > 0 && <Divider />}
+                <ListRow
+                  title={t(labelKey)}
+                  leading={<Icon name={icon} color={colors.accent} />}
+                  trailing={null}
+                  onPress={() => {
+                    onClose();
+                    router.push(href);
+                  }}
+                />
+              </View>
+            ))}
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.12)' },
+  anchor: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  menu: {
+    width: 248,
+    flexShrink: 1,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: CARD_SHADOW,
+  },
+}));

@@ -1,0 +1,65 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/theme';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { createStyleHook } from '@/hooks/useStyles';
+
+import { Column } from '../ui/Layout';
+
+export interface ScreenProps {
+  header?: ReactNode;
+  /** The main action. It stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** `list` leaves scrolling and padding to the child, which applies useContentStyle. */
+  layout?: 'scroll' | 'centered' | 'list';
+}
+
+export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
+  const { header, footer, layout = 'scroll', children } = props;
+  const styles = useStyles();
+  const contentStyle = useContentStyle();
+  const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: footer ? SPACING.md : insets.bottom + SPACING.lg };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={{ paddingTop: insets.top }}>{header}</View>
+      {layout === 'list' ? (
+        <View style={styles.list}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            contentStyle,
+            styles.content,
+            bottomPadding,
+            layout === 'centered' && styles.centered,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <Column
+          gap="sm"
+          style={[
+            contentStyle,
+            styles.footer,
+            { paddingBottom: Math.max(insets.bottom, SPACING.md) },
+          ]}
+        >
+          {footer}
+        </Column>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  list: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm },
+  centered: { justifyContent: 'center' },
+  footer: { paddingTop: SPACING.sm },
+}));

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FONTS } from '@/constants/theme';
+import { useSessionService } from '@/context/SessionContext';
+import { useToast } from '@/context/ToastContext';
+import { codeFormSchema } from '@/domain/signIn';
+import { useAction } from '@/hooks/useAction';
+
+import { SubScreen } from '../navigation/SubScreen';
+import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/Field';
+import { Text } from '../ui/Text';
+import { FormTextField } from '../ui/TextField';
+
+interface Props {
+  email: string;
+  submitLabel: string;
+  onSubmit(code: string): Promise<void>;
+  onBack(): void;
+}
+
+/** Takes the code that has just been sent to `email`. */
+export function CodeScreen({ email, submitLabel, onSubmit, onBack }: Props): ReactNode {
+  const { t } = useTranslation();
+  const session = useSessionService();
+  const { showToast } = useToast();
+  const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
+  const submission = useAction(() => form.handleSubmit(({ code }) => onSubmit(code))());
+  const resending = useAction(async () => {
+    await session.requestCode(email);
+    showToast({ message: t('signIn.codeSent') });
+  });
+
+  return (
+    <SubScreen
+      title={t('signIn.codeTitle')}
+      onBack={onBack}
+      footer={
+        <Button label={submitLabel} isLoading={submission.isRunning} onPress={submission.run} />
+      }
+    >
+      <Text color="secondaryText">{t('signIn.codeMessage', { email })}</Text>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('signIn.codeLabel')}
+        error={submission.errorMessage}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={() => submission.run()}
+        style={styles.code}
+      />
+      <Button
+        variant="plain"
+        label={t('signIn.resend')}
+        isLoading={resending.isRunning}
+        onPress={resending.run}
+      />
+      <ErrorText message={resending.errorMessage} />
+    </SubScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: FONTS.semibold, fontSize: 28, letterSpacing: 8, textAlign: 'center' },
+});

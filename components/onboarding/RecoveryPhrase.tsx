@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useAdapters } from '@/context/AdaptersContext';
+import { useAction } from '@/hooks/useAction';
+import { useBlockScreenCapture } from '@/hooks/useBlockScreenCapture';
+import { buildRecoverySheetHtml } from '@/services/recoverySheet';
+
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ErrorText } from '../ui/Field';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+/** The numbered words, hidden from screenshots, and the button that prints them. */
+export function RecoveryPhrase({ email, words }: { email: string; words: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const { printer } = useAdapters();
+  const { width, fontScale } = useWindowDimensions();
+  const printing = useAction(() => printer.printHtml(buildRecoverySheetHtml(t, email, words)));
+  const columnCount = Math.max(1, Math.min(3, Math.floor(width / fontScale / 125)));
+  useBlockScreenCapture();
+
+  return (
+    <>
+      <Card>
+        <Row role="list" gap="none" wraps>
+          {words.map((word, index) => (
+            <Row
+              key={index}
+              accessible
+              role="listitem"
+              align="baseline"
+              style={[styles.word, { width: `${Math.floor(100 / columnCount)}%` }]}
+            >
+              <Text variant="small" style={styles.number}>
+                {index + 1}
+              </Text>
+              <Text variant="bodyStrong">{word}</Text>
+            </Row>
+          ))}
+        </Row>
+      </Card>
+      <Button
+        variant="secondary"
+        icon="print-outline"
+        label={t('keySetup.print')}
+        isLoading={printing.isRunning}
+        onPress={printing.run}
+      />
+      <ErrorText message={printing.errorMessage} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  word: { gap: 6, paddingVertical: 10 },
+  number: { minWidth: 18, flexShrink: 0, textAlign: 'right' },
+});

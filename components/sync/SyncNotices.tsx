@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsSessionExpired, useSyncStatus } from '@/hooks/useSession';
+
+import { Banner } from '../ui/Banner';
+
+/** The sync problems that need the user. Being offline is not one. */
+export function SyncNotices(): ReactNode {
+  const { t } = useTranslation();
+  const isExpired = useIsSessionExpired();
+  const { errorCode, isClockWrong, unreadableCount } = useSyncStatus();
+  return (
+    <>
+      {isExpired && (
+        <Banner
+          tone="warning"
+          message={t('sync.sessionExpired')}
+          action={{ label: t('signIn.submit'), onPress: () => router.push('/sign-in-again') }}
+        />
+      )}
+      {errorCode === 'storage_limit_reached' && (
+        <Banner tone="warning" message={t('errors.storage_limit_reached')} />
+      )}
+      {isClockWrong && <Banner tone="warning" icon="time" message={t('sync.clockWrong')} />}
+      {unreadableCount > 0 && (
+        <Banner tone="warning" message={t('sync.unreadable', { count: unreadableCount })} />
+      )}
+    </>
+  );
+}

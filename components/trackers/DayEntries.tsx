@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SPACING } from '@/constants/theme';
+import { useFormatter } from '@/context/FormatContext';
+import type { LocalDate } from '@/domain/time';
+import type { Entry, Tracker } from '@/domain/trackers/records';
+import type { DailyPoint } from '@/domain/trackers/series';
+import { useDateLabels } from '@/hooks/useDateLabels';
+import { useTrackerLabels } from '@/hooks/useTrackerLabels';
+
+import { ListCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { getEntryHref } from './trackerRoutes';
+
+interface Props {
+  tracker: Tracker;
+  point: DailyPoint;
+  entries: Entry[];
+  today: LocalDate;
+  /** The overlaid tracker's value on this day, in words. */
+  overlayText: string | undefined;
+}
+
+/** One day of the chart as text: its plotted value and its entries. */
+export function DayEntries({ tracker, point, entries, today, overlayText }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const { describeDate } = useDateLabels();
+  const { formatValue, describeDay } = useTrackerLabels();
+  const dayTexts = [entries.length > 1 && describeDay(tracker, point), overlayText];
+  return (
+    <Column gap="sm" style={{ paddingTop: SPACING.md }}>
+      <Row justify="space-between" wraps>
+        <Text role="heading" variant="caption">
+          {describeDate(point.date, today)}
+        </Text>
+        <Text variant="small">{dayTexts.filter(Boolean).join(' · ')}</Text>
+      </Row>
+      <ListCard>
+        {entries.map((entry) => (
+          <ListRow
+            key={entry.id}
+            title={formatValue(tracker, entry.value)}
+            subtitle={entry.note}
+            trailing={
+              <Row>
+                <Text variant="small">{formatTime(entry.localTime)}</Text>
+                <Icon name="create-outline" size={20} />
+              </Row>
+            }
+            aria-label={t('entries.editNamed', {
+              description: [
+                formatValue(tracker, entry.value),
+                formatTime(entry.localTime),
+                entry.note,
+              ]
+                .filter(Boolean)
+                .join(', '),
+            })}
+            onPress={() => router.push(getEntryHref(tracker.id, entry.id))}
+          />
+        ))}
+      </ListCard>
+    </Column>
+  );
+}

@@ -1,0 +1,76 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { SPACING, type IconName } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import type { Query } from '@/hooks/useRecordQuery';
+
+import { Button } from './Button';
+import { IconBadge } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: { label: string; icon?: IconName; onPress(): void };
+}
+
+export function EmptyState(props: PropsWithChildren<EmptyStateProps>): ReactNode {
+  const { icon, title, message, action, children } = props;
+  return (
+    <Column align="center" style={styles.state}>
+      <IconBadge icon={icon} size={72} />
+      <Column gap="xs" style={styles.text}>
+        <Text role="heading" variant="heading" isCentered>
+          {title}
+        </Text>
+        <Text color="secondaryText" isCentered>
+          {message}
+        </Text>
+      </Column>
+      {action && <Button variant="secondary" {...action} />}
+      {children}
+    </Column>
+  );
+}
+
+export function LoadingState(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Column align="center" style={styles.state}>
+      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
+    </Column>
+  );
+}
+
+export function ErrorState({ message, onRetry }: { message?: string; onRetry(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('common.loadFailedTitle')}
+      message={message ?? t('common.loadFailedMessage')}
+      action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: Query<Data>;
+  children(data: Data): ReactNode;
+}
+
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  if (query.status === 'loading') return <LoadingState />;
+  if (query.status === 'error') return <ErrorState onRetry={query.retry} />;
+  return children(query.data);
+}
+
+const styles = StyleSheet.create({
+  state: { paddingVertical: SPACING.lg, paddingHorizontal: SPACING.sm },
+  text: { maxWidth: 340 },
+});

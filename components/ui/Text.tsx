@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { TYPOGRAPHY, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({ variant = 'body', color, isCentered, style, ...props }: Props): ReactNode {
+  const { colors } = useTheme();
+  const defaultColor = variant === 'caption' || variant === 'small' ? 'secondaryText' : 'text';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color ?? defaultColor], flexShrink: 1 },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

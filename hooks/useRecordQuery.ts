@@ -1,0 +1,49 @@
+import { useEffect, useReducer, useState } from 'react';
+
+import { useAccount } from '@/context/SessionContext';
+import { PROFILE_KIND_NAME } from '@/domain/records';
+import type { RecordReader } from '@/storage/recordReader';
+import { coalesceRuns } from '@/utils/async';
+
+type QueryResult<Data> =
+  | { status: 'loading'; data?: undefined }
+  | { status: 'error'; data?: undefined }
+  | { status: 'ready'; data: Data };
+
+export type Query<Data> = QueryResult<Data> & { retry(): void };
+
+/**
+ * Runs `load`, and runs it again whenever a record of one of `kinds` changes, here or by sync.
+ * `load` must be memoized. When it changes, the previous data stays until the new data is ready,
+ * so that data should carry the arguments that it was loaded for.
+ */
+export function useRecordQuery<Data>(
+  load: (records: RecordReader) => Promise<Data>,
+  kinds: readonly { name: string }[],
+): Query<Data> {
+  const { records } = useAccount();
+  const [result, setResult] = useState<QueryResult<Data>>({ status: 'loading' });
+  const [attemptCount, retry] = useReducer((count: number) => count + 1, 0);
+  const kindKey = [PROFILE_KIND_NAME, ...kinds.map((kind) => kind.name)].join();
+
+  useEffect(() => {
+    let isCurrent = true;
+    const reload = coalesceRuns(async () => {
+      const next = await load(records).then(
+        (data): QueryResult<Data> => ({ status: 'ready', data }),
+        (): QueryResult<Data> => ({ status: 'error' }),
+      );
+      if (isCurrent) setResult(next);
+    });
+    const unsubscribe = records.subscribe(({ kindNames }) => {
+      if (kindKey.split(',').some((name) => kindNames.has(name))) void reload();
+    });
+    void reload();
+    return () => {
+      isCurrent = false;
+      unsubscribe();
+    };
+  }, [records, load, kindKey, attemptCount]);
+
+  return { ...result, retry };
+}
