@@ -1,0 +1,3 @@
+const rootConfig = require('../app.config');
+
+module.exports = { ...rootConfig, platforms: ['ios', 'android', 'web'], web: { output: 'single' } };

@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Launches the Chromium at CHROMIUM_PATH, or the first one on PATH. */
+export function getChromiumOptions(): LaunchOptions {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}

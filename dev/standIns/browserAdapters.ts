@@ -1,0 +1,42 @@
+import { createExpoAdapters, type Adapters } from '@/adapters';
+import type { Network } from '@/adapters/network';
+import type { Printer } from '@/adapters/printer';
+import type { SecureStorage } from '@/adapters/secureStorage';
+
+import { BrowserPicker } from './BrowserPicker';
+
+const secureStorage: SecureStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  deleteItem: async (key) => localStorage.removeItem(key),
+};
+
+const network: Network = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const reportState = (): void => listener(navigator.onLine);
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};
+
+/** Shows the document in a new tab. */
+const printer: Printer = {
+  async printHtml(html) {
+    window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  },
+};
+
+/** The Expo adapters, with a stand-in for each that a browser cannot run. */
+export function createBrowserAdapters(): Adapters {
+  return {
+    ...createExpoAdapters(),
+    secureStorage,
+    network,
+    printer,
+    dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
+    screenCapture: { blockCapture: () => () => undefined },
+  };
+}
