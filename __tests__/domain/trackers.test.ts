@@ -1,0 +1,135 @@
+import * as fc from 'fast-check';
+
+import { calculateValueAxis, listDateTicks } from '@/domain/trackers/axes';
+import { buildEntryFormSchema, buildEntryTime, type EntryFormInput } from '@/domain/trackers/forms';
+import type { EntryData, Tracker } from '@/domain/trackers/records';
+import { buildDailySeries, summarizeSeries } from '@/domain/trackers/series';
+import { decodeMessage } from '@/domain/validation';
+
+const TIME_ZONE = 'Europe/Berlin';
+const NOW = Date.parse('2027-03-15T12:00:00+01:00');
+const FATIGUE: Tracker = {
+  id: 't',
+  profileId: 'p',
+  kind: 'fatigue',
+  label: 'Fatigue',
+  valueType: 'scale0to10',
+  unit: null,
+  enabled: true,
+  createdAt: 0,
+};
+const WEIGHT: Tracker = { ...FATIGUE, kind: 'weight', valueType: 'number' };
+
+function parseEntry(tracker: Tracker, input: Partial<EntryFormInput>, original?: EntryData) {
+  const schema = buildEntryFormSchema({
+    tracker,
+    timeZone: TIME_ZONE,
+    getNow: () => NOW,
+    original,
+  });
+  const { data, error } = schema.safeParse({ value: '5', pickedTime: null, note: '', ...input });
+  return { data, errorKey: error && decodeMessage(error.issues[0]!.message).key };
+}
+
+const buildEntry = (isoText: string, value: EntryData['value']) => ({
+  ...buildEntryTime(Date.parse(isoText), TIME_ZONE),
+  value,
+});
+
+describe('the entry form', () => {
+  test.each([
+    [FATIGUE, '11', 'validation.range'],
+    [FATIGUE, '7,5', 'validation.number.notWhole'],
+    [FATIGUE, '', 'validation.number.empty'],
+    [WEIGHT, '4,9', 'validation.range'],
+    [WEIGHT, '250.1', 'validation.range'],
+  ])('refuses case %#', (tracker, value, expectedKey) => {
+    expect(parseEntry(tracker, { value }).errorKey).toBe(expectedKey);
+  });
+
+  test('accepts a weight with a decimal comma', () => {
+    expect(parseEntry(WEIGHT, { value: '32,5' }).data?.value).toBe(32.5);
+  });
+
+  test.each([
+    [500, undefined],
+    [501, 'validation.tooLong'],
+  ])('counts a note of %i emoji as that many characters', (count, expectedKey) => {
+    expect(parseEntry(FATIGUE, { note: '😴'.repeat(count) }).errorKey).toBe(expectedKey);
+  });
+
+  test('refuses a future time', () => {
+    const pickedTime = { date: '2027-03-15', time: '12:01' };
+
+    expect(parseEntry(FATIGUE, { pickedTime }).errorKey).toBe('validation.futureTime');
+  });
+
+  test("accepts an edit that keeps an entry's future time", () => {
+    const original = { ...buildEntry('2028-03-15T12:00:00+01:00', 3), trackerId: 't', note: '' };
+    const pickedTime = { date: original.localDate, time: original.localTime };
+
+    expect(parseEntry(FATIGUE, { pickedTime }, original).data).toEqual({ ...original, value: 5 });
+  });
+});
+
+describe('the daily series', () => {
+  test('puts 00:30 on its local day', () => {
+    const points = buildDailySeries([
+      buildEntry('2027-03-15T00:30:00+01:00', 4),
+      buildEntry('2027-03-15T12:00:00+01:00', 6),
+    ]);
+
+    expect(points).toMatchObject([{ date: '2027-03-15', mean: 5 }]);
+  });
+
+  test('has a gap for a day without entries and a point for a zero', () => {
+    const points = buildDailySeries([
+      buildEntry('2027-03-17T12:00:00Z', 0),
+      buildEntry('2027-03-15T08:00:00Z', 4),
+      buildEntry('2027-03-15T12:00:00Z', 6),
+    ]);
+
+    expect(points).toMatchObject([
+      { date: '2027-03-15', mean: 5 },
+      { date: '2027-03-17', mean: 0 },
+    ]);
+  });
+
+  test('totals two entries of one fall as two', () => {
+    const fall = buildEntry('2027-03-15T12:00:00Z', 1);
+
+    expect(summarizeSeries(buildDailySeries([fall, fall]))).toMatchObject({ mean: 1, total: 2 });
+  });
+
+  test('plots the share of yes', () => {
+    const entries = [true, false, true, true].map((value) =>
+      buildEntry('2027-03-15T12:00:00Z', value),
+    );
+
+    expect(buildDailySeries(entries)[0]?.mean).toBe(0.75);
+  });
+});
+
+test('a value axis holds every value', () => {
+  const values = fc.array(
+    fc.integer({ min: -1e8, max: 1e8 }).map((count) => count / 100),
+    { minLength: 1 },
+  );
+  fc.assert(
+    fc.property(values, fc.boolean(), (samples, includesZero) => {
+      const { min, max } = calculateValueAxis('number', samples, includesZero);
+      expect(samples.filter((value) => value < min - 1e-9 || value > max)).toEqual([]);
+    }),
+    { seed: 1 },
+  );
+});
+
+test.each([7, 30, 90, 365])(
+  'a %i-day axis has at most six labels and ends on the last day',
+  (dayCount) => {
+    const ticks = listDateTicks(dayCount);
+
+    expect(ticks.length).toBeLessThanOrEqual(6);
+    expect(ticks.at(-1)).toBe(dayCount - 1);
+  },
+);

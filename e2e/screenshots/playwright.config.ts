@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+
+import config from '../../playwright.config';
+
+export default defineConfig({
+  ...config,
+  testDir: '.',
+  testMatch: '*.screens.ts',
+  timeout: 300_000,
+  outputDir: '../../test-results',
+});

@@ -1,0 +1,45 @@
+import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
+
+import { fillField, openTab, pressButton } from '../support/actions';
+import { test } from '../support/fixtures';
+import { captureScreen, scrollDown } from './captureScreen';
+
+test('trackers', async ({ openPhone }) => {
+  const page = await openPhone({ login: DEMO_LOGIN }, { profileName: 'Maya' });
+  await captureScreen(page, 'trackers-01-home');
+  await openTab(page, 'More');
+  await captureScreen(page, 'trackers-02-more');
+  await pressButton(page, 'Close');
+  await openTab(page, 'Trackers');
+  await captureScreen(page, 'trackers-03-list');
+  await pressButton(page, 'Add tracker');
+  await captureScreen(page, 'trackers-04-catalogue');
+  await pressButton(page, /^New custom tracker/);
+  await captureScreen(page, 'trackers-05-custom');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Log Fatigue\./);
+  await fillField(page, 'Value', '6');
+  await captureScreen(page, 'trackers-06-log');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'trackers-07-history');
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await pressButton(page, 'Compare');
+  await page.getByRole('radio', { name: 'Sleep quality' }).click();
+  await page.getByRole('img', { name: /^Chart of/ }).click();
+  await captureScreen(page, 'trackers-08-overlay');
+  await scrollDown(page, 600);
+  await captureScreen(page, 'trackers-09-entries');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Falls history');
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await captureScreen(page, 'trackers-10-bars');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Weight history');
+  await page.getByRole('radio', { name: '1 year' }).click();
+  await captureScreen(page, 'trackers-11-year');
+  await pressButton(page, 'Log an entry');
+  await fillField(page, /^Value/, '1,000');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'trackers-12-log-error');
+});
