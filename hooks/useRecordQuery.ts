@@ -1,9 +1,13 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useReducer, useState } from 'react';
 
 import { useAccount } from '@/context/SessionContext';
 import { PROFILE_KIND_NAME } from '@/domain/records';
 import type { RecordReader } from '@/storage/recordReader';
 import { coalesceRuns } from '@/utils/async';
+
+/** A covered screen reloads this much later, so that the visible one has the database first. */
+const COVERED_RELOAD_DELAY_MS = 400;
 
 type QueryResult<Data> =
   | { status: 'loading'; data?: undefined }
@@ -22,12 +26,14 @@ export function useRecordQuery<Data>(
   kinds: readonly { name: string }[],
 ): Query<Data> {
   const { records } = useAccount();
+  const navigation = useNavigation();
   const [result, setResult] = useState<QueryResult<Data>>({ status: 'loading' });
   const [attemptCount, retry] = useReducer((count: number) => count + 1, 0);
   const kindKey = [PROFILE_KIND_NAME, ...kinds.map((kind) => kind.name)].join();
 
   useEffect(() => {
     let isCurrent = true;
+    let reloadTimer: ReturnType<typeof setTimeout> | undefined;
     const reload = coalesceRuns(async () => {
       const next = await load(records).then(
         (data): QueryResult<Data> => ({ status: 'ready', data }),
@@ -36,14 +42,18 @@ export function useRecordQuery<Data>(
       if (isCurrent) setResult(next);
     });
     const unsubscribe = records.subscribe(({ kindNames }) => {
-      if (kindKey.split(',').some((name) => kindNames.has(name))) void reload();
+      if (!kindKey.split(',').some((name) => kindNames.has(name))) return;
+      clearTimeout(reloadTimer);
+      if (navigation.isFocused()) void reload();
+      else reloadTimer = setTimeout(reload, COVERED_RELOAD_DELAY_MS);
     });
     void reload();
     return () => {
       isCurrent = false;
+      clearTimeout(reloadTimer);
       unsubscribe();
     };
-  }, [records, load, kindKey, attemptCount]);
+  }, [records, navigation, load, kindKey, attemptCount]);
 
   return { ...result, retry };
 }

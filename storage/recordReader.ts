@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import type { SqlValue } from '@/adapters/sqlite';
 import type { DataKey } from '@/crypto/keys';
 import { decryptRecord } from '@/crypto/records';
 import type { RecordKind, Stored } from '@/domain/records';
@@ -22,6 +23,12 @@ export interface RecordReader {
   /** Decrypts only the matching rows. The order is unspecified. */
   listRecords<Data>(kind: RecordKind<Data>, filter?: RecordFilter): Promise<Stored<Data>[]>;
   findRecord<Data>(kind: RecordKind<Data>, id: string): Promise<Stored<Data> | null>;
+  /** Returns, in one query, each parent's records of its last `dateCount` dates that have any. */
+  listLatestRecords<Data>(
+    kind: RecordKind<Data>,
+    parentIds: readonly string[],
+    dateCount: number,
+  ): Promise<Stored<Data>[]>;
   /** Returns up to `limit` dates that have matching records, starting from one end. */
   listDates<Data>(
     kind: RecordKind<Data>,
@@ -37,6 +44,14 @@ const FILTER_CONDITIONS: Record<keyof RecordFilter, string> = {
   startDate: 'localDate >= ?',
   endDate: 'localDate <= ?',
 };
+
+// CROSS JOIN fixes the join order, so that each parent costs two index ranges.
+const SELECT_LATEST_RECORDS = `
+  SELECT ${RECORD_COLUMNS} FROM (SELECT value AS parent FROM json_each(?2)) CROSS JOIN records
+  WHERE isDeleted = 0 AND kind = ?1 AND parentId = parent AND localDate >= (
+    SELECT min(localDate) FROM (
+      SELECT DISTINCT localDate FROM records WHERE isDeleted = 0 AND kind = ?1 AND parentId = parent
+      ORDER BY localDate DESC LIMIT ?3))`;
 
 function buildWhereClause(kindName: string, filter: RecordFilter): [string, string[]] {
   const conditions = ['isDeleted = 0', 'kind = ?'];
@@ -65,21 +80,32 @@ export function createRecordReader(database: Queryable, dataKey: DataKey): Recor
     return stored;
   }
 
-  async function listRecords<Data>(
+  async function queryRecords<Data>(
     kind: RecordKind<Data>,
-    filter: RecordFilter = {},
+    sql: string,
+    parameters: SqlValue[],
   ): Promise<Stored<Data>[]> {
-    const [whereClause, parameters] = buildWhereClause(kind.name, filter);
-    const rows = await database.runQuery<RecordRow>(
-      `SELECT ${RECORD_COLUMNS} FROM records WHERE ${whereClause}`,
-      parameters,
-    );
+    const rows = await database.runQuery<RecordRow>(sql, parameters);
     const records = await mapInTimeSlices(rows, (row) => readRow(kind, row));
     return records.filter((record) => record !== null);
   }
 
+  function listRecords<Data>(
+    kind: RecordKind<Data>,
+    filter: RecordFilter = {},
+  ): Promise<Stored<Data>[]> {
+    const [whereClause, parameters] = buildWhereClause(kind.name, filter);
+    return queryRecords(
+      kind,
+      `SELECT ${RECORD_COLUMNS} FROM records WHERE ${whereClause}`,
+      parameters,
+    );
+  }
+
   return {
     listRecords,
+    listLatestRecords: (kind, parentIds, dateCount) =>
+      queryRecords(kind, SELECT_LATEST_RECORDS, [kind.name, JSON.stringify(parentIds), dateCount]),
     findRecord: async (kind, id) => (await listRecords(kind, { id }))[0] ?? null,
     async listDates(kind, filter, { from, limit }) {
       const [whereClause, parameters] = buildWhereClause(kind.name, filter);

@@ -204,6 +204,29 @@ test("a later release's field survives an edit by this one", async () => {
   });
 });
 
+test("listLatestRecords returns each parent's own last dates", async () => {
+  const { phoneA, patient } = await createFamily();
+  const fatigue = await addTracker(phoneA, patient);
+  const pain = await addTracker(phoneA, patient, 'pain');
+  const daysByValue = [
+    [fatigue, 1],
+    [fatigue, 2],
+    [fatigue, 3],
+    [fatigue, 3],
+    [pain, 0],
+  ] as const;
+  for (const [tracker, day] of daysByValue)
+    await addEntry(phoneA, tracker, day, { recordedAt: Date.UTC(2026, 0, day) });
+
+  const entries = await phoneA.account.records.listLatestRecords(
+    entryKind,
+    [fatigue.id, pain.id],
+    2,
+  );
+
+  expect(entries.map((entry) => entry.value).sort()).toEqual([0, 2, 3, 3]);
+});
+
 test('a history of several batches and pages is restored whole', async () => {
   const { login, phoneA, entry } = await createFamilyWithEntry();
   const writes = Array.from({ length: 2100 }, () =>

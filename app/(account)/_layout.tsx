@@ -5,6 +5,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { FirstDownload } from '@/components/onboarding/FirstDownload';
 import { QueryView } from '@/components/ui/States';
 import { ProfilesProvider, useProfiles } from '@/context/ProfilesContext';
+import { ServerDataProvider } from '@/context/ServerDataContext';
 import { AccountContext } from '@/context/SessionContext';
 import { useStoredProfiles } from '@/hooks/useProfileQueries';
 import { useSessionState, useSyncSelector } from '@/hooks/useSession';
@@ -51,7 +52,9 @@ export default function AccountLayout(): ReactNode {
   if (state.status !== 'ready') return null;
   return (
     <AccountContext key={state.account.id} value={state.account}>
-      <OpenAccount />
+      <ServerDataProvider>
+        <OpenAccount />
+      </ServerDataProvider>
     </AccountContext>
   );
 }

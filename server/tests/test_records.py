@@ -13,13 +13,13 @@ from tests.helpers import (
 )
 
 
-@pytest.fixture
-async def profile(family):
+@pytest.fixture(name="profile")
+async def create_stored_profile(family):
     return await create_profile(family)
 
 
-@pytest.fixture
-async def entry(family, profile):
+@pytest.fixture(name="entry")
+async def create_stored_entry(family, profile):
     entry = build_entry(profile["id"])
     await upload_records(family, entry)
     return entry

@@ -6,7 +6,16 @@ import { createAccountCore, type AccountCore, type AccountOptions } from './acco
 export interface Account extends AccountCore {
   /** Reconnects and synchronizes, as after a new sign-in. */
   resume(): void;
+  /** Removes what the account keeps outside its database and the secure store. It follows close. */
+  eraseDeviceData(): Promise<void>;
   close(): Promise<void>;
+}
+
+/** A feature's service, which runs while the account is open. */
+export interface AccountService {
+  stop(): Promise<void> | void;
+  /** Runs after `stop`, when the account leaves this phone. The database is closed by then. */
+  eraseDeviceData?(): Promise<void>;
 }
 
 function startSyncTriggers(core: AccountCore, resume: () => void): Unsubscribe[] {
@@ -32,16 +41,20 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     void core.sync.synchronize();
   }
 
+  const services: AccountService[] = [core.sync];
   const subscriptions = startSyncTriggers(core, resume);
   resume();
 
   return {
     ...core,
     resume,
+    async eraseDeviceData() {
+      for (const service of services) await service.eraseDeviceData?.();
+    },
     async close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       core.connection.close();
-      core.sync.stop();
+      for (const service of services) await service.stop();
       await core.database.close();
     },
   };

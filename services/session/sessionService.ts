@@ -106,8 +106,10 @@ export function createSessionService(adapters: ServiceAdapters, apiUrl: string):
   async function eraseAccount(): Promise<void> {
     const { id } = requireIdentity();
     api.setTokens(null);
-    if (account) {
+    const erasedAccount = account;
+    if (erasedAccount) {
       await closeAccount();
+      await erasedAccount.eraseDeviceData();
       await adapters.sqlite.deleteDatabase(getDatabaseFileName(id));
     }
     await credentials.getKeyItem(id).remove();
