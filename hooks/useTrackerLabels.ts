@@ -1,65 +1,11 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/context/FormatContext';
-import { isCatalogueKind } from '@/domain/trackers/catalogue';
-import type { EntryValue, TrackerData } from '@/domain/trackers/records';
-import type { DailyPoint } from '@/domain/trackers/series';
-
-type TrackerType = Pick<TrackerData, 'kind' | 'label' | 'valueType' | 'unit'>;
-
-interface TrackerLabels {
-  getTrackerName(tracker: TrackerType): string;
-  /** "kg", "/ 10" or an empty string. */
-  getUnitLabel(tracker: TrackerType): string;
-  /** An entry's value without its unit. */
-  formatBareValue(value: EntryValue): string;
-  formatValue(tracker: TrackerType, value: EntryValue): string;
-  /** A daily or period mean without its unit: a percentage for a yes/no tracker. */
-  formatMean(tracker: TrackerType, mean: number): string;
-  /** A day's plotted value in words, such as "Average 5". */
-  describeDay(tracker: TrackerType, point: DailyPoint): string;
-  /** The question above the value input. */
-  getPrompt(tracker: TrackerType): string;
-  /** What 0 and 10 mean on a scale. */
-  getScaleEnds(tracker: TrackerType): [low: string, high: string];
-}
+import { createTrackerLabels, type TrackerLabels } from '@/domain/trackers/labels';
 
 export function useTrackerLabels(): TrackerLabels {
   const { t } = useTranslation();
-  const { formatNumber, formatPercent } = useFormatter();
-
-  function getUnitLabel({ valueType, unit }: TrackerType): string {
-    return valueType === 'scale0to10' ? t('trackers.outOfTen') : (unit ?? '');
-  }
-
-  function formatBareValue(value: EntryValue): string {
-    if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
-    return typeof value === 'number' ? formatNumber(value) : value;
-  }
-
-  function formatMean({ valueType }: TrackerType, mean: number): string {
-    if (valueType === 'boolean') return formatPercent(mean);
-    if (Math.abs(mean) >= 1000) return formatNumber(mean, 0);
-    return formatNumber(mean, valueType === 'number' && Math.abs(mean) < 10 ? 2 : 1);
-  }
-
-  return {
-    getTrackerName: ({ kind, label }) =>
-      isCatalogueKind(kind) ? t(`catalogue.${kind}.name`) : label,
-    getUnitLabel,
-    formatBareValue,
-    formatValue: (tracker, value) => `${formatBareValue(value)} ${getUnitLabel(tracker)}`.trim(),
-    formatMean,
-    describeDay: (tracker, point) =>
-      t(`history.day.${tracker.valueType}`, {
-        mean: `${formatMean(tracker, point.mean)} ${tracker.unit ?? ''}`.trim(),
-        total: formatNumber(point.total),
-      }),
-    getPrompt: ({ kind, valueType }) =>
-      isCatalogueKind(kind) ? t(`catalogue.${kind}.prompt`) : t(`entries.prompts.${valueType}`),
-    getScaleEnds: ({ kind }) => [
-      t(`catalogue.${kind}.low`, { defaultValue: t('entries.scaleLow') }),
-      t(`catalogue.${kind}.high`, { defaultValue: t('entries.scaleHigh') }),
-    ],
-  };
+  const formatter = useFormatter();
+  return useMemo(() => createTrackerLabels(t, formatter), [t, formatter]);
 }

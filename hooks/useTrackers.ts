@@ -1,11 +1,12 @@
 import { useCallback } from 'react';
 
 import type { DateRange } from '@/domain/time';
+import { compareTrackers } from '@/domain/trackers/catalogue';
 import { entryKind, trackerKind, type Entry, type Tracker } from '@/domain/trackers/records';
 import { buildDailySeries, type DailyPoint } from '@/domain/trackers/series';
 import {
   listEntries,
-  listTrackers,
+  listTrackerOverviews,
   loadTrackerOverview,
   type TrackerOverview,
 } from '@/services/trackers';
@@ -28,10 +29,7 @@ export interface TrackerHistory {
 
 export function useTrackerOverviews(profileId: string): Query<TrackerOverview[]> {
   const load = useCallback(
-    async (records: RecordReader) => {
-      const trackers = await listTrackers(records, profileId);
-      return Promise.all(trackers.map((tracker) => loadTrackerOverview(records, tracker)));
-    },
+    (records: RecordReader) => listTrackerOverviews(records, profileId),
     [profileId],
   );
   return useRecordQuery(load, [trackerKind, entryKind]);
@@ -43,10 +41,14 @@ export function useTracker(
 ): Query<{ tracker: Tracker; siblings: Tracker[] } | null> {
   const load = useCallback(
     async (records: RecordReader) => {
-      const tracker = await records.findRecord(trackerKind, trackerId);
+      // An account has few trackers, so reading all of them is quicker than a second query.
+      const trackers = await records.listRecords(trackerKind);
+      const tracker = trackers.find(({ id }) => id === trackerId);
       if (!tracker) return null;
-      const trackers = await listTrackers(records, tracker.profileId);
-      return { tracker, siblings: trackers.filter(({ id }) => id !== trackerId) };
+      const siblings = trackers.filter(
+        ({ id, profileId }) => profileId === tracker.profileId && id !== trackerId,
+      );
+      return { tracker, siblings: siblings.sort(compareTrackers) };
     },
     [trackerId],
   );

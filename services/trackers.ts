@@ -1,5 +1,5 @@
 import type { DateRange } from '@/domain/time';
-import { CATALOGUE, type CatalogueKind } from '@/domain/trackers/catalogue';
+import { CATALOGUE, compareTrackers, type CatalogueKind } from '@/domain/trackers/catalogue';
 import type { CustomTrackerDetails } from '@/domain/trackers/forms';
 import {
   CUSTOM_TRACKER_KIND,
@@ -11,6 +11,7 @@ import {
 import { buildDailySeries, type DailyPoint } from '@/domain/trackers/series';
 import type { RecordReader } from '@/storage/recordReader';
 import { buildSave } from '@/storage/recordStore';
+import { groupBy } from '@/utils/collections';
 
 import type { AccountCore } from './session/accountCore';
 
@@ -25,7 +26,11 @@ export interface TrackerOverview {
 
 export async function listTrackers(records: RecordReader, profileId: string): Promise<Tracker[]> {
   const trackers = await records.listRecords(trackerKind, { profileId });
-  return trackers.sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id));
+  return trackers.sort(compareTrackers);
+}
+
+function sortNewestFirst(entries: Entry[]): Entry[] {
+  return entries.sort((a, b) => b.recordedAt - a.recordedAt);
 }
 
 /** Returns a tracker's entries in `range`, newest first. */
@@ -34,22 +39,36 @@ export async function listEntries(
   trackerId: string,
   range: Partial<DateRange>,
 ): Promise<Entry[]> {
-  const entries = await records.listRecords(entryKind, { parentId: trackerId, ...range });
-  return entries.sort((a, b) => b.recordedAt - a.recordedAt);
+  return sortNewestFirst(await records.listRecords(entryKind, { parentId: trackerId, ...range }));
+}
+
+function buildOverview(tracker: Tracker, recentEntries: Entry[]): TrackerOverview {
+  return {
+    tracker,
+    latestEntry: sortNewestFirst(recentEntries)[0] ?? null,
+    recentPoints: buildDailySeries(recentEntries),
+  };
 }
 
 export async function loadTrackerOverview(
   records: RecordReader,
   tracker: Tracker,
 ): Promise<TrackerOverview> {
-  const dates = await records.listDates(
-    entryKind,
-    { parentId: tracker.id },
-    { from: 'newest', limit: SPARKLINE_DAY_COUNT },
-  );
-  const startDate = dates.at(-1);
-  const entries = startDate ? await listEntries(records, tracker.id, { startDate }) : [];
-  return { tracker, latestEntry: entries[0] ?? null, recentPoints: buildDailySeries(entries) };
+  const entries = await records.listLatestRecords(entryKind, [tracker.id], SPARKLINE_DAY_COUNT);
+  return buildOverview(tracker, entries);
+}
+
+/** Takes at most two queries, however many trackers the profile has. */
+export async function listTrackerOverviews(
+  records: RecordReader,
+  profileId: string,
+): Promise<TrackerOverview[]> {
+  const trackers = await listTrackers(records, profileId);
+  if (trackers.length === 0) return [];
+  const trackerIds = trackers.map(({ id }) => id);
+  const entries = await records.listLatestRecords(entryKind, trackerIds, SPARKLINE_DAY_COUNT);
+  const entriesByTracker = groupBy(entries, (entry) => entry.trackerId);
+  return trackers.map((tracker) => buildOverview(tracker, entriesByTracker.get(tracker.id) ?? []));
 }
 
 /** Adds a catalogue tracker, or turns it on again. Returns its id. */

@@ -1,9 +1,15 @@
 import * as fc from 'fast-check';
 
 import { calculateValueAxis, listDateTicks } from '@/domain/trackers/axes';
-import { buildEntryFormSchema, buildEntryTime, type EntryFormInput } from '@/domain/trackers/forms';
-import type { EntryData, Tracker } from '@/domain/trackers/records';
-import { buildDailySeries, summarizeSeries } from '@/domain/trackers/series';
+import { compareTrackers, isDailyTracker } from '@/domain/trackers/catalogue';
+import {
+  buildEntryFormSchema,
+  buildEntryTime,
+  UNABLE_INPUT,
+  type EntryFormInput,
+} from '@/domain/trackers/forms';
+import { UNABLE, type EntryData, type Tracker } from '@/domain/trackers/records';
+import { buildDailySeries, listUnableDates, summarizeSeries } from '@/domain/trackers/series';
 import { decodeMessage } from '@/domain/validation';
 
 const TIME_ZONE = 'Europe/Berlin';
@@ -19,6 +25,8 @@ const FATIGUE: Tracker = {
   createdAt: 0,
 };
 const WEIGHT: Tracker = { ...FATIGUE, kind: 'weight', valueType: 'number' };
+const RISE_FROM_FLOOR: Tracker = { ...WEIGHT, kind: 'riseFromFloor' };
+const NORTH_STAR: Tracker = { ...WEIGHT, kind: 'northStar' };
 
 function parseEntry(tracker: Tracker, input: Partial<EntryFormInput>, original?: EntryData) {
   const schema = buildEntryFormSchema({
@@ -43,12 +51,29 @@ describe('the entry form', () => {
     [FATIGUE, '', 'validation.number.empty'],
     [WEIGHT, '4,9', 'validation.range'],
     [WEIGHT, '250.1', 'validation.range'],
+    [WEIGHT, UNABLE_INPUT, 'validation.number.notANumber'],
+    [NORTH_STAR, '35', 'validation.range'],
+    [NORTH_STAR, '20,5', 'validation.number.notWhole'],
+    [RISE_FROM_FLOOR, '0', 'validation.range'],
+    [RISE_FROM_FLOOR, '', 'validation.number.empty'],
+    [{ ...WEIGHT, kind: 'oxygenSaturation' }, '101', 'validation.range'],
+    [{ ...WEIGHT, kind: 'vitalCapacity' }, '1850', 'validation.range'],
   ])('refuses case %#', (tracker, value, expectedKey) => {
     expect(parseEntry(tracker, { value }).errorKey).toBe(expectedKey);
   });
 
   test('accepts a weight with a decimal comma', () => {
     expect(parseEntry(WEIGHT, { value: '32,5' }).data?.value).toBe(32.5);
+  });
+
+  test('accepts "unable" for a timed test', () => {
+    expect(parseEntry(RISE_FROM_FLOOR, { value: UNABLE_INPUT }).data?.value).toBe(UNABLE);
+  });
+
+  test('keeps the word "unable" in a text tracker as text', () => {
+    const diary: Tracker = { ...FATIGUE, kind: 'custom', valueType: 'text' };
+
+    expect(parseEntry(diary, { value: 'unable' }).data?.value).toBe('unable');
   });
 
   test.each([
@@ -101,6 +126,19 @@ describe('the daily series', () => {
     expect(summarizeSeries(buildDailySeries([fall, fall]))).toMatchObject({ mean: 1, total: 2 });
   });
 
+  test('leaves "unable" out of the mean of its day', () => {
+    const entries = [6, UNABLE].map((value) => buildEntry('2027-03-15T12:00:00Z', value));
+
+    expect(buildDailySeries(entries)).toMatchObject([{ mean: 6, entryCount: 1 }]);
+  });
+
+  test('lists a day of "unable" apart from the points', () => {
+    const entries = [buildEntry('2027-03-15T12:00:00Z', UNABLE)];
+
+    expect(buildDailySeries(entries)).toEqual([]);
+    expect(listUnableDates(entries)).toEqual(['2027-03-15']);
+  });
+
   test('plots the share of yes', () => {
     const entries = [true, false, true, true].map((value) =>
       buildEntry('2027-03-15T12:00:00Z', value),
@@ -108,6 +146,23 @@ describe('the daily series', () => {
 
     expect(buildDailySeries(entries)[0]?.mean).toBe(0.75);
   });
+});
+
+test('trackers of the same millisecond follow the catalogue, then their names', () => {
+  const buildCustom = (label: string): Tracker => ({ ...FATIGUE, kind: 'custom', label });
+  const expected = [FATIGUE, WEIGHT, buildCustom('Appetite'), buildCustom('Swimming')];
+
+  expect([...expected].reverse().sort(compareTrackers)).toEqual(expected);
+});
+
+test.each([
+  [FATIGUE, true],
+  [WEIGHT, false],
+  [NORTH_STAR, false],
+  [{ ...WEIGHT, isDaily: true }, true],
+  [{ ...FATIGUE, isDaily: false }, false],
+])('a tracker is daily by its kind unless the family chose, case %#', (tracker, expected) => {
+  expect(isDailyTracker(tracker)).toBe(expected);
 });
 
 test('a value axis holds every value', () => {

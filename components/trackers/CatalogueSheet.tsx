@@ -5,9 +5,10 @@ import { useAccount } from '@/context/SessionContext';
 import type { Profile } from '@/domain/profiles';
 import {
   CATALOGUE,
-  CATALOGUE_KINDS,
+  CATALOGUE_GROUPS,
   getTrackerAppearance,
   isCatalogueKind,
+  listCatalogueKinds,
   type CatalogueKind,
 } from '@/domain/trackers/catalogue';
 import { trackerKind, type Tracker } from '@/domain/trackers/records';
@@ -90,7 +91,11 @@ export function CatalogueSheet({ profile, trackers, onClose }: Props): ReactNode
       footer={footer}
       onClose={onClose}
     >
-      <ListCard>{CATALOGUE_KINDS.map(renderCatalogueRow)}</ListCard>
+      {CATALOGUE_GROUPS.map((group) => (
+        <ListCard key={group} caption={t(`trackers.groups.${group}`)}>
+          {listCatalogueKinds(group).map(renderCatalogueRow)}
+        </ListCard>
+      ))}
       {customTrackers.length > 0 && (
         <ListCard caption={t('trackers.customCaption')}>
           {customTrackers.map((tracker) => (

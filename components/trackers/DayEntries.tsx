@@ -19,7 +19,9 @@ import { getEntryHref } from './trackerRoutes';
 
 interface Props {
   tracker: Tracker;
-  point: DailyPoint;
+  date: LocalDate;
+  /** Absent if every entry of the day is UNABLE. */
+  point: DailyPoint | undefined;
   entries: Entry[];
   today: LocalDate;
   /** The overlaid tracker's value on this day, in words. */
@@ -27,17 +29,18 @@ interface Props {
 }
 
 /** One day of the chart as text: its plotted value and its entries. */
-export function DayEntries({ tracker, point, entries, today, overlayText }: Props): ReactNode {
+export function DayEntries(props: Props): ReactNode {
+  const { tracker, date, point, entries, today, overlayText } = props;
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { describeDate } = useDateLabels();
   const { formatValue, describeDay } = useTrackerLabels();
-  const dayTexts = [entries.length > 1 && describeDay(tracker, point), overlayText];
+  const dayTexts = [point && point.entryCount > 1 && describeDay(tracker, point), overlayText];
   return (
     <Column gap="sm" style={{ paddingTop: SPACING.md }}>
       <Row justify="space-between" wraps>
         <Text role="heading" variant="caption">
-          {describeDate(point.date, today)}
+          {describeDate(date, today)}
         </Text>
         <Text variant="small">{dayTexts.filter(Boolean).join(' · ')}</Text>
       </Row>

@@ -6,9 +6,8 @@ import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import type { Profile } from '@/domain/profiles';
-import { addDays, getRangeEndingOn } from '@/domain/time';
+import { addDays, getRangeEndingOn, type LocalDate } from '@/domain/time';
 import { CUSTOM_TRACKER_KIND, type Tracker } from '@/domain/trackers/records';
-import type { DailyPoint } from '@/domain/trackers/series';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useLocalNow } from '@/hooks/useNow';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
@@ -50,20 +49,21 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
   const range = getRangeEndingOn(addDays(today, period.offset * period.dayCount), period.dayCount);
   const query = useTrackerHistory(tracker, overlayTracker, range);
   const { primary, overlay } = query.data ?? {};
-  const newestPoints = useMemo(() => [...(primary?.points ?? [])].reverse(), [primary]);
   const entriesByDate = useMemo(
     () => groupBy(primary?.entries ?? [], (entry) => entry.localDate),
     [primary],
   );
+  const dates = useMemo(() => [...entriesByDate.keys()].sort().reverse(), [entriesByDate]);
 
-  function renderDay({ item: point }: { item: DailyPoint }): ReactNode {
-    const overlayPoint = overlay?.points.find(({ date }) => date === point.date);
+  function renderDay({ item: date }: { item: LocalDate }): ReactNode {
+    const overlayPoint = overlay?.points.find((point) => point.date === date);
     return (
       <View style={contentStyle}>
         <DayEntries
           tracker={tracker}
-          point={point}
-          entries={entriesByDate.get(point.date) ?? []}
+          date={date}
+          point={primary?.points.find((point) => point.date === date)}
+          entries={entriesByDate.get(date) ?? []}
           today={today}
           overlayText={
             overlay && overlayPoint
@@ -148,8 +148,8 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
       }
     >
       <FlashList
-        data={newestPoints}
-        keyExtractor={(point) => point.date}
+        data={dates}
+        keyExtractor={(date) => date}
         renderItem={(info) => <>{renderDay(info)}</>}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -69,7 +69,9 @@ function Shortcut({
         </Row>
         <Text variant={tracker.valueType === 'text' ? 'body' : 'display'} numberOfLines={2}>
           {latestEntry ? formatBareValue(latestEntry.value) : '–'}
-          {latestEntry && <Text color="secondaryText"> {getUnitLabel(tracker)}</Text>}
+          {typeof latestEntry?.value === 'number' && (
+            <Text color="secondaryText"> {getUnitLabel(tracker)}</Text>
+          )}
         </Text>
         <Row justify="space-between" style={styles.footer}>
           <Text variant="small">{dateLabel}</Text>

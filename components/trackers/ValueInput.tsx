@@ -7,13 +7,14 @@ import { FONTS, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import { useTheme } from '@/context/ThemeContext';
 import { formatNumberForInput, parseCount, parseDecimal } from '@/domain/numbers';
-import { getNumberRule } from '@/domain/trackers/catalogue';
+import { getNumberRule, isTimedTest } from '@/domain/trackers/catalogue';
+import { UNABLE_INPUT } from '@/domain/trackers/forms';
 import type { EntryValue, Tracker } from '@/domain/trackers/records';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { SegmentedControl } from '../ui/Choices';
+import { Chip, SegmentedControl } from '../ui/Choices';
 import { ErrorText } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -36,6 +37,7 @@ function NumberInput({ tracker, latestValue, text, error, onChange }: Props): Re
   const { isInteger, min, max, step } = getNumberRule(tracker);
   const parsed = isInteger ? parseCount(text) : parseDecimal(text);
   const value = 'value' in parsed ? parsed.value : null;
+  const isUnable = text === UNABLE_INPUT && isTimedTest(tracker);
   const clampValue = (candidate: number): number => Math.min(max, Math.max(min, candidate));
 
   function stepValue(direction: 1 | -1): void {
@@ -60,7 +62,7 @@ function NumberInput({ tracker, latestValue, text, error, onChange }: Props): Re
         />
         <Input
           label={tracker.unit ? t('entries.valueIn', { unit: tracker.unit }) : t('entries.value')}
-          value={text}
+          value={isUnable ? '' : text}
           onChangeText={onChange}
           isInvalid={error !== undefined}
           placeholder="–"
@@ -81,6 +83,17 @@ function NumberInput({ tracker, latestValue, text, error, onChange }: Props): Re
         <Text color="secondaryText" isCentered>
           {tracker.unit}
         </Text>
+      )}
+      {isTimedTest(tracker) && (
+        <Chip
+          role="checkbox"
+          aria-checked={isUnable}
+          icon={isUnable ? 'checkbox' : 'square-outline'}
+          label={t('entries.unableOption')}
+          isSelected={isUnable}
+          onPress={() => onChange(isUnable ? '' : UNABLE_INPUT)}
+          style={styles.unable}
+        />
       )}
       {tracker.valueType === 'scale0to10' && (
         <Column gap="none">
@@ -156,5 +169,6 @@ const styles = StyleSheet.create({
     fontSize: 36,
     textAlign: 'center',
   },
+  unable: { alignSelf: 'center' },
   slider: { height: MIN_TARGET_SIZE },
 });

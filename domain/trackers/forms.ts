@@ -3,10 +3,12 @@ import { z } from 'zod';
 import { formatNumberForInput } from '../numbers';
 import { toInstant, toLocalDateTime, type LocalDateTime } from '../time';
 import { buildNumberSchema, buildTextSchema, encodeMessage } from '../validation';
-import { getNumberRule } from './catalogue';
-import { VALUE_TYPES, type EntryData, type EntryValue, type Tracker } from './records';
+import { getNumberRule, isTimedTest } from './catalogue';
+import { UNABLE, VALUE_TYPES, type EntryData, type EntryValue, type Tracker } from './records';
 
 export const MAX_NOTE_LENGTH = 500;
+/** Stands for UNABLE in a form, whose value field holds text. */
+export const UNABLE_INPUT = 'unable';
 
 export const customTrackerFormSchema = z.object({
   label: buildTextSchema({ min: 1, max: 40 }),
@@ -17,7 +19,7 @@ export const customTrackerFormSchema = z.object({
 export type CustomTrackerDetails = z.output<typeof customTrackerFormSchema>;
 
 export interface EntryFormInput {
-  /** As typed; `true` or `false` for a yes/no tracker. */
+  /** As typed; `true` or `false` for a yes/no tracker, UNABLE_INPUT for a timed test. */
   value: string;
   /** `null` until the user picks one: a new entry is then timed when it is saved. */
   pickedTime: LocalDateTime | null;
@@ -41,11 +43,15 @@ export function buildValueSchema(tracker: Tracker): z.ZodType<EntryValue, string
     case 'text':
       return buildTextSchema({ min: 1, max: MAX_NOTE_LENGTH });
     default:
-      return buildNumberSchema(getNumberRule(tracker));
+      return z
+        .string()
+        .transform((text) => (text === UNABLE_INPUT && isTimedTest(tracker) ? UNABLE : text))
+        .pipe(buildNumberSchema(getNumberRule(tracker)).nullable());
   }
 }
 
 export function formatValueForInput(value: EntryValue, decimalSeparator: string): string {
+  if (value === UNABLE) return UNABLE_INPUT;
   return typeof value === 'number' ? formatNumberForInput(value, decimalSeparator) : String(value);
 }
 

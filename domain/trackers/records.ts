@@ -5,6 +5,8 @@ import { localDateSchema, localTimeSchema } from '../time';
 
 export const VALUE_TYPES = ['scale0to10', 'count', 'number', 'boolean', 'text'] as const;
 export const CUSTOM_TRACKER_KIND = 'custom';
+/** The value of a timed test that could not be completed. It is a result, and never counts as 0. */
+export const UNABLE = null;
 
 const trackerSchema = z.object({
   /** A catalogue key or `custom`. A later release may add keys, so any string is valid. */
@@ -13,6 +15,8 @@ const trackerSchema = z.object({
   valueType: z.enum(VALUE_TYPES),
   unit: z.string().nullable(),
   enabled: z.boolean(),
+  /** Overrides whether the daily check-in asks for it. Read it through isDailyTracker. */
+  isDaily: z.boolean().optional(),
   createdAt: z.number(),
 });
 
@@ -22,7 +26,7 @@ const entrySchema = z.object({
   /** The profile's wall clock at `recordedAt`, so that a change of zone moves no past entry. */
   localDate: localDateSchema,
   localTime: localTimeSchema,
-  value: z.union([z.number(), z.boolean(), z.string()]),
+  value: z.union([z.number(), z.boolean(), z.string(), z.literal(UNABLE)]),
   note: z.string(),
 });
 

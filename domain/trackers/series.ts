@@ -1,7 +1,7 @@
 import { calculateSum, groupBy } from '@/utils/collections';
 
 import type { LocalDate } from '../time';
-import type { EntryData, EntryValue } from './records';
+import { UNABLE, type EntryData, type EntryValue } from './records';
 
 export interface DailyPoint {
   date: LocalDate;
@@ -21,20 +21,30 @@ export interface SeriesSummary {
   dayCount: number;
 }
 
+type DatedValue = Pick<EntryData, 'localDate' | 'value'>;
+
 function toNumber(value: EntryValue): number {
   return typeof value === 'string' ? 1 : Number(value);
 }
 
-/** Returns one point for each day that has entries, oldest first. Other days are gaps. */
-export function buildDailySeries(
-  entries: readonly Pick<EntryData, 'localDate' | 'value'>[],
-): DailyPoint[] {
-  return [...groupBy(entries, (entry) => entry.localDate)]
+/**
+ * Returns one point for each day that has entries, oldest first. Other days are gaps. UNABLE
+ * entries are left out: show them with listUnableDates.
+ */
+export function buildDailySeries(entries: readonly DatedValue[]): DailyPoint[] {
+  const measured = entries.filter((entry) => entry.value !== UNABLE);
+  return [...groupBy(measured, (entry) => entry.localDate)]
     .map(([date, dayEntries]) => {
       const total = calculateSum(dayEntries.map((entry) => toNumber(entry.value)));
       return { date, mean: total / dayEntries.length, total, entryCount: dayEntries.length };
     })
     .sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+/** Returns the days that have an UNABLE entry, oldest first. */
+export function listUnableDates(entries: readonly DatedValue[]): LocalDate[] {
+  const dates = entries.filter(({ value }) => value === UNABLE).map((entry) => entry.localDate);
+  return [...new Set(dates)].sort();
 }
 
 export function summarizeSeries(points: readonly DailyPoint[]): SeriesSummary | null {
