@@ -14,6 +14,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr
+    redis_url: str | None = None
     access_token_lifetime_seconds: int = 900
     code_requests_per_ip_per_hour: int = 100
 

@@ -26,8 +26,9 @@ ROUTERS = [health.router, auth_router, records_router, sync_router]
 JOBS = [*auth_jobs.JOBS]
 
 
-def create_socket_server() -> socketio.AsyncServer:
+def create_socket_server(redis_url: str | None) -> socketio.AsyncServer:
     return socketio.AsyncServer(
+        client_manager=socketio.AsyncRedisManager(redis_url) if redis_url else None,
         async_mode="asgi",
         transports=["websocket"],
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
@@ -42,7 +43,7 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
         database=Database(settings.database_url),
         mailer=mailer,
         clock=clock,
-        socket_server=create_socket_server(),
+        socket_server=create_socket_server(settings.redis_url),
     )
 
     @asynccontextmanager
