@@ -12,7 +12,7 @@ export interface TestServer {
   stop(): void;
 }
 
-async function findFreePort() {
+export async function findFreePort() {
   const listener = createServer();
   await new Promise<void>((resolve) => listener.listen(0, '127.0.0.1', resolve));
   const { port } = listener.address() as AddressInfo;

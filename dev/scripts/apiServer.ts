@@ -3,9 +3,12 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const SERVER_DIRECTORY = path.resolve('server');
-const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+export const SERVER_DIRECTORY = path.resolve('server');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 const START_TIMEOUT_MS = 120_000;
+
+/** The server has already printed the cause. */
+export class ServerExitError extends Error {}
 
 interface ApiServerOptions {
   port: number;
@@ -15,6 +18,8 @@ interface ApiServerOptions {
   isReset?: boolean;
   logLevel?: 'info' | 'warning';
   stdio?: StdioOptions;
+  /** Replaces DATABASE_URL. */
+  postgresUrl?: string;
 }
 
 export interface ApiServer {
@@ -55,6 +60,7 @@ export async function startApiServer(options: ApiServerOptions): Promise<ApiServ
     ['-m', 'dev', ...flags, ...(isReset ? ['--reset'] : [])],
     {
       cwd: SERVER_DIRECTORY,
+      env: { ...process.env, ...(options.postgresUrl && { DATABASE_URL: options.postgresUrl }) },
       stdio: options.stdio ?? ['ignore', 'inherit', 'inherit'],
     },
   );
@@ -62,7 +68,8 @@ export async function startApiServer(options: ApiServerOptions): Promise<ApiServ
 
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await isHealthy(url))) {
-    if (childProcess.exitCode !== null) throw new Error('The server did not start.');
+    if (childProcess.exitCode !== null)
+      throw new ServerExitError(`The server exited with code ${childProcess.exitCode}.`);
     if (Date.now() > deadline) throw new Error(`The server did not answer at ${url}.`);
     await sleep(200);
   }

@@ -1,11 +1,13 @@
 import { execFileSync } from 'node:child_process';
 
+import { ServerExitError } from './apiServer';
+
 /** Runs a script's `main`, and prints a failure as one line. */
 export function runScript(main: () => Promise<void>): void {
   // Exiting explicitly runs the `exit` handlers that stop child processes.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
   main().catch((error: Error) => {
-    console.error(error.message);
+    if (!(error instanceof ServerExitError)) console.error(error.message);
     process.exit(1);
   });
 }
