@@ -11,6 +11,7 @@ from app.clock import Clock
 from app.config import Settings
 from app.database import Database
 from app.mail import Mailer
+from app.push_gateway import PushGateway
 
 
 @dataclass(frozen=True)
@@ -20,6 +21,7 @@ class AppContext:
     settings: Settings
     database: Database
     mailer: Mailer
+    push_gateway: PushGateway
     clock: Clock
     socket_server: AsyncServer
 

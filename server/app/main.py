@@ -15,6 +15,9 @@ from app.context import AppContext
 from app.database import Database
 from app.errors import InvalidRequestError, describe_errors, install_error_handlers
 from app.mail import Mailer
+from app.push import jobs as push_jobs
+from app.push.router import router as push_router
+from app.push_gateway import PushGateway
 from app.records.router import router as records_router
 from app.scheduler import create_scheduler
 from app.sync.router import router as sync_router
@@ -22,8 +25,8 @@ from app.sync.router import router as sync_router
 MAX_BODY_BYTES = 8 * 1024 * 1024
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
 
-ROUTERS = [health.router, auth_router, records_router, sync_router]
-JOBS = [*auth_jobs.JOBS]
+ROUTERS = [health.router, auth_router, records_router, push_router, sync_router]
+JOBS = [*auth_jobs.JOBS, *push_jobs.JOBS]
 
 
 def create_socket_server(redis_url: str | None) -> socketio.AsyncServer:
@@ -37,11 +40,14 @@ def create_socket_server(redis_url: str | None) -> socketio.AsyncServer:
     )
 
 
-def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
+def create_app(
+    settings: Settings, mailer: Mailer, push_gateway: PushGateway, clock: Clock
+) -> FastAPI:
     context = AppContext(
         settings=settings,
         database=Database(settings.database_url),
         mailer=mailer,
+        push_gateway=push_gateway,
         clock=clock,
         socket_server=create_socket_server(settings.redis_url),
     )

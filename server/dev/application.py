@@ -6,7 +6,9 @@ from app.clock import Clock, get_system_time
 from app.config import Settings
 from app.mail import Mailer
 from app.main import create_app
+from app.push.gateway import SocketPushGateway
 from dev.mailer import ConsoleMailer
+from dev.push_gateway import RecordingPushGateway
 from dev.router import router
 
 DEVELOPMENT_SECRET_KEY = SecretStr("alongside-development-key-0123456789")
@@ -24,7 +26,8 @@ def create_app_with_stand_ins(
     settings: Settings, mailer: Mailer | None = None, clock: Clock = get_system_time
 ) -> FastAPI:
     """Return the production routes with stand-ins for the outside services."""
-    return create_app(settings, mailer or ConsoleMailer(), clock)
+    push_gateway = RecordingPushGateway(SocketPushGateway())
+    return create_app(settings, mailer or ConsoleMailer(), push_gateway, clock)
 
 
 def create_development_app(database_url: str) -> FastAPI:
