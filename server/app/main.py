@@ -21,6 +21,7 @@ from app.push_gateway import PushGateway
 from app.records.router import router as records_router
 from app.scheduler import create_scheduler
 from app.sync.router import router as sync_router
+from app.web.pages import static_files
 
 MAX_BODY_BYTES = 8 * 1024 * 1024
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
@@ -75,5 +76,6 @@ def create_app(
     for router in ROUTERS:
         app.include_router(router)
     register_connection_handlers(context)
+    app.mount("/static", static_files)
     app.mount("/socket.io", socketio.ASGIApp(context.socket_server, socketio_path=None))
     return app
