@@ -1,0 +1,214 @@
+import { LRUCache } from 'lru-cache';
+
+import { groupBy } from '@/utils/collections';
+
+import {
+  addDays,
+  HOUR_MS,
+  toInstant,
+  type DateRange,
+  type LocalDate,
+  type LocalDateTime,
+} from '../time';
+import {
+  findScheduleOn,
+  findStatusChangeAt,
+  getFinalDate,
+  isAtOrBefore,
+  type MedicationHistory,
+} from './history';
+import type { DoseEvent, Medication } from './records';
+import { getCycleDay, isDoseDay, type CycleDay } from './recurrence';
+
+export const MISSED_AFTER_MS = 2 * HOUR_MS;
+/** Over two periods of the longest recurrence that the form accepts. */
+const LOOKAHEAD_DAY_COUNT = 800;
+
+export type DoseState = 'due' | 'taken' | 'skipped' | 'missed';
+
+/** One dose of a medication. Its date and time are the profile's wall clock. */
+export interface ScheduledDose extends LocalDateTime {
+  medication: Medication;
+  /** Epoch milliseconds. */
+  dueAt: number;
+  amount: number;
+  unit: string;
+  cycleDay: CycleDay | null;
+}
+
+export interface Dose extends ScheduledDose {
+  /** Oldest first. With marks, `amount` and `unit` are those that were recorded. */
+  marks: DoseEvent[];
+}
+
+/** An as-needed or extra dose. */
+export interface UnscheduledDose {
+  medication: Medication;
+  mark: DoseEvent;
+  /** Whether the medication had a schedule with times that day. */
+  isExtra: boolean;
+}
+
+export interface DoseLog {
+  range: DateRange;
+  histories: MedicationHistory[];
+  /** By time. It includes every marked dose, even one that no schedule lists any more. */
+  doses: Dose[];
+  /** By time. */
+  unscheduledDoses: UnscheduledDose[];
+}
+
+// Each conversion costs two Intl calls, and medications share their times.
+const instants = new LRUCache<string, number>({ max: 5000 });
+
+function getDueAt(moment: LocalDateTime, timeZone: string): number {
+  const key = `${timeZone} ${moment.date} ${moment.time}`;
+  const instant = instants.get(key) ?? toInstant(moment, timeZone);
+  instants.set(key, instant);
+  return instant;
+}
+
+export function getDoseKey({ medication, date, time }: ScheduledDose): string {
+  return `${medication.id} ${date} ${time}`;
+}
+
+/** Returns the key of the scheduled dose that `mark` is for, or its own id if there is none. */
+export function getMarkKey({ id, medicationId, localDate, scheduledTime }: DoseEvent): string {
+  return scheduledTime ? `${medicationId} ${localDate} ${scheduledTime}` : id;
+}
+
+export function getCycleDayOn(history: MedicationHistory, date: LocalDate): CycleDay | null {
+  const schedule = findScheduleOn(history, date);
+  return schedule && getCycleDay(schedule.regimen, date);
+}
+
+/** Returns what the schedule prescribes on `date`, even while paused or before it was added. */
+export function listPrescribedDoses(
+  history: MedicationHistory,
+  date: LocalDate,
+  timeZone: string,
+): ScheduledDose[] {
+  const schedule = findScheduleOn(history, date);
+  if (schedule?.regimen.type !== 'scheduled') return [];
+  const { regimen, unit } = schedule;
+  if (!isDoseDay(regimen.recurrence, date)) return [];
+  return regimen.times.map(({ time, amount }) => ({
+    medication: history.medication,
+    date,
+    time,
+    dueAt: getDueAt({ date, time }, timeZone),
+    amount,
+    unit,
+    cycleDay: getCycleDay(regimen, date),
+  }));
+}
+
+/** Yields the doses from `startDate` on, day by day. Without `endDate` it looks over two years ahead. */
+export function* iterateScheduledDoses(
+  history: MedicationHistory,
+  timeZone: string,
+  startDate: LocalDate,
+  endDate?: LocalDate,
+): Generator<ScheduledDose> {
+  const added = { date: history.medication.addedDate, time: history.medication.addedTime };
+  const firstDate = startDate > added.date ? startDate : added.date;
+  const lastDate = endDate ?? getFinalDate(history) ?? addDays(startDate, LOOKAHEAD_DAY_COUNT);
+  for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) {
+    for (const dose of listPrescribedDoses(history, date, timeZone)) {
+      const status = findStatusChangeAt(history, dose)?.status ?? 'active';
+      if (status === 'active' && isAtOrBefore(added, dose)) yield dose;
+    }
+  }
+}
+
+export function listScheduledDoses(
+  history: MedicationHistory,
+  { startDate, endDate }: DateRange,
+  timeZone: string,
+): ScheduledDose[] {
+  return [...iterateScheduledDoses(history, timeZone, startDate, endDate)];
+}
+
+/** Returns the mark that decides a dose's state: the first "taken", or else the first skip. */
+export function findDecidingMark(marks: readonly DoseEvent[]): DoseEvent | undefined {
+  return marks.find(({ status }) => status === 'taken') ?? marks[0];
+}
+
+export function getDoseState({ marks, dueAt }: Dose, now: number): DoseState {
+  return findDecidingMark(marks)?.status ?? (now >= dueAt + MISSED_AFTER_MS ? 'missed' : 'due');
+}
+
+export function isMarkedTakenTwice({ marks }: Dose): boolean {
+  return marks.filter(({ status }) => status === 'taken').length > 1;
+}
+
+export function isVomited({ marks }: Dose): boolean {
+  return marks.some((mark) => mark.isVomited);
+}
+
+export function compareMarks(a: DoseEvent, b: DoseEvent): number {
+  return a.actedAt - b.actedAt || (a.id < b.id ? -1 : 1);
+}
+
+function listDoses(
+  history: MedicationHistory,
+  marks: DoseEvent[],
+  range: DateRange,
+  timeZone: string,
+): Dose[] {
+  const doses = new Map<string, Dose>(
+    listScheduledDoses(history, range, timeZone).map((dose) => [
+      getDoseKey(dose),
+      { ...dose, marks: [] },
+    ]),
+  );
+  for (const [key, doseMarks] of groupBy(marks, getMarkKey)) {
+    const mark = findDecidingMark(doseMarks);
+    if (!mark?.scheduledTime) continue;
+    const moment = { date: mark.localDate, time: mark.scheduledTime };
+    doses.set(key, {
+      medication: history.medication,
+      ...moment,
+      dueAt: getDueAt(moment, timeZone),
+      amount: mark.amount,
+      unit: mark.unit,
+      cycleDay: getCycleDayOn(history, moment.date),
+      marks: doseMarks,
+    });
+  }
+  return [...doses.values()];
+}
+
+/** Joins one profile's schedules and marks. Doses of one time keep the order of `histories`. */
+export function buildDoseLog(
+  histories: MedicationHistory[],
+  marks: readonly DoseEvent[],
+  range: DateRange,
+  timeZone: string,
+): DoseLog {
+  const marksInRange = marks
+    .filter(({ localDate }) => localDate >= range.startDate && localDate <= range.endDate)
+    .sort(compareMarks);
+  const marksByMedication = groupBy(marksInRange, (mark) => mark.medicationId);
+  const getMarks = ({ medication }: MedicationHistory): DoseEvent[] =>
+    marksByMedication.get(medication.id) ?? [];
+
+  const doses = histories.flatMap((history) =>
+    listDoses(history, getMarks(history), range, timeZone),
+  );
+  const unscheduledDoses = histories.flatMap((history) =>
+    getMarks(history)
+      .filter(({ scheduledTime }) => scheduledTime === null)
+      .map((mark) => ({
+        medication: history.medication,
+        mark,
+        isExtra: findScheduleOn(history, mark.localDate)?.regimen.type === 'scheduled',
+      })),
+  );
+  return {
+    range,
+    histories,
+    doses: doses.sort((a, b) => a.dueAt - b.dueAt),
+    unscheduledDoses: unscheduledDoses.sort((a, b) => compareMarks(a.mark, b.mark)),
+  };
+}
