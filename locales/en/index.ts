@@ -1,4 +1,5 @@
 import { common, commonErrors } from './common';
+import { medications } from './medications';
 import { onboarding } from './onboarding';
 import { profiles } from './profiles';
 import { settings } from './settings';
@@ -6,6 +7,7 @@ import { trackers } from './trackers';
 
 export const english = {
   ...common,
+  ...medications,
   ...onboarding,
   ...profiles,
   ...settings,
