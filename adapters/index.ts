@@ -1,6 +1,8 @@
 import { expoClipboard, type Clipboard } from './clipboard';
 import { expoClock, type Clock } from './clock';
 import { expoDateTimePicker, type DateTimePicker } from './dateTimePicker';
+import { expoDevice, type Device } from './device';
+import { expoFiles, type Files } from './files';
 import { expoHaptics, type Haptics } from './haptics';
 import { expoLifecycle, type Lifecycle } from './lifecycle';
 import { createExpoNetwork, type Network } from './network';
@@ -12,6 +14,8 @@ import { expoSqlite, type Sqlite } from './sqlite';
 /** The phone capabilities that services use. */
 export interface ServiceAdapters {
   clock: Clock;
+  device: Device;
+  files: Files;
   lifecycle: Lifecycle;
   network: Network;
   secureStorage: SecureStorage;
@@ -30,6 +34,8 @@ export interface Adapters extends ServiceAdapters {
 export function createExpoAdapters(): Adapters {
   return {
     clock: expoClock,
+    device: expoDevice,
+    files: expoFiles,
     lifecycle: expoLifecycle,
     network: createExpoNetwork(),
     secureStorage: expoSecureStorage,

@@ -3,6 +3,7 @@ import type { Network } from '@/adapters/network';
 import type { Printer } from '@/adapters/printer';
 import type { SecureStorage } from '@/adapters/secureStorage';
 
+import { browserFiles } from './browserFiles';
 import { BrowserPicker } from './BrowserPicker';
 
 const secureStorage: SecureStorage = {
@@ -33,6 +34,7 @@ const printer: Printer = {
 export function createBrowserAdapters(): Adapters {
   return {
     ...createExpoAdapters(),
+    files: browserFiles,
     secureStorage,
     network,
     printer,

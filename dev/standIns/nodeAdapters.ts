@@ -8,6 +8,8 @@ import type { Clock } from '@/adapters/clock';
 import type { Sqlite } from '@/adapters/sqlite';
 import { createEmitter, createObservable } from '@/utils/observable';
 
+import { FakeFiles } from './fakeFiles';
+
 /** Runs on the system's time until `setTime` shifts it. */
 export class FakeClock implements Clock {
   private offsetMs = 0;
@@ -39,6 +41,7 @@ function createNodeSqlite(directory: string): Sqlite {
 
 export interface NodeAdapters extends ServiceAdapters {
   clock: FakeClock;
+  files: FakeFiles;
   /** Holds the SQLite files. The caller removes it. */
   directory: string;
   secureItems: Map<string, string>;
@@ -58,6 +61,8 @@ export function createNodeAdapters(timeZone: string): NodeAdapters {
     setConnected: isConnected.setValue,
     enterForeground: foreground.emit,
     clock: new FakeClock(timeZone),
+    device: { modelName: 'Test phone', appVersion: '0.0.0' },
+    files: new FakeFiles(),
     lifecycle: { subscribeToForeground: foreground.subscribe },
     network: {
       subscribe(listener) {
