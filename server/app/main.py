@@ -15,6 +15,7 @@ from app.context import AppContext
 from app.database import Database
 from app.errors import InvalidRequestError, describe_errors, install_error_handlers
 from app.mail import Mailer
+from app.members.router import router as members_router
 from app.push import jobs as push_jobs
 from app.push.router import router as push_router
 from app.push_gateway import PushGateway
@@ -26,7 +27,7 @@ from app.web.pages import static_files
 MAX_BODY_BYTES = 8 * 1024 * 1024
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
 
-ROUTERS = [health.router, auth_router, records_router, push_router, sync_router]
+ROUTERS = [health.router, auth_router, records_router, push_router, members_router, sync_router]
 JOBS = [*auth_jobs.JOBS, *push_jobs.JOBS]
 
 
