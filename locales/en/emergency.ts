@@ -1,0 +1,168 @@
+export const emergency = {
+  emergencyCard: {
+    title: 'Emergency card',
+    ofProfile: 'Emergency card for {{name}}',
+    noPatientMessage: 'Add a profile with the role Patient, and their emergency card appears here.',
+    diagnosis: 'Duchenne muscular dystrophy',
+    born: 'Born {{year}}',
+    weight: 'Weight',
+    weightOn: '{{weight}} on {{date}}',
+    allergies: 'Allergies',
+    noKnownAllergies: 'None known',
+    notRecorded: 'Not recorded',
+    otherConditions: 'Other conditions',
+    mobility: 'Mobility',
+    ventilation: 'Breathing support',
+    forStaff: 'For emergency staff',
+    medicines: 'Current medicines',
+    noMedicines: 'None recorded in the app',
+    pausedSince: 'Paused since {{date}}',
+    conflictingSchedule: 'Two phones hold different schedules for this. Check it with the family.',
+    noPlan: 'None written. Ask the care team.',
+    sources: 'Sources',
+    disclaimer:
+      'The warnings are general guidance about Duchenne. Everything else was entered by the family.',
+    setUp: 'Set up the card',
+    notSetUp: 'Allergies and contacts are missing until you set it up.',
+    edit: 'Edit the card',
+    share: 'Share as PDF',
+    steroidsChanged: 'Steroids have changed since you last confirmed them.',
+    review: 'Check the card',
+    printed: 'True as of {{time}}. Medicines and doses may have changed since.',
+  },
+  // Medical text. docs/emergency-card.md lists it for a clinician's review.
+  emergencyWarnings: {
+    steroids: {
+      current: {
+        title: 'Depends on steroids',
+        text: 'Risk of adrenal crisis. Never stop them suddenly. Vomiting, severe illness, injury or surgery may need stress dosing.',
+      },
+      recent: {
+        title: 'Steroids in the past year',
+        text: 'Adrenal crisis is still a risk. Vomiting, severe illness, injury or surgery may need stress dosing.',
+      },
+      unconfirmed: {
+        title: 'Ask about steroids',
+        text: 'Most people with Duchenne take them and risk an adrenal crisis. The family has not yet confirmed this here.',
+      },
+    },
+    oxygen: {
+      title: 'Give oxygen with CO₂ monitoring',
+      text: 'Watch carbon dioxide whenever oxygen is given. Breathing support may be needed.',
+    },
+    anaesthesia: {
+      title: 'No succinylcholine (suxamethonium)',
+      text: 'Avoid inhaled anaesthetics too.',
+    },
+    fracture: {
+      title: 'After a fall: think of fat embolism',
+      text: 'Confusion or breathlessness after a fall or fracture is an emergency. Involve the neuromuscular team in fracture care.',
+    },
+    bloodTests: {
+      title: 'ALT and AST are usually high',
+      text: 'Raised levels are the baseline in Duchenne.',
+    },
+  },
+  steroidStatus: {
+    lastDose: 'Last recorded dose',
+    noDose: '{{name}}: no dose recorded',
+    dose: '{{name}} {{amount}}',
+    hoursAgo_zero: 'under an hour ago',
+    hoursAgo_one: '{{count}} hour ago',
+    hoursAgo_other: '{{count}} hours ago',
+    cycleDay: 'Cycle at that dose: {{cycleDay}}',
+    cycleToday: 'Cycle today: {{cycleDay}}',
+    vomited: 'This dose was vomited',
+    notVomited: 'No vomiting recorded',
+    stopped: '{{name}} stopped on {{date}}',
+    confirmedCurrent: 'The family confirmed steroid use on {{date}}.',
+    confirmedStopped: 'The family says that steroids stopped on {{date}}.',
+    confirmedNone: 'None in the past year, confirmed on {{date}}',
+    none: 'None in the past year',
+    label: 'Steroids',
+    lastSynced:
+      'This phone last synced: {{time}}. A dose recorded on another phone since then is not shown.',
+  },
+  cardForm: {
+    title: 'Edit emergency card',
+    saved: 'Emergency card saved',
+    finish: 'Save the card',
+    hasErrors: 'Please check the marked fields above.',
+    about: {
+      title: 'Who is the card for?',
+      message: 'Emergency staff read {{name}}’s card when there is no time to explain.',
+      fullName: 'Full name',
+      otherConditions: 'Other conditions (optional)',
+      otherConditionsHint: 'Besides Duchenne, such as a heart condition or autism.',
+    },
+    steroids: {
+      title: 'Does {{name}} take steroids?',
+      label: 'Steroids',
+      message:
+        'The card warns about steroids while they are taken, and for a year after they stop.',
+      current: 'Yes, takes steroids now',
+      stopped: 'Stopped in the past year',
+      none: 'No, not in the past year',
+      stopDate: 'Last day of steroids',
+      required: 'Please confirm this. It decides the most important warning.',
+      listedCurrent:
+        'The medicine list has {{names}}, so the card shows the steroid warning. If that is wrong, change the medicine list.',
+      listedRecent:
+        'The medicine list had {{names}} in the past year, so the card still shows a steroid warning.',
+      notListed: 'Add the steroid to Medications too, so that the card can show the last dose.',
+    },
+    needs: {
+      title: 'Allergies and support',
+      message: 'What should someone who has never met {{name}} know?',
+      allergies: 'Allergies',
+      noKnownAllergies: 'No known allergies',
+      mobility: 'Mobility (optional)',
+      mobilityHint: 'Walking, wheelchair, and how to lift or move safely.',
+      ventilation: 'Breathing support (optional)',
+      ventilationHint: 'Ventilator or cough assist, with its settings.',
+    },
+    help: {
+      title: 'Contacts and sick-day plan',
+      message: 'Who should be called for {{name}}? You can add these later too.',
+    },
+  },
+  contacts: {
+    title: 'Contacts',
+    tapToCall: 'Tap to call',
+    call: 'Call {{description}}',
+    callFailed: 'The call did not start. The number is {{phoneNumber}}.',
+    add: 'Add a contact',
+    edit: 'Edit contact',
+    name: 'Name',
+    relationship: 'Who they are (optional)',
+    relationshipHint: 'Such as mother, or neuromuscular team.',
+    phoneNumber: 'Phone number',
+    phoneNumberHint: 'With the country code, it also works abroad.',
+    invalid: 'Enter one phone number, without letters.',
+    save: 'Save contact',
+    saved: 'Contact saved',
+    delete: 'Delete contact',
+    deleted: 'Contact deleted',
+  },
+  sickDayPlan: {
+    title: 'Sick-day plan',
+    caption: 'Your clinic’s plan',
+    emptyTitle: 'Call the care team now',
+    emptyMessage:
+      'No sick-day plan is saved for {{name}}. If a steroid dose was vomited or cannot be taken, ask the care team or their out-of-hours number what to do.',
+    urgentTitle: 'When to call an ambulance',
+    urgentMessage:
+      'Call your emergency number if {{name}} keeps vomiting and cannot take steroids, is very drowsy or confused, or seems seriously ill. Without steroids, an adrenal crisis can be life-threatening.',
+    write: 'Write the plan',
+    edit: 'Edit the plan',
+    fieldLabel: 'What your clinic told you to do',
+    fieldHint:
+      'Copy their instructions for vomiting, fever and injury exactly. Alongside never suggests a dose.',
+    save: 'Save plan',
+    saved: 'Sick-day plan saved',
+  },
+};
+
+export const emergencyErrors = {
+  too_many_contacts: 'The card has room for six contacts. Delete one first.',
+};
