@@ -2,6 +2,7 @@ import { expoClipboard, type Clipboard } from './clipboard';
 import { expoClock, type Clock } from './clock';
 import { expoDateTimePicker, type DateTimePicker } from './dateTimePicker';
 import { expoDevice, type Device } from './device';
+import { expoDialer, type Dialer } from './dialer';
 import { expoFiles, type Files } from './files';
 import { expoHaptics, type Haptics } from './haptics';
 import { expoLifecycle, type Lifecycle } from './lifecycle';
@@ -26,6 +27,7 @@ export interface ServiceAdapters {
 export interface Adapters extends ServiceAdapters {
   clipboard: Clipboard;
   dateTimePicker: DateTimePicker;
+  dialer: Dialer;
   haptics: Haptics;
   printer: Printer;
   screenCapture: ScreenCapture;
@@ -43,6 +45,7 @@ export function createExpoAdapters(): Adapters {
 
     clipboard: expoClipboard,
     dateTimePicker: expoDateTimePicker,
+    dialer: expoDialer,
     haptics: expoHaptics,
     printer: expoPrinter,
     screenCapture: expoScreenCapture,

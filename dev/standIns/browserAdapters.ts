@@ -3,6 +3,7 @@ import type { Network } from '@/adapters/network';
 import type { Printer } from '@/adapters/printer';
 import type { SecureStorage } from '@/adapters/secureStorage';
 
+import { browserDialer } from './browserDialer';
 import { browserFiles } from './browserFiles';
 import { BrowserPicker } from './BrowserPicker';
 
@@ -34,6 +35,7 @@ const printer: Printer = {
 export function createBrowserAdapters(): Adapters {
   return {
     ...createExpoAdapters(),
+    dialer: browserDialer,
     files: browserFiles,
     secureStorage,
     network,

@@ -1,4 +1,5 @@
 import { common, commonErrors } from './common';
+import { emergency, emergencyErrors } from './emergency';
 import { medications } from './medications';
 import { onboarding } from './onboarding';
 import { profiles } from './profiles';
@@ -7,10 +8,11 @@ import { trackers } from './trackers';
 
 export const english = {
   ...common,
+  ...emergency,
   ...medications,
   ...onboarding,
   ...profiles,
   ...settings,
   ...trackers,
-  errors: { ...commonErrors },
+  errors: { ...commonErrors, ...emergencyErrors },
 };
