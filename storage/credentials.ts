@@ -2,6 +2,7 @@ import type { SecureStorage } from '@/adapters/secureStorage';
 import type { Tokens } from '@/api/authorizedClient';
 
 export interface AccountIdentity {
+  /** Names the account's storage on this phone. It is the server's id at the first sign-in. */
   id: string;
   email: string;
 }
@@ -11,6 +12,8 @@ export interface StoredKey {
   entropy: string;
   wrappedDataKey: string;
   keyVersion: number;
+  /** Whether the last sign-in found that the server has another key, or none. */
+  isRejected?: boolean;
 }
 
 export interface SecureItem<Value> {

@@ -1,184 +1,99 @@
-import { Mutex } from 'async-mutex';
 import { jwtDecode } from 'jwt-decode';
 
 import type { ServiceAdapters } from '@/adapters';
-import { createAuthorizedClient, type SessionEndCode, type Tokens } from '@/api/authorizedClient';
 import { sendRequest } from '@/api/client';
-import { AppError, hasErrorCode } from '@/api/errors';
-import { decodeBase64, encodeBase64 } from '@/crypto/encoding';
-import { generateEntropy } from '@/crypto/recoveryPhrase';
-import { createCredentials, type AccountIdentity, type StoredKey } from '@/storage/credentials';
-import { getDatabaseFileName } from '@/storage/database';
-import { createObservable, type Observable } from '@/utils/observable';
+import { hasErrorCode } from '@/api/errors';
+import type { Observable } from '@/utils/observable';
 
-import { openAccount, type Account } from './account';
-import { recoverKey, registerKey } from './accountKey';
+import { getKeyCheck } from './accountKey';
+import { createKeyService, ensureDraftEntropy, type KeyService } from './keyService';
+import { createSessionStore, type SessionState } from './sessionStore';
+
+export type { SessionState };
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
+const MAX_DEVICE_NAME_LENGTH = 60;
 
-export type SessionState =
-  | { status: 'loading' }
-  /** The secure store or the database could not be read. Nothing has been changed. */
-  | { status: 'unavailable' }
-  | { status: 'signedOut' }
-  | { status: 'needsKeySetup'; email: string; entropy: Uint8Array }
-  | { status: 'needsKeyRestore'; email: string }
-  /** An expired session keeps working offline, and syncs again after a new sign-in. */
-  | { status: 'ready'; account: Account; isExpired: boolean };
-
-export interface SessionService {
+export interface SessionService extends KeyService {
   state: Observable<SessionState>;
   /** Resumes the stored session. It needs no network. */
   start(): Promise<void>;
   requestCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
-  /** Registers the key of the `needsKeySetup` state. */
-  confirmKey(): Promise<void>;
-  restoreKey(phrase: string): Promise<void>;
+  /** Redeems a fresh code for the signed-in address. It also renews an expired session. */
+  reauthenticate(code: string): Promise<void>;
   /** Erases the account's data, pending writes and key from this phone. */
   signOut(): Promise<void>;
+  /** Deletes the account on the server, then on this phone. It needs re-authentication. */
+  deleteAccount(): Promise<void>;
   stop(): Promise<void>;
 }
 
 export function createSessionService(adapters: ServiceAdapters, apiUrl: string): SessionService {
-  const credentials = createCredentials(adapters.secureStorage);
-  const state = createObservable<SessionState>({ status: 'loading' });
-  const transitionMutex = new Mutex();
-  let identity: AccountIdentity | null = null;
-  let account: Account | null = null;
+  const store = createSessionStore(adapters, apiUrl);
+  const { api, credentials, runTransition } = store;
 
-  const api = createAuthorizedClient({
-    apiUrl,
-    saveTokens,
-    onSessionEnd: (code) => void runTransition(() => endSession(code)).catch(reportUnavailable),
-  });
-
-  function requireIdentity(): AccountIdentity {
-    if (!identity) throw new AppError('session_expired');
-    return identity;
-  }
-
-  function saveTokens(tokens: Tokens | null): Promise<void> {
-    return credentials.session.write({ ...requireIdentity(), tokens });
-  }
-
-  function reportUnavailable(): void {
-    state.setValue({ status: 'unavailable' });
-  }
-
-  async function closeAccount(): Promise<void> {
-    const openedAccount = account;
-    if (!openedAccount) return;
-    account = null;
-    state.setValue({ status: 'loading' });
-    await openedAccount.close();
-  }
-
-  async function resolveState(): Promise<SessionState> {
-    if (!identity) return { status: 'signedOut' };
-    const isExpired = api.getAccessToken() === null;
-    const storedKey = await credentials.getKeyItem(identity.id).read();
-    if (storedKey) {
-      account ??= await openAccount({ identity, storedKey, api, adapters });
-      return { status: 'ready', account, isExpired };
-    }
-    if (isExpired) return { status: 'signedOut' };
-    const draftEntropy = await credentials.getDraftEntropyItem(identity.id).read();
-    return draftEntropy
-      ? { status: 'needsKeySetup', email: identity.email, entropy: decodeBase64(draftEntropy) }
-      : { status: 'needsKeyRestore', email: identity.email };
-  }
-
-  /** Runs `changeCredentials`, then derives the state from what is stored. */
-  function runTransition(changeCredentials: () => Promise<void>): Promise<void> {
-    return transitionMutex.runExclusive(async () => {
-      await changeCredentials();
-      state.setValue(await resolveState().catch(() => ({ status: 'unavailable' }) as const));
-    });
-  }
-
-  async function loadSession(): Promise<void> {
-    const stored = await credentials.session.read();
-    identity = stored && { id: stored.id, email: stored.email };
-    api.setTokens(stored?.tokens ?? null);
-  }
-
-  async function eraseAccount(): Promise<void> {
-    const { id } = requireIdentity();
-    api.setTokens(null);
-    const erasedAccount = account;
-    if (erasedAccount) {
-      await closeAccount();
-      await erasedAccount.eraseDeviceData();
-      await adapters.sqlite.deleteDatabase(getDatabaseFileName(id));
-    }
-    await credentials.getKeyItem(id).remove();
-    await credentials.getDraftEntropyItem(id).remove();
-    await credentials.session.remove();
-    identity = null;
-  }
-
-  function endSession(code: SessionEndCode): Promise<void> {
-    return code === 'session_revoked' ? eraseAccount() : saveTokens(null);
-  }
-
-  async function saveKey(storedKey: StoredKey): Promise<void> {
-    const { id } = requireIdentity();
-    await closeAccount();
-    await credentials.getKeyItem(id).write(storedKey);
-    await credentials.getDraftEntropyItem(id).remove();
+  /** Prepares a new key if the server has none, and flags a stored key that is not the server's. */
+  async function reconcileKey(accountId: string, serverKeyCheck: string | null): Promise<void> {
+    const draftItem = credentials.getDraftEntropyItem(accountId);
+    await (serverKeyCheck ? draftItem.remove() : ensureDraftEntropy(draftItem));
+    const keyItem = credentials.getKeyItem(accountId);
+    const storedKey = await keyItem.read();
+    if (!storedKey) return;
+    await keyItem.write({ ...storedKey, isRejected: getKeyCheck(storedKey) !== serverKeyCheck });
   }
 
   async function signIn(email: string, code: string): Promise<void> {
-    const { hasKey, ...tokens } = await sendRequest(apiUrl, (client) =>
-      client.POST('/auth/verify', { body: { email, code } }),
+    const deviceName = adapters.device.modelName?.slice(0, MAX_DEVICE_NAME_LENGTH) || null;
+    const { keyCheck, ...tokens } = await sendRequest(apiUrl, (client) =>
+      client.POST('/auth/verify', { body: { email, code, deviceName } }),
     );
-    const { sub: id } = jwtDecode<{ sub: string }>(tokens.accessToken);
     await runTransition(async () => {
-      if (id !== identity?.id) await closeAccount();
-      const draftEntropy = credentials.getDraftEntropyItem(id);
-      if (hasKey) await draftEntropy.remove();
-      else if (!(await draftEntropy.read()))
-        await draftEntropy.write(encodeBase64(generateEntropy()));
+      const previous = store.getIdentity();
+      // The same address has a new id if the server was restored from before the account existed.
+      // Keeping the local id keeps the phone's data, which may be the only copy.
+      const id =
+        previous?.email === email
+          ? previous.id
+          : jwtDecode<{ sub: string }>(tokens.accessToken).sub;
+      if (id !== previous?.id) await store.closeAccount();
+      await reconcileKey(id, keyCheck);
       await credentials.session.write({ id, email, tokens });
-      await loadSession();
-      account?.resume();
+      await store.loadSession();
+      store.getAccount()?.resume();
     });
   }
 
-  async function confirmKey(): Promise<void> {
-    const current = state.getValue();
-    if (current.status !== 'needsKeySetup') return;
-    try {
-      const storedKey = await registerKey(api, current.entropy);
-      await runTransition(() => saveKey(storedKey));
-    } catch (error) {
-      if (hasErrorCode(error, 'key_already_registered')) {
-        await runTransition(() => credentials.getDraftEntropyItem(requireIdentity().id).remove());
-      }
-      throw error;
-    }
-  }
-
   return {
-    state,
-    start: () => runTransition(loadSession).catch(reportUnavailable),
+    ...createKeyService(store),
+    state: store.state,
+    async start() {
+      void adapters.files.removeTemporaryFiles().catch(() => undefined);
+      await store.start();
+    },
     async requestCode(email) {
       await sendRequest(apiUrl, (client) => client.POST('/auth/request-code', { body: { email } }));
     },
     signIn,
-    confirmKey,
-    async restoreKey(phrase) {
-      const storedKey = await recoverKey(api, phrase);
-      await runTransition(() => saveKey(storedKey));
+    async reauthenticate(code) {
+      try {
+        await api.sendRequest((client) => client.POST('/auth/reauthenticate', { body: { code } }));
+      } catch (error) {
+        if (!hasErrorCode(error, 'session_expired')) throw error;
+        await signIn(store.requireIdentity().email, code);
+      }
     },
     async signOut() {
       // Signing out works offline too; the server's session then expires unused.
       await api
         .sendRequest((client) => client.POST('/auth/sign-out'), { timeoutMs: SIGN_OUT_TIMEOUT_MS })
         .catch(() => undefined);
-      await runTransition(async () => (identity ? eraseAccount() : undefined));
+      await runTransition(store.eraseAccount);
     },
-    stop: () => transitionMutex.runExclusive(closeAccount),
+    async deleteAccount() {
+      await api.sendRequest((client) => client.DELETE('/account'));
+      await runTransition(store.eraseAccount);
+    },
+    stop: store.stop,
   };
 }

@@ -18,6 +18,7 @@ class Account(Base):
     key_version: Mapped[int] = mapped_column(default=1)
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
     stored_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
+    deletion_requested_at: Mapped[datetime | None]
 
 
 class Profile(Base):

@@ -1,7 +1,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,10 +14,14 @@ def format_account_room(account_id: UUID) -> str:
 
 
 async def get_or_create_account(session: AsyncSession, email: str, now: datetime) -> Account:
-    await session.execute(
-        insert(Account).values(email=email, created_at=now).on_conflict_do_nothing()
+    """Return the account, locked until commit, so that a deletion cannot miss a new session."""
+    accounts = await session.scalars(
+        insert(Account)
+        .values(email=email, created_at=now)
+        .on_conflict_do_update(index_elements=[Account.email], set_={"revision": Account.revision})
+        .returning(Account)
     )
-    return (await session.scalars(select(Account).where(Account.email == email))).one()
+    return accounts.one()
 
 
 async def lock_account(session: AsyncSession, account_id: UUID) -> Account:

@@ -20,3 +20,17 @@ class SessionExpiredError(ApiError):
 
     status_code = 401
     code = "session_expired"
+
+
+class SessionRevokedError(ApiError):
+    """The device was signed out remotely, or the account was deleted."""
+
+    status_code = 401
+    code = "session_revoked"
+
+
+class ReauthenticationRequiredError(ApiError):
+    """The device has not redeemed a sign-in code in the last 5 minutes."""
+
+    status_code = 403
+    code = "reauthentication_required"

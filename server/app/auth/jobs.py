@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.auth.models import DeviceSession, SignInCode
+from app.auth.models import DeviceSession, DeviceSocket, SignInCode
 from app.context import AppContext
 from app.rate_limits import delete_expired_counters
 from app.scheduler import Job
@@ -12,6 +12,7 @@ from app.scheduler import Job
 async def delete_expired_credentials(session: AsyncSession, context: AppContext) -> None:
     now = context.clock()
     await session.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
+    await session.execute(delete(DeviceSocket).where(DeviceSocket.expires_at <= now))
     await session.execute(delete(DeviceSession).where(DeviceSession.expires_at <= now))
 
 

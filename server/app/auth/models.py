@@ -25,3 +25,26 @@ class DeviceSession(Base):
     previous_refresh_token_hash: Mapped[str | None] = mapped_column(unique=True)
     authenticated_at: Mapped[datetime]
     expires_at: Mapped[datetime]
+    device_name: Mapped[str | None]
+    created_at: Mapped[datetime]
+    last_active_at: Mapped[datetime]
+
+
+class DeviceSocket(Base):
+    """Lets any worker disconnect a session's sockets. The row lasts as long as the token does."""
+
+    __tablename__ = "device_sockets"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    device_session_id: Mapped[UUID] = mapped_column(
+        ForeignKey(DeviceSession.id, ondelete="CASCADE"), index=True
+    )
+    expires_at: Mapped[datetime]
+
+
+class RevokedToken(Base):
+    """A refresh token whose phone must erase itself. It outlives the account, so it names none."""
+
+    __tablename__ = "revoked_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)

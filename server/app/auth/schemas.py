@@ -1,7 +1,9 @@
 import unicodedata
+from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
-from pydantic import AfterValidator, BeforeValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
 from app.schemas import Schema
 
@@ -14,6 +16,7 @@ def normalize_code(value: object) -> object:
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 Code = Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$"), BeforeValidator(normalize_code)]
+DeviceName = Annotated[str, StringConstraints(max_length=60, pattern=r"^\P{Cc}+$")]
 
 
 class CodeRequest(Schema):
@@ -22,6 +25,11 @@ class CodeRequest(Schema):
 
 class CodeVerification(Schema):
     email: Email
+    code: Code
+    device_name: DeviceName | None = None
+
+
+class Reauthentication(Schema):
     code: Code
 
 
@@ -35,4 +43,16 @@ class Tokens(Schema):
 
 
 class SignInResult(Tokens):
-    has_key: bool
+    key_check: str | None = Field(description="Null while the account has no key")
+
+
+class Device(Schema):
+    id: UUID
+    name: str | None
+    signed_in_at: datetime
+    last_active_at: datetime = Field(description="The last sign-in or token refresh")
+    is_current: bool
+
+
+class DeviceList(Schema):
+    devices: list[Device]

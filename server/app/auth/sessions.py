@@ -4,15 +4,15 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.service import get_or_create_account
-from app.auth.errors import InvalidTokenError, SessionExpiredError
-from app.auth.models import DeviceSession
+from app.auth.devices import make_room_for_device
+from app.auth.errors import InvalidTokenError, SessionExpiredError, SessionRevokedError
+from app.auth.models import DeviceSession, RevokedToken
 from app.auth.schemas import SignInResult, Tokens
 from app.context import AppContext
-from app.database import run_after_commit
 
 SESSION_IDLE_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
@@ -47,21 +47,25 @@ def issue_tokens(context: AppContext, device_session: DeviceSession, refresh_tok
 
 
 async def create_device_session(
-    session: AsyncSession, context: AppContext, email: str
+    session: AsyncSession, context: AppContext, email: str, device_name: str | None = None
 ) -> SignInResult:
     now = context.clock()
     account = await get_or_create_account(session, email, now)
+    await make_room_for_device(session, context, account.id)
     refresh_token = secrets.token_hex(32)
     device_session = DeviceSession(
         account_id=account.id,
         refresh_token_hash=context.compute_hmac("refresh-token", refresh_token),
+        device_name=device_name,
+        created_at=now,
+        last_active_at=now,
         authenticated_at=now,
         expires_at=now + SESSION_IDLE_LIFETIME,
     )
     session.add(device_session)
     await session.flush()
     tokens = issue_tokens(context, device_session, refresh_token)
-    return SignInResult(**tokens.model_dump(), has_key=account.key_check is not None)
+    return SignInResult(**tokens.model_dump(), key_check=account.key_check)
 
 
 async def rotate_refresh_token(
@@ -86,10 +90,12 @@ async def rotate_refresh_token(
         .with_for_update()
     )
     if device_session is None:
-        raise SessionExpiredError
+        is_revoked = await session.get(RevokedToken, token_hash) is not None
+        raise SessionRevokedError if is_revoked else SessionExpiredError
     successor = context.compute_hmac("refresh-token-successor", refresh_token)
     device_session.previous_refresh_token_hash = token_hash
     device_session.refresh_token_hash = context.compute_hmac("refresh-token", successor)
+    device_session.last_active_at = now
     device_session.expires_at = now + SESSION_IDLE_LIFETIME
     return issue_tokens(context, device_session, successor)
 
@@ -115,17 +121,3 @@ async def authenticate_access_token(
     if device_session is None:
         raise InvalidTokenError
     return Principal(device_session.account_id, device_session.id, expires_at)
-
-
-async def end_device_session(
-    session: AsyncSession, context: AppContext, device_session_id: UUID
-) -> None:
-    await session.execute(delete(DeviceSession).where(DeviceSession.id == device_session_id))
-
-    async def disconnect_sockets() -> None:
-        server = context.socket_server
-        room = format_device_room(device_session_id)
-        for socket_id, _ in list(server.manager.get_participants("/", room)):
-            await server.disconnect(socket_id)
-
-    run_after_commit(session, disconnect_sockets)

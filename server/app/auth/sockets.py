@@ -2,9 +2,11 @@ import asyncio
 from typing import Any
 
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
+from sqlalchemy.exc import IntegrityError
 
 from app.accounts.service import format_account_room
 from app.auth.errors import InvalidTokenError
+from app.auth.models import DeviceSocket
 from app.auth.sessions import Principal, authenticate_access_token, format_device_room
 from app.context import AppContext
 
@@ -24,8 +26,16 @@ def register_connection_handlers(context: AppContext) -> None:
         try:
             async with context.database.open_transaction() as session:
                 principal = await authenticate_access_token(session, context, str(token))
-        except InvalidTokenError as error:
-            raise HandshakeRefusedError(error.code) from None
+                session.add(
+                    DeviceSocket(
+                        id=socket_id,
+                        device_session_id=principal.device_session_id,
+                        expires_at=principal.token_expires_at,
+                    )
+                )
+        # The insert fails if the session was ended after the token was checked.
+        except (InvalidTokenError, IntegrityError):
+            raise HandshakeRefusedError(InvalidTokenError.code) from None
         await server.save_session(socket_id, {"principal": principal})
         await server.enter_room(socket_id, format_account_room(principal.account_id))
         await server.enter_room(socket_id, format_device_room(principal.device_session_id))

@@ -5,12 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.accounts.models import Account
 from app.accounts.service import lock_account
 from app.records.errors import KeyAlreadyRegisteredError
-from app.records.schemas import AccountKey, KeyRegistration
+from app.records.schemas import AccountKey, AccountKeyStatus, KeyRegistration
 
 
-async def find_account_key(session: AsyncSession, account_id: UUID) -> AccountKey | None:
+async def read_key_status(session: AsyncSession, account_id: UUID) -> AccountKeyStatus:
     account = await session.get_one(Account, account_id)
-    return AccountKey.model_validate(account) if account.key_check else None
+    key = AccountKey.model_validate(account) if account.key_check else None
+    return AccountKeyStatus(key=key, key_version=account.key_version)
 
 
 async def register_account_key(

@@ -1,0 +1,8 @@
+{% extends "base.html" %}
+{% block title %}Delete your account{% endblock %}
+{% block content %}
+{% block step %}{% endblock %}
+{% if operator_email %}
+<p class="small">Need help? Write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>.</p>
+{% endif %}
+{% endblock %}

@@ -1,0 +1,44 @@
+from tests.helpers import build_entry, create_profile, sign_in, upload_records, wait_until
+from tests.session_helpers import FAMILY_EMAIL, get_refresh_error
+
+
+async def test_every_device_is_told_that_it_is_revoked(app, family):
+    second_phone = await sign_in(app, FAMILY_EMAIL)
+
+    await family.delete("/account")
+
+    errors = [await get_refresh_error(phone) for phone in (family, second_phone)]
+    assert errors == ["session_revoked"] * 2
+
+
+async def test_sockets_are_disconnected(connect_socket, family):
+    socket = await connect_socket(family.tokens["accessToken"])
+
+    await family.delete("/account")
+
+    await wait_until(lambda: not socket.connected)
+
+
+async def test_profiles_and_records_go_before_the_job_runs(family, connection):
+    await upload_records(family, build_entry((await create_profile(family))["id"]))
+
+    await family.delete("/account")
+
+    query = "SELECT (SELECT count(*) FROM profiles), (SELECT count(*) FROM records)"
+    assert connection.execute(query).fetchone() == (0, 0)
+
+
+async def test_address_starts_a_new_account_at_once(app, family, connection):
+    await family.delete("/account")
+
+    client = await sign_in(app, FAMILY_EMAIL)
+
+    assert client.tokens["keyCheck"] is None
+    assert connection.execute("SELECT count(*) FROM accounts").fetchone() == (2,)
+
+
+async def test_placeholder_address_of_a_deleted_account_cannot_sign_in(family, client, connection):
+    await family.delete("/account")
+    [email] = connection.execute("SELECT email FROM accounts").fetchone()
+
+    assert (await client.post("/auth/request-code", json={"email": email})).status_code == 422
