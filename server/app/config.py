@@ -1,4 +1,4 @@
-from pydantic import SecretStr, field_validator
+from pydantic import EmailStr, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -17,6 +17,8 @@ class Settings(DatabaseSettings):
     redis_url: str | None = None
     access_token_lifetime_seconds: int = 900
     code_requests_per_ip_per_hour: int = 100
+    operator_name: str | None = None
+    operator_email: EmailStr | None = None
 
     @field_validator("secret_key")
     @classmethod

@@ -5,7 +5,7 @@ import socketio
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
-from app import health
+from app import health, operator_contact
 from app.auth import jobs as auth_jobs
 from app.auth.router import router as auth_router
 from app.auth.sockets import register_connection_handlers
@@ -13,6 +13,9 @@ from app.clock import Clock
 from app.config import Settings
 from app.context import AppContext
 from app.database import Database
+from app.erasure import jobs as erasure_jobs
+from app.erasure.pages import router as deletion_page_router
+from app.erasure.router import router as erasure_router
 from app.errors import InvalidRequestError, describe_errors, install_error_handlers
 from app.mail import Mailer
 from app.members.router import router as members_router
@@ -27,8 +30,18 @@ from app.web.pages import static_files
 MAX_BODY_BYTES = 8 * 1024 * 1024
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
 
-ROUTERS = [health.router, auth_router, records_router, push_router, members_router, sync_router]
-JOBS = [*auth_jobs.JOBS, *push_jobs.JOBS]
+ROUTERS = [
+    health.router,
+    operator_contact.router,
+    auth_router,
+    records_router,
+    push_router,
+    members_router,
+    sync_router,
+    erasure_router,
+    deletion_page_router,
+]
+JOBS = [*auth_jobs.JOBS, *push_jobs.JOBS, *erasure_jobs.JOBS]
 
 
 def create_socket_server(redis_url: str | None) -> socketio.AsyncServer:

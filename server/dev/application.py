@@ -19,6 +19,8 @@ def build_development_settings(database_url: str) -> Settings:
         database_url=database_url,
         secret_key=DEVELOPMENT_SECRET_KEY,
         code_requests_per_ip_per_hour=100_000,
+        operator_name="Alongside Foundation",
+        operator_email="help@example.org",
     )
 
 

@@ -6,7 +6,7 @@ from tests.helpers import build_key, build_profile, sign_in
 async def test_new_account_has_no_key(app):
     client = await sign_in(app, "new@example.org")
 
-    assert (await client.get("/account/key")).json() == {"key": None}
+    assert (await client.get("/account/key")).json() == {"key": None, "keyVersion": 1}
 
 
 async def test_only_one_of_two_concurrent_keys_is_registered(app):

@@ -24,7 +24,7 @@ async def submit_wrong_codes(client, code, count):
 async def test_emailed_code_returns_tokens(client, mailer):
     response = await verify_code(client, await request_code(client, mailer, EMAIL))
 
-    assert set(response.json()) == {"accessToken", "refreshToken", "hasKey"}
+    assert set(response.json()) == {"accessToken", "refreshToken", "keyCheck"}
 
 
 async def test_email_case_and_spaces_name_the_same_account(app, connection):

@@ -24,7 +24,7 @@ WRITE_ERRORS = describe_errors(KeyMismatchError, StorageLimitError, RateLimitedE
 
 @router.get("/account/key")
 async def get_account_key(principal: CurrentPrincipal, session: Transaction) -> AccountKeyStatus:
-    return AccountKeyStatus(key=await keys.find_account_key(session, principal.account_id))
+    return await keys.read_key_status(session, principal.account_id)
 
 
 @router.put("/account/key", responses=describe_errors(KeyAlreadyRegisteredError))

@@ -68,3 +68,4 @@ class AccountKey(KeyRegistration):
 
 class AccountKeyStatus(Schema):
     key: AccountKey | None
+    key_version: int = Field(description="Without a key, the version that the next one gets")
