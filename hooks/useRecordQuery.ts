@@ -41,17 +41,26 @@ export function useRecordQuery<Data>(
       );
       if (isCurrent) setResult(next);
     });
-    const unsubscribe = records.subscribe(({ kindNames }) => {
-      if (!kindKey.split(',').some((name) => kindNames.has(name))) return;
+    function reloadNow(): void {
       clearTimeout(reloadTimer);
-      if (navigation.isFocused()) void reload();
-      else reloadTimer = setTimeout(reload, COVERED_RELOAD_DELAY_MS);
-    });
-    void reload();
+      reloadTimer = undefined;
+      void reload();
+    }
+    const subscriptions = [
+      records.subscribe(({ kindNames }) => {
+        if (!kindKey.split(',').some((name) => kindNames.has(name))) return;
+        if (navigation.isFocused()) reloadNow();
+        else reloadTimer ??= setTimeout(reloadNow, COVERED_RELOAD_DELAY_MS);
+      }),
+      navigation.addListener('focus', () => {
+        if (reloadTimer) reloadNow();
+      }),
+    ];
+    reloadNow();
     return () => {
       isCurrent = false;
       clearTimeout(reloadTimer);
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
     };
   }, [records, navigation, load, kindKey, attemptCount]);
 

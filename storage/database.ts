@@ -38,6 +38,8 @@ export async function openDatabase(sqlite: Sqlite, accountId: string): Promise<D
     close: () => mutex.runExclusive(() => connection.close()),
   };
 
+  // A commit then costs one flush instead of three.
+  await connection.executeScript('PRAGMA journal_mode = WAL');
   const [row] = await connection.runQuery<{ user_version: number }>('PRAGMA user_version');
   for (let index = row?.user_version ?? 0; index < MIGRATIONS.length; index++) {
     await database.runTransaction(() =>

@@ -1,6 +1,10 @@
 const MAX_BLOCKING_MS = 30;
 const MAX_BACKOFF_MS = 5 * 60_000;
 
+export function sleep(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
 /** Maps `items`, yielding to the event loop between time slices so that the UI stays responsive. */
 export async function mapInTimeSlices<Item, Result>(
   items: readonly Item[],
@@ -11,7 +15,7 @@ export async function mapInTimeSlices<Item, Result>(
   for (const item of items) {
     results.push(transform(item));
     if (performance.now() - sliceStart > MAX_BLOCKING_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await sleep(0);
       sliceStart = performance.now();
     }
   }

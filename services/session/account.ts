@@ -20,10 +20,10 @@ export interface AccountService {
 
 function startSyncTriggers(core: AccountCore, resume: () => void): Unsubscribe[] {
   const { adapters, connection, records, sync } = core;
-  connection.socket.on('connect', sync.synchronize).on('sync:changed', sync.synchronize);
+  connection.socket.on('connect', sync.synchronize).on('sync:changed', sync.handleRemoteChange);
   return [
     records.subscribe(({ origin }) => {
-      if (origin === 'local') void sync.handleLocalWrite();
+      if (origin === 'local') sync.handleLocalWrite();
     }),
     adapters.lifecycle.subscribeToForeground(resume),
     adapters.network.subscribe((isConnected) => {

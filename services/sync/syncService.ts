@@ -6,12 +6,14 @@ import { MINUTE_MS } from '@/domain/time';
 import type { Database } from '@/storage/database';
 import { readSetting, writeSetting, type Setting } from '@/storage/settings';
 import type { SyncStore } from '@/storage/syncStore';
-import { calculateBackoffMs, coalesceRuns } from '@/utils/async';
+import { calculateBackoffMs, coalesceRuns, sleep } from '@/utils/async';
 import { createObservable, type Observable } from '@/utils/observable';
 
 import { TRANSFER_TIMEOUT_MS, uploadPendingRecords } from './upload';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+/** Lets the screen read and paint a write before the upload takes the database. */
+const UPLOAD_DELAY_MS = 200;
 /** Retrying cannot help with these: the user must sign in or enter the new phrase. */
 const PERMANENT_ERROR_CODES = ['session_expired', 'session_revoked', 'key_version_mismatch'];
 
@@ -47,8 +49,10 @@ export interface SyncService {
   status: Observable<SyncStatus>;
   /** Uploads, then downloads. It never rejects: a failure sets `errorCode` and is retried. */
   synchronize(): Promise<void>;
-  /** Recounts the pending records after a local write, and synchronizes. */
-  handleLocalWrite(): Promise<void>;
+  /** Recounts the pending records and synchronizes, shortly after a local write. */
+  handleLocalWrite(): void;
+  /** Synchronizes, unless this phone already has `revision`, as after its own upload. */
+  handleRemoteChange(change: { revision: number }): Promise<void>;
   addPageHandler(handler: SyncPageHandler): void;
   stop(): void;
 }
@@ -61,12 +65,17 @@ interface SyncServiceOptions {
   keyVersion: number;
 }
 
+function isLastPage(page: Schemas['SyncPage']): boolean {
+  return page.revision >= page.latestRevision;
+}
+
 export async function createSyncService(options: SyncServiceOptions): Promise<SyncService> {
   const { api, database, store, clock, keyVersion } = options;
   const pageHandlers: SyncPageHandler[] = [];
   let checkpoint = await readSetting(database, SYNC_CHECKPOINT);
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let currentRun = Promise.resolve();
   let isStopped = false;
 
   const status = createObservable<SyncStatus>({
@@ -110,6 +119,7 @@ export async function createSyncService(options: SyncServiceOptions): Promise<Sy
     await saveCheckpoint({
       revision: page.revision,
       syncEpoch: page.syncEpoch,
+      lastSyncedAt: isLastPage(page) ? clock.getNow() : checkpoint.lastSyncedAt,
       unreadableIds: [
         ...checkpoint.unreadableIds.filter((id) => !receivedIds.has(id)),
         ...newUnreadableIds,
@@ -129,7 +139,7 @@ export async function createSyncService(options: SyncServiceOptions): Promise<Sy
         continue;
       }
       await applyPage(page);
-      if (page.revision >= page.latestRevision) return;
+      if (isLastPage(page)) return;
     }
   }
 
@@ -140,12 +150,8 @@ export async function createSyncService(options: SyncServiceOptions): Promise<Sy
       // A full account must still receive what the other phones wrote.
       if (hasErrorCode(error, 'storage_limit_reached')) await downloadChanges();
       throw error;
-    } finally {
-      await updatePendingCount();
     }
     await downloadChanges();
-    await saveCheckpoint({ lastSyncedAt: clock.getNow() });
-    await updatePendingCount();
   }
 
   function scheduleRetry(error: unknown): void {
@@ -155,13 +161,13 @@ export async function createSyncService(options: SyncServiceOptions): Promise<Sy
     retryTimer = setTimeout(synchronize, delayMs);
   }
 
-  const synchronize: () => Promise<void> = coalesceRuns(async () => {
+  async function runSync(): Promise<void> {
     if (isStopped) return;
     clearTimeout(retryTimer);
     updateStatus({ isSyncing: true });
     let errorCode: string | null = null;
     try {
-      await exchangeChanges();
+      await exchangeChanges().finally(updatePendingCount);
       failureCount = 0;
     } catch (error) {
       errorCode = error instanceof AppError ? error.code : 'unexpected';
@@ -173,14 +179,23 @@ export async function createSyncService(options: SyncServiceOptions): Promise<Sy
       lastSyncedAt: checkpoint.lastSyncedAt,
       unreadableCount: checkpoint.unreadableIds.length,
     });
+  }
+
+  const synchronize = coalesceRuns(() => {
+    currentRun = runSync();
+    return currentRun;
   });
 
   return {
     status,
     synchronize,
-    async handleLocalWrite() {
+    handleLocalWrite() {
       // A run in progress may be waiting on the network, so the count cannot wait for the next.
-      await Promise.allSettled([updatePendingCount(), synchronize()]);
+      void Promise.allSettled([updatePendingCount(), sleep(UPLOAD_DELAY_MS).then(synchronize)]);
+    },
+    async handleRemoteChange({ revision }) {
+      await currentRun;
+      if (revision > checkpoint.revision) await synchronize();
     },
     addPageHandler: (handler) => void pageHandlers.push(handler),
     stop() {
