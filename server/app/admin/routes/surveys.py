@@ -1,0 +1,70 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Form, Response
+from pydantic import ValidationError
+
+from app.admin.action_log import log_action
+from app.admin.dependencies import CurrentStaff, RoleRequirement
+from app.admin.forms import FormValues, describe_field_errors
+from app.admin.labels import ActionName
+from app.admin.pages import View, build_redirect
+from app.admin.pagination import PageNumber, load_page
+from app.context import Context, Transaction
+from app.feedback import surveys
+from app.feedback.schemas import InvitationContent
+
+router = APIRouter(prefix="/surveys", dependencies=[Depends(RoleRequirement("editor"))])
+
+
+class InvitationForm(FormValues):
+    title: str = ""
+    description: str = ""
+    url: str = ""
+
+
+@router.get("")
+async def list_invitations(view: View, session: Transaction, page: PageNumber = 1) -> Response:
+    values = {
+        "page": await load_page(session, surveys.select_invitations(), page),
+        "opted_in_count": await surveys.count_opted_in_profiles(session),
+    }
+    return view.render_page("surveys.html", values)
+
+
+@router.get("/new")
+async def show_new_invitation(view: View) -> Response:
+    return view.render_page("survey_editor.html", {"form": InvitationForm(), "errors": {}})
+
+
+@router.post("/new")
+async def publish_invitation(
+    form: Annotated[InvitationForm, Form()],
+    view: View,
+    staff: CurrentStaff,
+    session: Transaction,
+    context: Context,
+) -> Response:
+    try:
+        content = InvitationContent.model_validate(form.model_dump())
+    except ValidationError as error:
+        values = {"form": form, "errors": describe_field_errors(error)}
+        return view.render_page("survey_editor.html", values, 422)
+    survey = await surveys.publish_invitation(session, content, context.clock())
+    action: ActionName = "invitation_published"
+    log_action(
+        session, context, staff.member, action, target_id=survey.id, target_label=survey.title
+    )
+    return build_redirect("/admin/surveys", notice=action)
+
+
+@router.post("/{invitation_id}/close")
+async def close_invitation(
+    invitation_id: UUID, staff: CurrentStaff, session: Transaction, context: Context
+) -> Response:
+    survey = await surveys.close_invitation(session, invitation_id, context.clock())
+    action: ActionName = "invitation_closed"
+    log_action(
+        session, context, staff.member, action, target_id=survey.id, target_label=survey.title
+    )
+    return build_redirect("/admin/surveys", notice=action)
