@@ -6,6 +6,9 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from app import health, operator_contact
+from app.admin import sessions as staff_sessions
+from app.admin.application import create_admin_app
+from app.articles.router import router as articles_router
 from app.auth import jobs as auth_jobs
 from app.auth.router import router as auth_router
 from app.auth.sockets import register_connection_handlers
@@ -17,6 +20,7 @@ from app.erasure import jobs as erasure_jobs
 from app.erasure.pages import router as deletion_page_router
 from app.erasure.router import router as erasure_router
 from app.errors import InvalidRequestError, describe_errors, install_error_handlers
+from app.feedback.router import router as feedback_router
 from app.mail import Mailer
 from app.members.router import router as members_router
 from app.push import jobs as push_jobs
@@ -37,11 +41,13 @@ ROUTERS = [
     records_router,
     push_router,
     members_router,
+    feedback_router,
+    articles_router,
     sync_router,
     erasure_router,
     deletion_page_router,
 ]
-JOBS = [*auth_jobs.JOBS, *push_jobs.JOBS, *erasure_jobs.JOBS]
+JOBS = [*auth_jobs.JOBS, *push_jobs.JOBS, *staff_sessions.JOBS, *erasure_jobs.JOBS]
 
 
 def create_socket_server(redis_url: str | None) -> socketio.AsyncServer:
@@ -90,6 +96,7 @@ def create_app(
     for router in ROUTERS:
         app.include_router(router)
     register_connection_handlers(context)
+    app.mount("/admin", create_admin_app(context))
     app.mount("/static", static_files)
     app.mount("/socket.io", socketio.ASGIApp(context.socket_server, socketio_path=None))
     return app

@@ -1,11 +1,13 @@
 """Development entry point: prepares the database, then serves the API with stand-ins."""
 
 import argparse
+import asyncio
 
 import uvicorn
 
 from dev.application import create_development_app
 from dev.databases import drop_database, prepare_database
+from dev.sample_content import seed_sample_content
 
 
 def main() -> None:
@@ -19,7 +21,9 @@ def main() -> None:
 
     if arguments.reset:
         drop_database(arguments.database)
-    app = create_development_app(prepare_database(arguments.database))
+    database_url = prepare_database(arguments.database)
+    asyncio.run(seed_sample_content(database_url))
+    app = create_development_app(database_url)
     uvicorn.run(
         app,
         host=arguments.host,

@@ -10,6 +10,7 @@ from app.push.gateway import SocketPushGateway
 from dev.mailer import ConsoleMailer
 from dev.push_gateway import RecordingPushGateway
 from dev.router import router
+from dev.staff_logins import router as staff_login_router
 
 DEVELOPMENT_SECRET_KEY = SecretStr("alongside-development-key-0123456789")
 
@@ -35,6 +36,7 @@ def create_app_with_stand_ins(
 def create_development_app(database_url: str) -> FastAPI:
     app = create_app_with_stand_ins(build_development_settings(database_url))
     app.include_router(router)
+    app.include_router(staff_login_router)
     # The browser preview is served from another port.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
