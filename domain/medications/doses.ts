@@ -12,9 +12,9 @@ import {
 } from '../time';
 import {
   findScheduleOn,
-  findStatusChangeAt,
   getFinalDate,
   isAtOrBefore,
+  isStoppedAt,
   type MedicationHistory,
 } from './history';
 import type { DoseEvent, Medication } from './records';
@@ -103,7 +103,7 @@ export function listPrescribedDoses(
   }));
 }
 
-/** Yields the doses from `startDate` on, day by day. Without `endDate` it looks over two years ahead. */
+/** Yields the doses from `startDate` on. Without `endDate` it looks over two years ahead. */
 export function* iterateScheduledDoses(
   history: MedicationHistory,
   timeZone: string,
@@ -115,8 +115,7 @@ export function* iterateScheduledDoses(
   const lastDate = endDate ?? getFinalDate(history) ?? addDays(startDate, LOOKAHEAD_DAY_COUNT);
   for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) {
     for (const dose of listPrescribedDoses(history, date, timeZone)) {
-      const status = findStatusChangeAt(history, dose)?.status ?? 'active';
-      if (status === 'active' && isAtOrBefore(added, dose)) yield dose;
+      if (isAtOrBefore(added, dose) && !isStoppedAt(history, dose)) yield dose;
     }
   }
 }

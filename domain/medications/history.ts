@@ -77,6 +77,11 @@ export function findStatusChangeAt(
     .at(-1);
 }
 
+/** Whether a pause or an end is in force at `moment`. A schedule's end date is neither. */
+export function isStoppedAt(history: MedicationHistory, moment: LocalDateTime): boolean {
+  return (findStatusChangeAt(history, moment)?.status ?? 'active') !== 'active';
+}
+
 /** Returns the end date of the last schedule, after which no dose is due. */
 export function getFinalDate({ timeline }: MedicationHistory): LocalDate | null {
   return timeline.at(-1)?.endDate ?? null;
