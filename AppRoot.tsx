@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 import type { Adapters } from '@/adapters';
 import { AppProviders } from '@/components/AppProviders';
+import { refreshInBackground } from '@/services/backgroundRefresh';
 import { createSessionService } from '@/services/session/sessionService';
 
 export interface AppRootOptions {
@@ -12,6 +13,7 @@ export interface AppRootOptions {
 
 export function createAppRoot({ adapters, apiUrl }: AppRootOptions): ComponentType {
   const session = createSessionService(adapters, apiUrl);
+  adapters.backgroundTask.registerTask(() => refreshInBackground(session));
   const routes = require.context('./app', true, /\.tsx$/);
   return function AppRoot(): ReactNode {
     return (

@@ -14,10 +14,13 @@ module.exports = {
   ios: {
     bundleIdentifier: 'org.alongside.app',
     supportsTablet: true,
+    // Dose reminders break through Focus modes.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: 'org.alongside.app',
     allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon.png'),
       monochromeImage: resolveAsset('adaptive-icon.png'),
@@ -26,7 +29,16 @@ module.exports = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    'expo-background-task',
     'expo-localization',
+    [
+      'expo-notifications',
+      {
+        icon: resolveAsset('notification-icon.png'),
+        color: '#27742C',
+        enableRemoteNotifications: false,
+      },
+    ],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -1,3 +1,4 @@
+import { expoBackgroundTask, type BackgroundTask } from './backgroundTask';
 import { expoClipboard, type Clipboard } from './clipboard';
 import { expoClock, type Clock } from './clock';
 import { expoDateTimePicker, type DateTimePicker } from './dateTimePicker';
@@ -6,7 +7,9 @@ import { expoDialer, type Dialer } from './dialer';
 import { expoFiles, type Files } from './files';
 import { expoHaptics, type Haptics } from './haptics';
 import { expoLifecycle, type Lifecycle } from './lifecycle';
+import { expoLocale, type Locale } from './locale';
 import { createExpoNetwork, type Network } from './network';
+import { createExpoNotifications, type Notifications } from './notifications';
 import { expoPrinter, type Printer } from './printer';
 import { expoScreenCapture, type ScreenCapture } from './screenCapture';
 import { expoSecureStorage, type SecureStorage } from './secureStorage';
@@ -18,13 +21,16 @@ export interface ServiceAdapters {
   device: Device;
   files: Files;
   lifecycle: Lifecycle;
+  locale: Locale;
   network: Network;
+  notifications: Notifications;
   secureStorage: SecureStorage;
   sqlite: Sqlite;
 }
 
 /** Every phone capability. An entry point passes these to createAppRoot. */
 export interface Adapters extends ServiceAdapters {
+  backgroundTask: BackgroundTask;
   clipboard: Clipboard;
   dateTimePicker: DateTimePicker;
   dialer: Dialer;
@@ -39,10 +45,13 @@ export function createExpoAdapters(): Adapters {
     device: expoDevice,
     files: expoFiles,
     lifecycle: expoLifecycle,
+    locale: expoLocale,
     network: createExpoNetwork(),
+    notifications: createExpoNotifications(),
     secureStorage: expoSecureStorage,
     sqlite: expoSqlite,
 
+    backgroundTask: expoBackgroundTask,
     clipboard: expoClipboard,
     dateTimePicker: expoDateTimePicker,
     dialer: expoDialer,

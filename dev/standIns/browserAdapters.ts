@@ -5,6 +5,7 @@ import type { SecureStorage } from '@/adapters/secureStorage';
 
 import { browserDialer } from './browserDialer';
 import { browserFiles } from './browserFiles';
+import { createBrowserNotifications } from './browserNotifications';
 import { BrowserPicker } from './BrowserPicker';
 
 const secureStorage: SecureStorage = {
@@ -39,6 +40,8 @@ export function createBrowserAdapters(): Adapters {
     files: browserFiles,
     secureStorage,
     network,
+    notifications: createBrowserNotifications(),
+    backgroundTask: { registerTask: () => undefined },
     printer,
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
     screenCapture: { blockCapture: () => () => undefined },

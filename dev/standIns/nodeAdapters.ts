@@ -6,9 +6,11 @@ import { DatabaseSync } from 'node:sqlite';
 import type { ServiceAdapters } from '@/adapters';
 import type { Clock } from '@/adapters/clock';
 import type { Sqlite } from '@/adapters/sqlite';
+import { createFormatter } from '@/utils/format';
 import { createEmitter, createObservable } from '@/utils/observable';
 
 import { FakeFiles } from './fakeFiles';
+import { FakeNotifications } from './FakeNotifications';
 
 /** Runs on the system's time until `setTime` shifts it. */
 export class FakeClock implements Clock {
@@ -42,6 +44,7 @@ function createNodeSqlite(directory: string): Sqlite {
 export interface NodeAdapters extends ServiceAdapters {
   clock: FakeClock;
   files: FakeFiles;
+  notifications: FakeNotifications;
   /** Holds the SQLite files. The caller removes it. */
   directory: string;
   secureItems: Map<string, string>;
@@ -55,15 +58,18 @@ export function createNodeAdapters(timeZone: string): NodeAdapters {
   const secureItems = new Map<string, string>();
   const isConnected = createObservable(true);
   const foreground = createEmitter();
+  const clock = new FakeClock(timeZone);
   return {
     directory,
     secureItems,
     setConnected: isConnected.setValue,
     enterForeground: foreground.emit,
-    clock: new FakeClock(timeZone),
+    clock,
     device: { modelName: 'Test phone', appVersion: '0.0.0' },
     files: new FakeFiles(),
     lifecycle: { subscribeToForeground: foreground.subscribe },
+    locale: { getFormatter: () => createFormatter('en-GB', true) },
+    notifications: new FakeNotifications(clock.getNow),
     network: {
       subscribe(listener) {
         listener(isConnected.getValue());

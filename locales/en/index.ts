@@ -1,8 +1,9 @@
 import { common, commonErrors } from './common';
 import { emergency, emergencyErrors } from './emergency';
-import { medications } from './medications';
+import { medicationErrors, medications } from './medications';
 import { onboarding } from './onboarding';
 import { profiles } from './profiles';
+import { reminders } from './reminders';
 import { settings } from './settings';
 import { trackers } from './trackers';
 
@@ -12,7 +13,8 @@ export const english = {
   ...medications,
   ...onboarding,
   ...profiles,
+  ...reminders,
   ...settings,
   ...trackers,
-  errors: { ...commonErrors, ...emergencyErrors },
+  errors: { ...commonErrors, ...medicationErrors, ...emergencyErrors },
 };

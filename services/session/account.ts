@@ -1,9 +1,11 @@
 import type { Unsubscribe } from '@/utils/observable';
 
+import { startReminderService, type ReminderService } from '../reminders/reminderService';
 import { createAccountCore, type AccountCore, type AccountOptions } from './accountCore';
 
 /** A signed-in account whose key is on this phone, with its running services. */
 export interface Account extends AccountCore {
+  reminders: ReminderService;
   /** Reconnects and synchronizes, as after a new sign-in. */
   resume(): void;
   /** Removes what the account keeps outside its database and the secure store. It follows close. */
@@ -41,12 +43,14 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     void core.sync.synchronize();
   }
 
-  const services: AccountService[] = [core.sync];
+  const reminders = await startReminderService(core);
+  const services: AccountService[] = [core.sync, reminders];
   const subscriptions = startSyncTriggers(core, resume);
   resume();
 
   return {
     ...core,
+    reminders,
     resume,
     async eraseDeviceData() {
       for (const service of services) await service.eraseDeviceData?.();
