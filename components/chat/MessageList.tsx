@@ -1,0 +1,163 @@
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { CARD_SHADOW, SPACING } from '@/constants/theme';
+import { useAdapters } from '@/context/AdaptersContext';
+import type { Contact, Thread } from '@/domain/chat/conversations';
+import { buildThreadRows, type ThreadRow } from '@/domain/chat/threadRows';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { useDateLabels } from '@/hooks/useDateLabels';
+import { useLocalNow } from '@/hooks/useNow';
+import { createStyleHook } from '@/hooks/useStyles';
+
+import { Avatar } from '../ui/Avatar';
+import { Button, IconButton } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { MessageBubble } from './MessageBubble';
+
+/** Within this distance of the latest message, the list follows new ones. */
+const FOLLOW_DISTANCE = 160;
+
+function Separator({ label, isAccented }: { label: string; isAccented?: boolean }): ReactNode {
+  const styles = useStyles();
+  const rule = <View style={[styles.rule, isAccented && styles.accentedRule]} />;
+  return (
+    <Row style={styles.separator}>
+      {rule}
+      <Text role="heading" variant="smallStrong" color={isAccented ? 'accent' : 'secondaryText'}>
+        {label}
+      </Text>
+      {rule}
+    </Row>
+  );
+}
+
+function ThreadIntroduction({
+  contact,
+  isEmpty,
+}: {
+  contact: Contact;
+  isEmpty: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = contact.displayName;
+  return (
+    <Column gap="sm" align="center" style={styles.introduction}>
+      <Avatar profile={contact} size={72} />
+      <Text variant="heading" isCentered>
+        {isEmpty ? t('chat.sayHello', { name }) : name}
+      </Text>
+      <Text variant="small" isCentered style={styles.privacy}>
+        <Icon name="lock-closed" size={13} /> {t('chat.privacy', { name })}
+      </Text>
+    </Column>
+  );
+}
+
+interface Props {
+  thread: Thread;
+  onLoadEarlier(): void;
+}
+
+export function MessageList({ thread, onLoadEarlier }: Props): ReactNode {
+  const { conversation, messages, hasEarlierMessages } = thread;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const contentStyle = useContentStyle();
+  const { describeDate } = useDateLabels();
+  const timeZone = useAdapters().clock.getTimeZone();
+  const today = useLocalNow(timeZone).date;
+  const list = useRef<FlatList<ThreadRow>>(null);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  // The divider stays where it was when the thread opened, although opening marks it as read.
+  const [firstUnreadId] = useState(
+    () =>
+      messages.find(({ isOwn, sentAt }) => !isOwn && sentAt > conversation.readUpTo)?.id ?? null,
+  );
+  const newestRows = useMemo(
+    () => buildThreadRows(messages, { timeZone, firstUnreadId }).reverse(),
+    [messages, timeZone, firstUnreadId],
+  );
+  const latestOwnId = newestRows.find(({ message }) => message.isOwn)?.message.id;
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [latestOwnId]);
+
+  function renderRow(row: ThreadRow): ReactNode {
+    const { id, state } = row.message;
+    return (
+      <>
+        {row.separatorDate && <Separator label={describeDate(row.separatorDate, today)} />}
+        {row.isFirstUnread && <Separator isAccented label={t('chat.firstUnread')} />}
+        <MessageBubble
+          conversation={conversation}
+          row={row}
+          showsStateLabel={id === latestOwnId || state === 'sending' || state === 'failed'}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={list}
+        inverted
+        tabIndex={0}
+        data={newestRows}
+        keyExtractor={({ message }) => message.id}
+        renderItem={({ item }) => <View>{renderRow(item)}</View>}
+        initialNumToRender={20}
+        ListFooterComponent={
+          hasEarlierMessages ? (
+            <Button variant="plain" label={t('chat.showEarlier')} onPress={onLoadEarlier} />
+          ) : (
+            <ThreadIntroduction contact={conversation.contact} isEmpty={messages.length === 0} />
+          )
+        }
+        ListFooterComponentStyle={styles.top}
+        onEndReached={onLoadEarlier}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
+        }
+        scrollEventThrottle={100}
+        maintainVisibleContentPosition={{
+          minIndexForVisible: 0,
+          autoscrollToTopThreshold: FOLLOW_DISTANCE,
+        }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, styles.content]}
+      />
+      {isScrolledBack && (
+        <View pointerEvents="box-none" style={[contentStyle, styles.latestRow]}>
+          <IconButton
+            icon="chevron-down"
+            label={t('chat.showLatest')}
+            onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+            style={styles.latestButton}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  content: { flexGrow: 1, paddingVertical: SPACING.sm },
+  top: { flexGrow: 1, justifyContent: 'center' },
+  introduction: { paddingVertical: SPACING.md },
+  privacy: { maxWidth: 280 },
+  separator: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  rule: { flex: 1, height: 1, backgroundColor: colors.border },
+  accentedRule: { backgroundColor: colors.accent },
+  latestRow: { position: 'absolute', bottom: SPACING.sm, alignItems: 'flex-end' },
+  latestButton: {
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.card,
+    boxShadow: CARD_SHADOW,
+  },
+}));

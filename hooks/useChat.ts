@@ -1,0 +1,62 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useAdapters } from '@/context/AdaptersContext';
+import { useAccount } from '@/context/SessionContext';
+import type { ConversationSummary, Thread } from '@/domain/chat/conversations';
+import type { ChatService } from '@/services/chat/chatService';
+
+import { useRecordQuery, type Query } from './useRecordQuery';
+
+const THREAD_PAGE_SIZE = 50;
+
+/** Runs the memoized `load`, and runs it again after each change to a chat. */
+function useChatQuery<Data>(load: (chat: ChatService) => Promise<Data>): Query<Data> {
+  const { chat } = useAccount();
+  const query = useRecordQuery(
+    useCallback(() => load(chat), [chat, load]),
+    [],
+  );
+  useEffect(() => chat.subscribe(query.retry), [chat, query.retry]);
+  return query;
+}
+
+export function useConversationSummaries(profileId: string): Query<ConversationSummary[]> {
+  return useChatQuery(useCallback((chat) => chat.listSummaries(profileId), [profileId]));
+}
+
+export function useUnreadCount(profileId: string): number {
+  const load = useCallback((chat: ChatService) => chat.countUnreadMessages(profileId), [profileId]);
+  return useChatQuery(load).data ?? 0;
+}
+
+export function useThread(conversationId: string): {
+  query: Query<Thread | null>;
+  loadEarlierMessages(): void;
+} {
+  const [limit, setLimit] = useState(THREAD_PAGE_SIZE);
+  const query = useChatQuery(
+    useCallback((chat) => chat.readThread(conversationId, limit), [conversationId, limit]),
+  );
+  function loadEarlierMessages(): void {
+    if (query.data?.hasEarlierMessages) setLimit(query.data.messages.length + THREAD_PAGE_SIZE);
+  }
+  return { query, loadEarlierMessages };
+}
+
+/** Marks the thread's incoming messages as read while its screen is visible. */
+export function useMarkThreadRead({ conversation, messages }: Thread): void {
+  const { chat } = useAccount();
+  const { lifecycle } = useAdapters();
+  const isFocused = useIsFocused();
+  const { id, readUpTo } = conversation;
+  const latestIncomingAt = messages.filter((message) => !message.isOwn).at(-1)?.sentAt ?? 0;
+
+  useEffect(() => {
+    if (!isFocused || latestIncomingAt <= readUpTo) return;
+    const markRead = (): void => void chat.markRead(id, latestIncomingAt).catch(() => undefined);
+    if (AppState.currentState !== 'background') markRead();
+    return lifecycle.subscribeToForeground(markRead);
+  }, [chat, lifecycle, isFocused, id, readUpTo, latestIncomingAt]);
+}

@@ -1,0 +1,118 @@
+import type { Socket } from 'socket.io-client';
+
+import type { Schemas } from '@/api/client';
+import { AppError } from '@/api/errors';
+import {
+  findNextQueuedMessage,
+  recordFailedAttempt,
+  storeSentMessages,
+  type MessageRow,
+} from '@/storage/chat/messageTable';
+import { calculateBackoffMs, coalesceRuns } from '@/utils/async';
+
+import type { AccountCore } from '../session/accountCore';
+
+export const MAX_ATTEMPT_COUNT = 3;
+const CONNECT_TIMEOUT_MS = 5000;
+const ACK_TIMEOUT_MS = 10_000;
+const MAX_RETRY_AFTER_MS = 60_000;
+/** Any other code is a refusal that a repeat would meet again. */
+const TRANSIENT_ERROR_CODES = ['unreachable', 'database_unavailable', 'rate_limited'];
+
+type SendAck = { message: Schemas['ChatMessage'] } | { error: Schemas['ErrorResponse'] };
+
+export interface SendQueue {
+  /** Sends the queued messages, oldest first and one at a time. It never rejects. */
+  flush(): Promise<void>;
+  stop(): void;
+}
+
+/** Resolves when `socket` connects, or after CONNECT_TIMEOUT_MS. */
+function waitForConnection(socket: Socket): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finishWaiting, CONNECT_TIMEOUT_MS);
+    function finishWaiting(): void {
+      clearTimeout(timer);
+      socket.off('connect', finishWaiting);
+      resolve();
+    }
+    socket.on('connect', finishWaiting);
+  });
+}
+
+export function startSendQueue(core: AccountCore, onChange: () => void): SendQueue {
+  const { api, connection, database, isOnline, sync } = core;
+  const { socket } = connection;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+
+  /** A message waits, without using up an attempt, while this is false. */
+  function canSend(): boolean {
+    return !isStopped && isOnline.getValue() && api.getAccessToken() !== null;
+  }
+
+  async function emitMessage(row: MessageRow): Promise<Schemas['ChatMessage']> {
+    if (!socket.connected) {
+      connection.connect();
+      await waitForConnection(socket);
+    }
+    if (!socket.connected) throw new AppError('unreachable');
+    const { conversationId, ciphertext, nonce, clientId } = row;
+    const ack: SendAck = await socket
+      .timeout(ACK_TIMEOUT_MS)
+      .emitWithAck('message:send', { conversationId, ciphertext, nonce, clientId })
+      .catch(() => Promise.reject(new AppError('unreachable')));
+    if ('message' in ack) return ack.message;
+    throw new AppError(ack.error.code, { retryAfterSeconds: ack.error.retryAfterSeconds ?? 0 });
+  }
+
+  async function handleFailure(row: MessageRow, { code, details }: AppError): Promise<void> {
+    const attemptCount = row.attemptCount + 1;
+    const isTransient = TRANSIENT_ERROR_CODES.includes(code);
+    if (isTransient && attemptCount < MAX_ATTEMPT_COUNT) {
+      await recordFailedAttempt(database, row, null);
+      const retryAfterMs = Math.min((details.retryAfterSeconds ?? 0) * 1000, MAX_RETRY_AFTER_MS);
+      const delayMs = Math.max(calculateBackoffMs(attemptCount), retryAfterMs);
+      if (!isStopped) retryTimer = setTimeout(flushNow, delayMs);
+      return;
+    }
+    await recordFailedAttempt(database, row, code);
+    // A refusal means that the conversation was blocked or has ended, which a sync shows.
+    if (!isTransient) void sync.synchronize();
+  }
+
+  async function sendQueuedMessages(): Promise<void> {
+    while (canSend() && retryTimer === undefined) {
+      const row = await findNextQueuedMessage(database);
+      if (!row) return;
+      try {
+        await storeSentMessages(database, [await emitMessage(row)]);
+      } catch (error) {
+        if (!(error instanceof AppError) || !canSend()) throw error;
+        await handleFailure(row, error);
+      }
+      onChange();
+    }
+  }
+
+  // After an error the message is still queued, and the next connection sends it.
+  const flush = coalesceRuns(() => sendQueuedMessages().catch(() => undefined));
+
+  function flushNow(): void {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+    void flush();
+  }
+
+  socket.on('connect', flushNow);
+  const unsubscribe = isOnline.subscribe(flushNow);
+
+  return {
+    flush,
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+      unsubscribe();
+    },
+  };
+}
