@@ -1,3 +1,4 @@
+import { chat, chatErrors } from './chat';
 import { common, commonErrors } from './common';
 import { emergency, emergencyErrors } from './emergency';
 import { medicationErrors, medications } from './medications';
@@ -9,6 +10,7 @@ import { trackers } from './trackers';
 
 export const english = {
   ...common,
+  ...chat,
   ...emergency,
   ...medications,
   ...onboarding,
@@ -16,5 +18,5 @@ export const english = {
   ...reminders,
   ...settings,
   ...trackers,
-  errors: { ...commonErrors, ...medicationErrors, ...emergencyErrors },
+  errors: { ...commonErrors, ...medicationErrors, ...emergencyErrors, ...chatErrors },
 };

@@ -12,6 +12,8 @@ from app.articles.router import router as articles_router
 from app.auth import jobs as auth_jobs
 from app.auth.router import router as auth_router
 from app.auth.sockets import register_connection_handlers
+from app.chat.router import router as chat_router
+from app.chat.sockets import register_chat_handlers
 from app.clock import Clock
 from app.config import Settings
 from app.context import AppContext
@@ -43,6 +45,7 @@ ROUTERS = [
     members_router,
     feedback_router,
     articles_router,
+    chat_router,
     sync_router,
     erasure_router,
     deletion_page_router,
@@ -97,6 +100,7 @@ def create_app(
         app.include_router(router)
     register_connection_handlers(context)
     app.mount("/admin", create_admin_app(context))
+    register_chat_handlers(context)
     app.mount("/static", static_files)
     app.mount("/socket.io", socketio.ASGIApp(context.socket_server, socketio_path=None))
     return app

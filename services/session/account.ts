@@ -1,11 +1,15 @@
 import type { Unsubscribe } from '@/utils/observable';
 
 import { startReminderService, type ReminderService } from '../reminders/reminderService';
+import { startChatService, type ChatService } from '../chat/chatService';
+import { startPushAlerts, type PushAlerts } from '../pushAlerts';
 import { createAccountCore, type AccountCore, type AccountOptions } from './accountCore';
 
 /** A signed-in account whose key is on this phone, with its running services. */
 export interface Account extends AccountCore {
   reminders: ReminderService;
+  chat: ChatService;
+  pushAlerts: PushAlerts;
   /** Reconnects and synchronizes, as after a new sign-in. */
   resume(): void;
   /** Removes what the account keeps outside its database and the secure store. It follows close. */
@@ -44,13 +48,17 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   }
 
   const reminders = await startReminderService(core);
-  const services: AccountService[] = [core.sync, reminders];
+  const chat = startChatService(core);
+  const pushAlerts = startPushAlerts(core);
+  const services: AccountService[] = [core.sync, reminders, chat];
   const subscriptions = startSyncTriggers(core, resume);
   resume();
 
   return {
     ...core,
     reminders,
+    chat,
+    pushAlerts,
     resume,
     async eraseDeviceData() {
       for (const service of services) await service.eraseDeviceData?.();
