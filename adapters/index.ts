@@ -6,6 +6,7 @@ import { expoDevice, type Device } from './device';
 import { expoDialer, type Dialer } from './dialer';
 import { expoFiles, type Files } from './files';
 import { expoHaptics, type Haptics } from './haptics';
+import { expoKeyValueStorage, type KeyValueStorage } from './keyValueStorage';
 import { expoLifecycle, type Lifecycle } from './lifecycle';
 import { expoLocale, type Locale } from './locale';
 import { createExpoNetwork, type Network } from './network';
@@ -14,12 +15,14 @@ import { expoPrinter, type Printer } from './printer';
 import { expoScreenCapture, type ScreenCapture } from './screenCapture';
 import { expoSecureStorage, type SecureStorage } from './secureStorage';
 import { expoSqlite, type Sqlite } from './sqlite';
+import { expoWebBrowser, type WebBrowser } from './webBrowser';
 
 /** The phone capabilities that services use. */
 export interface ServiceAdapters {
   clock: Clock;
   device: Device;
   files: Files;
+  keyValueStorage: KeyValueStorage;
   lifecycle: Lifecycle;
   locale: Locale;
   network: Network;
@@ -37,6 +40,7 @@ export interface Adapters extends ServiceAdapters {
   haptics: Haptics;
   printer: Printer;
   screenCapture: ScreenCapture;
+  webBrowser: WebBrowser;
 }
 
 export function createExpoAdapters(): Adapters {
@@ -44,6 +48,7 @@ export function createExpoAdapters(): Adapters {
     clock: expoClock,
     device: expoDevice,
     files: expoFiles,
+    keyValueStorage: expoKeyValueStorage,
     lifecycle: expoLifecycle,
     locale: expoLocale,
     network: createExpoNetwork(),
@@ -58,5 +63,6 @@ export function createExpoAdapters(): Adapters {
     haptics: expoHaptics,
     printer: expoPrinter,
     screenCapture: expoScreenCapture,
+    webBrowser: expoWebBrowser,
   };
 }

@@ -10,6 +10,7 @@ import { createFormatter } from '@/utils/format';
 import { createEmitter, createObservable } from '@/utils/observable';
 
 import { FakeFiles } from './fakeFiles';
+import { createMemoryKeyValueStorage } from './memoryKeyValueStorage';
 import { FakeNotifications } from './FakeNotifications';
 
 /** Runs on the system's time until `setTime` shifts it. */
@@ -67,6 +68,7 @@ export function createNodeAdapters(timeZone: string): NodeAdapters {
     clock,
     device: { modelName: 'Test phone', appVersion: '0.0.0' },
     files: new FakeFiles(),
+    keyValueStorage: createMemoryKeyValueStorage(),
     lifecycle: { subscribeToForeground: foreground.subscribe },
     locale: { getFormatter: () => createFormatter('en-GB', true) },
     notifications: new FakeNotifications(clock.getNow),
