@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "chat"
-down_revision = "devices"
+down_revision = "news"
 
 
 def upgrade() -> None:
