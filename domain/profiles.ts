@@ -2,6 +2,13 @@ import { z } from 'zod';
 
 import { ACCENT_NAMES, type AccentName } from '@/constants/theme';
 
+import {
+  COUNTRIES,
+  encodePostcodeRegion,
+  getPostcodeFormat,
+  parsePostcodePrefix,
+  type Country,
+} from './community/regions';
 import { defineRecordKind, PROFILE_KIND_NAME, type Stored } from './records';
 import { allowBlank, buildNumberSchema, buildTextSchema, encodeMessage } from './validation';
 
@@ -14,6 +21,9 @@ const profileSchema = z.object({
   role: z.enum(PROFILE_ROLES).catch('other'),
   birthYear: z.number().nullable(),
   avatarColor: z.enum(ACCENT_NAMES).catch('green'),
+  nearbyOptIn: z.boolean().optional(),
+  postcodeRegion: z.string().nullish(),
+  gridRegion: z.string().nullish(),
   timeZone: z.string(),
   publicKey: z.string(),
   secretKey: z.string(),
@@ -27,9 +37,50 @@ export type Profile = Stored<ProfileData>;
 export type ProfileRole = ProfileData['role'];
 export type ProfileDetails = Pick<
   ProfileData,
-  'displayName' | 'role' | 'birthYear' | 'avatarColor'
+  | 'displayName'
+  | 'role'
+  | 'birthYear'
+  | 'avatarColor'
+  | 'nearbyOptIn'
+  | 'postcodeRegion'
+  | 'gridRegion'
 >;
-export type ProfileFormInput = Omit<ProfileDetails, 'birthYear'> & { birthYear: string };
+
+export interface ProfileFormInput extends Omit<ProfileDetails, 'birthYear' | 'postcodeRegion'> {
+  birthYear: string;
+  country?: Country | null;
+  postcode?: string;
+}
+
+/** Reduces the typed postcode to its region, and requires a region for the opt-in. */
+function resolveRegion(
+  {
+    country,
+    postcode,
+    ...details
+  }: ProfileDetails & Pick<ProfileFormInput, 'country' | 'postcode'>,
+  context: z.RefinementCtx,
+): ProfileDetails {
+  function rejectField(name: keyof ProfileFormInput, message: string): never {
+    context.addIssue({ code: 'custom', path: [name], message });
+    return z.NEVER;
+  }
+
+  if (!postcode) {
+    if (details.nearbyOptIn && !details.gridRegion) {
+      return rejectField('postcode', encodeMessage('region.required'));
+    }
+    // An input without the field leaves the stored region as it is.
+    return postcode === undefined ? details : { ...details, postcodeRegion: null };
+  }
+  if (!country) return rejectField('country', encodeMessage('region.countryRequired'));
+  const prefix = parsePostcodePrefix(country, postcode);
+  if (!prefix) {
+    const { example } = getPostcodeFormat(country);
+    return rejectField('postcode', encodeMessage('region.invalidPostcode', { example }));
+  }
+  return { ...details, postcodeRegion: encodePostcodeRegion({ country, prefix }) };
+}
 
 export function buildProfileFormSchema(
   currentYear: number,
@@ -45,12 +96,17 @@ export function buildProfileFormSchema(
     role: z.enum(PROFILE_ROLES),
     birthYear: allowBlank(birthYearSchema),
     avatarColor: z.enum(ACCENT_NAMES),
+    nearbyOptIn: z.boolean().optional(),
+    country: z.enum(COUNTRIES).nullish(),
+    postcode: z.string().trim().optional(),
+    gridRegion: z.string().nullish(),
   });
   // The field is hidden for other roles, so text left in it must not block saving.
   return z
     .custom<ProfileFormInput>()
     .transform((input) => (input.role === 'patient' ? input : { ...input, birthYear: '' }))
-    .pipe(schema);
+    .pipe(schema)
+    .transform(resolveRegion);
 }
 
 /** Returns whose health data `activeProfile` sees: for a carer, the patients, then their own. */
