@@ -1,5 +1,6 @@
 import { chat, chatErrors } from './chat';
 import { common, commonErrors } from './common';
+import { community, communityErrors } from './community';
 import { emergency, emergencyErrors } from './emergency';
 import { medicationErrors, medications } from './medications';
 import { onboarding } from './onboarding';
@@ -10,6 +11,7 @@ import { trackers } from './trackers';
 
 export const english = {
   ...common,
+  ...community,
   ...chat,
   ...emergency,
   ...medications,
@@ -18,5 +20,11 @@ export const english = {
   ...reminders,
   ...settings,
   ...trackers,
-  errors: { ...commonErrors, ...medicationErrors, ...emergencyErrors, ...chatErrors },
+  errors: {
+    ...commonErrors,
+    ...communityErrors,
+    ...medicationErrors,
+    ...emergencyErrors,
+    ...chatErrors,
+  },
 };

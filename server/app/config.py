@@ -1,3 +1,5 @@
+from pathlib import Path
+
 from pydantic import EmailStr, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -14,6 +16,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr
+    image_directory: Path = Path("var/images")
     redis_url: str | None = None
     access_token_lifetime_seconds: int = 900
     code_requests_per_ip_per_hour: int = 100

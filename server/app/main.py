@@ -25,6 +25,9 @@ from app.errors import InvalidRequestError, describe_errors, install_error_handl
 from app.feedback.router import router as feedback_router
 from app.mail import Mailer
 from app.members.router import router as members_router
+from app.moderation.router import router as moderation_router
+from app.posts import jobs as post_jobs
+from app.posts.router import router as posts_router
 from app.push import jobs as push_jobs
 from app.push.router import router as push_router
 from app.push_gateway import PushGateway
@@ -49,8 +52,10 @@ ROUTERS = [
     sync_router,
     erasure_router,
     deletion_page_router,
+    posts_router,
+    moderation_router,
 ]
-JOBS = [*auth_jobs.JOBS, *push_jobs.JOBS, *staff_sessions.JOBS, *erasure_jobs.JOBS]
+JOBS = [*auth_jobs.JOBS, *push_jobs.JOBS, *staff_sessions.JOBS, *erasure_jobs.JOBS, *post_jobs.JOBS]
 
 
 def create_socket_server(redis_url: str | None) -> socketio.AsyncServer:

@@ -1,5 +1,8 @@
+from pathlib import Path
+
 from fastapi import FastAPI
 from pydantic import SecretStr
+from sqlalchemy import make_url
 from starlette.middleware.cors import CORSMiddleware
 
 from app.clock import Clock, get_system_time
@@ -12,12 +15,15 @@ from dev.push_gateway import RecordingPushGateway
 from dev.router import router
 from dev.staff_logins import router as staff_login_router
 
+IMAGE_ROOT = Path(__file__).parent.parent / "var" / "development-images"
 DEVELOPMENT_SECRET_KEY = SecretStr("alongside-development-key-0123456789")
 
 
 def build_development_settings(database_url: str) -> Settings:
     return Settings(
         database_url=database_url,
+        # The cleanup job deletes files without a row, so databases must not share a directory.
+        image_directory=IMAGE_ROOT / str(make_url(database_url).database),
         secret_key=DEVELOPMENT_SECRET_KEY,
         code_requests_per_ip_per_hour=100_000,
         operator_name="Alongside Foundation",

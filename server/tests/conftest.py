@@ -47,8 +47,9 @@ def mailer():
 
 
 @pytest.fixture
-def settings(database_url):
-    return build_development_settings(database_url)
+def settings(database_url, tmp_path):
+    overrides = {"image_directory": tmp_path / "images"}
+    return build_development_settings(database_url).model_copy(update=overrides)
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@ import type { Unsubscribe } from '@/utils/observable';
 
 import { startReminderService, type ReminderService } from '../reminders/reminderService';
 import { startChatService, type ChatService } from '../chat/chatService';
+import { startMembershipService, type MembershipService } from '../community/membership';
 import { startPushAlerts, type PushAlerts } from '../pushAlerts';
 import { createAccountCore, type AccountCore, type AccountOptions } from './accountCore';
 
@@ -9,6 +10,7 @@ import { createAccountCore, type AccountCore, type AccountOptions } from './acco
 export interface Account extends AccountCore {
   reminders: ReminderService;
   chat: ChatService;
+  membership: MembershipService;
   pushAlerts: PushAlerts;
   /** Reconnects and synchronizes, as after a new sign-in. */
   resume(): void;
@@ -50,7 +52,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const reminders = await startReminderService(core);
   const chat = startChatService(core);
   const pushAlerts = startPushAlerts(core);
-  const services: AccountService[] = [core.sync, reminders, chat];
+  const membership = await startMembershipService(core);
+  const services: AccountService[] = [core.sync, reminders, chat, membership];
   const subscriptions = startSyncTriggers(core, resume);
   resume();
 
@@ -58,6 +61,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     ...core,
     reminders,
     chat,
+    membership,
     pushAlerts,
     resume,
     async eraseDeviceData() {
