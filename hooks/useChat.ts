@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useAccount } from '@/context/SessionContext';
 import type { ConversationSummary, Thread } from '@/domain/chat/conversations';
+import { getLatestIncomingTime } from '@/domain/chat/threadRows';
 import type { ChatService } from '@/services/chat/chatService';
 
 import { useRecordQuery, type Query } from './useRecordQuery';
@@ -23,12 +24,21 @@ function useChatQuery<Data>(load: (chat: ChatService) => Promise<Data>): Query<D
 }
 
 export function useConversationSummaries(profileId: string): Query<ConversationSummary[]> {
-  return useChatQuery(useCallback((chat) => chat.listSummaries(profileId), [profileId]));
+  const { subscribeToDrafts } = useAccount().chat;
+  const query = useChatQuery(useCallback((chat) => chat.listSummaries(profileId), [profileId]));
+  useEffect(() => subscribeToDrafts(query.retry), [subscribeToDrafts, query.retry]);
+  return query;
 }
 
 export function useUnreadCount(profileId: string): number {
   const load = useCallback((chat: ChatService) => chat.countUnreadMessages(profileId), [profileId]);
   return useChatQuery(load).data ?? 0;
+}
+
+const loadUnsentCount = (chat: ChatService): Promise<number> => chat.countUnsentMessages();
+
+export function useUnsentMessageCount(): number {
+  return useChatQuery(loadUnsentCount).data ?? 0;
 }
 
 export function useThread(conversationId: string): {
@@ -51,7 +61,7 @@ export function useMarkThreadRead({ conversation, messages }: Thread): void {
   const { lifecycle } = useAdapters();
   const isFocused = useIsFocused();
   const { id, readUpTo } = conversation;
-  const latestIncomingAt = messages.filter((message) => !message.isOwn).at(-1)?.sentAt ?? 0;
+  const latestIncomingAt = getLatestIncomingTime(messages);
 
   useEffect(() => {
     if (!isFocused || latestIncomingAt <= readUpTo) return;

@@ -1,14 +1,18 @@
-import type { ReactNode } from 'react';
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useActiveProfile } from '@/context/ProfilesContext';
 import type { Thread } from '@/domain/chat/conversations';
 import { useMarkThreadRead, useThread } from '@/hooks/useChat';
 import { useContentStyle } from '@/hooks/useContentStyle';
 
 import { Screen } from '../navigation/Screen';
 import { navigateBack, QueryScreen, SubScreen } from '../navigation/SubScreen';
+import { IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/States';
+import { ChatOptionsSheet } from './ChatOptionsSheet';
 import { ConnectionNotice } from './ConnectionNotice';
 import { MessageList } from './MessageList';
 import { ThreadFooter } from './ThreadFooter';
@@ -31,25 +35,39 @@ function OpenThread(props: { thread: Thread; onLoadEarlier(): void }): ReactNode
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const { conversation } = props.thread;
+  const [isOptionsOpen, setIsOptionsOpen] = useState(false);
   useMarkThreadRead(props.thread);
   return (
     <SubScreen
       layout="list"
       title={conversation.contact.displayName}
       subtitle={t(`profiles.roles.${conversation.contact.role}`)}
-      footer={<ThreadFooter conversation={conversation} />}
+      action={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('chat.options')}
+          onPress={() => setIsOptionsOpen(true)}
+        />
+      }
+      footer={<ThreadFooter thread={props.thread} />}
     >
       <View style={contentStyle}>
         <ConnectionNotice />
       </View>
       <MessageList {...props} />
+      {isOptionsOpen && (
+        <ChatOptionsSheet thread={props.thread} onClose={() => setIsOptionsOpen(false)} />
+      )}
     </SubScreen>
   );
 }
 
 export function ChatThread({ conversationId }: { conversationId: string }): ReactNode {
   const { query, loadEarlierMessages } = useThread(conversationId);
+  const { activeProfile } = useActiveProfile();
   if (query.data === null) return <EndedChat />;
+  if (query.data && query.data.conversation.profileId !== activeProfile.id)
+    return <Redirect href="/" />;
   return (
     <QueryScreen query={query}>
       {(thread) => <OpenThread thread={thread} onLoadEarlier={loadEarlierMessages} />}

@@ -1,11 +1,11 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { CARD_SHADOW, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/AdaptersContext';
 import type { Contact, Thread } from '@/domain/chat/conversations';
-import { buildThreadRows, type ThreadRow } from '@/domain/chat/threadRows';
+import { buildThreadRows, getLatestIncomingTime, type ThreadRow } from '@/domain/chat/threadRows';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useDateLabels } from '@/hooks/useDateLabels';
 import { useLocalNow } from '@/hooks/useNow';
@@ -20,6 +20,7 @@ import { MessageBubble } from './MessageBubble';
 
 /** Within this distance of the latest message, the list follows new ones. */
 const FOLLOW_DISTANCE = 160;
+const MIN_INITIAL_ROW_COUNT = 20;
 
 function Separator({ label, isAccented }: { label: string; isAccented?: boolean }): ReactNode {
   const styles = useStyles();
@@ -74,22 +75,33 @@ export function MessageList({ thread, onLoadEarlier }: Props): ReactNode {
   const list = useRef<FlatList<ThreadRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   // The divider stays where it was when the thread opened, although opening marks it as read.
-  const [firstUnreadId] = useState(
-    () =>
-      messages.find(({ isOwn, sentAt }) => !isOwn && sentAt > conversation.readUpTo)?.id ?? null,
-  );
+  const [unreadSpan] = useState(() => ({
+    after: conversation.readUpTo,
+    upTo: getLatestIncomingTime(messages),
+  }));
   const newestRows = useMemo(
-    () => buildThreadRows(messages, { timeZone, firstUnreadId }).reverse(),
-    [messages, timeZone, firstUnreadId],
+    () => buildThreadRows(messages, { timeZone, unreadSpan }).reverse(),
+    [messages, timeZone, unreadSpan],
   );
+  const firstUnreadIndex = newestRows.findIndex((row) => row.isFirstUnread);
   const latestOwnId = newestRows.find(({ message }) => message.isOwn)?.message.id;
+  const hasShownUnread = useRef(false);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [latestOwnId]);
 
-  function renderRow(row: ThreadRow): ReactNode {
+  function scrollToFirstUnread(): void {
+    if (hasShownUnread.current) return;
+    hasShownUnread.current = true;
+    // The list learns the row's position in the same batch of layout events.
+    setTimeout(() =>
+      list.current?.scrollToIndex({ index: firstUnreadIndex, viewPosition: 1, animated: false }),
+    );
+  }
+
+  function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
     const { id, state } = row.message;
     return (
-      <>
+      <View onLayout={row.isFirstUnread ? scrollToFirstUnread : undefined}>
         {row.separatorDate && <Separator label={describeDate(row.separatorDate, today)} />}
         {row.isFirstUnread && <Separator isAccented label={t('chat.firstUnread')} />}
         <MessageBubble
@@ -97,7 +109,7 @@ export function MessageList({ thread, onLoadEarlier }: Props): ReactNode {
           row={row}
           showsStateLabel={id === latestOwnId || state === 'sending' || state === 'failed'}
         />
-      </>
+      </View>
     );
   }
 
@@ -109,8 +121,11 @@ export function MessageList({ thread, onLoadEarlier }: Props): ReactNode {
         tabIndex={0}
         data={newestRows}
         keyExtractor={({ message }) => message.id}
-        renderItem={({ item }) => <View>{renderRow(item)}</View>}
-        initialNumToRender={20}
+        renderItem={renderRow}
+        initialNumToRender={Math.max(MIN_INITIAL_ROW_COUNT, firstUnreadIndex + 1)}
+        onScrollToIndexFailed={({ averageItemLength, index }) =>
+          list.current?.scrollToOffset({ offset: averageItemLength * index, animated: false })
+        }
         ListFooterComponent={
           hasEarlierMessages ? (
             <Button variant="plain" label={t('chat.showEarlier')} onPress={onLoadEarlier} />

@@ -1,26 +1,49 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveProfile } from '@/context/ProfilesContext';
 import { useAccount } from '@/context/SessionContext';
-import { hasUnconfirmedKey, type Conversation } from '@/domain/chat/conversations';
-import { useAction } from '@/hooks/useAction';
-import { useProfile } from '@/hooks/useProfileQueries';
+import { hasUnconfirmedKey, type Thread } from '@/domain/chat/conversations';
+import { useAction, useSaveFeedback } from '@/hooks/useAction';
+import { useBlockActions, useMembership } from '@/hooks/useMembership';
 
 import { Banner } from '../ui/Banner';
 import { MessageComposer } from './MessageComposer';
 
 /** The composer, or the reason why nothing can be sent. */
-export function ThreadFooter({ conversation }: { conversation: Conversation }): ReactNode {
+export function ThreadFooter({ thread }: { thread: Thread }): ReactNode {
+  const { conversation, messages } = thread;
   const { t } = useTranslation();
-  const { chat } = useAccount();
-  const profile = useProfile(conversation.profileId);
+  const { chat, sync } = useAccount();
+  const { activeProfile } = useActiveProfile();
+  const { status } = useMembership();
+  const { unblockMember } = useBlockActions();
+  const confirmSave = useSaveFeedback();
   const name = conversation.contact.displayName;
   const acceptance = useAction(() => chat.acceptContactKey(conversation), {
     showsErrorToast: true,
   });
+  const unblocking = useAction(
+    async () => {
+      await unblockMember(conversation.contact.id);
+      await sync.synchronize();
+      confirmSave(t('chat.unblocked', { name }));
+    },
+    { showsErrorToast: true },
+  );
 
+  if (status === 'suspended') {
+    return <Banner tone="warning" message={t('errors.community_suspended')} />;
+  }
   if (conversation.blockedBy === 'self') {
-    return <Banner tone="warning" icon="ban" message={t('chat.blockedBySelf', { name })} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="ban"
+        message={t('chat.blockedBySelf', { name })}
+        action={{ label: t('chat.unblock', { name }), onPress: unblocking.run }}
+      />
+    );
   }
   if (conversation.blockedBy === 'contact') {
     return <Banner tone="warning" icon="ban" message={t('chat.blockedByContact')} />;
@@ -36,5 +59,11 @@ export function ThreadFooter({ conversation }: { conversation: Conversation }): 
       />
     );
   }
-  return <MessageComposer conversation={conversation} senderName={profile?.displayName ?? ''} />;
+  return (
+    <MessageComposer
+      conversation={conversation}
+      senderName={activeProfile.displayName}
+      isAwaitingReply={messages.at(-1)?.isOwn === false}
+    />
+  );
 }

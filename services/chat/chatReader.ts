@@ -8,6 +8,7 @@ import type {
 import { profileKind, type Profile } from '@/domain/profiles';
 import { readConversations } from '@/storage/chat/conversationTable';
 import {
+  countPendingMessages,
   countUnreadMessages,
   readLatestMessages,
   readMessages,
@@ -22,6 +23,8 @@ export interface ChatReader {
   /** The profile's conversations that have a message or a draft, the latest first. */
   listSummaries(profileId: string): Promise<ConversationSummary[]>;
   countUnreadMessages(profileId: string): Promise<number>;
+  /** Counts the account's messages that only this phone has. */
+  countUnsentMessages(): Promise<number>;
   /** Decrypts the latest `limit` messages; without `limit`, all of them. */
   readThread(conversationId: string, limit?: number): Promise<Thread | null>;
   /** Every conversation of the account that has messages, decrypted in full, for the export. */
@@ -83,6 +86,7 @@ export function createChatReader(core: AccountCore, cipher: MessageCipher): Chat
       return summaries.sort((a, b) => getActivityTime(b) - getActivityTime(a));
     },
     countUnreadMessages: (profileId) => countUnreadMessages(database, profileId),
+    countUnsentMessages: () => countPendingMessages(database),
     async readThread(id, limit) {
       const [conversation] = await readConversations(database, dataKey, { id });
       return conversation ? decryptThread(conversation, limit) : null;

@@ -1,6 +1,8 @@
 import { AppError } from '@/api/errors';
 import { generateId } from '@/crypto/random';
 import type { Conversation, Message } from '@/domain/chat/conversations';
+import type { ReportableMessage } from '@/domain/chat/reports';
+import type { Report } from '@/domain/community/members';
 import { profileKind } from '@/domain/profiles';
 import {
   pinContactKey,
@@ -20,6 +22,8 @@ import { startSendQueue } from './sendQueue';
 export interface ChatService extends ChatReader {
   /** Calls `listener` after each change to a conversation or a message. */
   subscribe(listener: () => void): Unsubscribe;
+  /** Drafts change during typing, so they are reported apart from other changes. */
+  subscribeToDrafts(listener: () => void): Unsubscribe;
   /** Returns the profile's conversation with a member. Only a new one needs a connection. */
   openConversation(profileId: string, contactId: string): Promise<Conversation>;
   /** Resolves once the message is queued on this phone. */
@@ -30,12 +34,19 @@ export interface ChatService extends ChatReader {
   markRead(conversationId: string, sentAt: number): Promise<void>;
   /** Trusts the contact's key as `conversation` shows it. */
   acceptContactKey(conversation: Conversation): Promise<void>;
+  /** Sends the text of `disclosed`, and of no other message, to the moderators. */
+  reportConversation(
+    conversation: Conversation,
+    report: Report,
+    disclosed: ReportableMessage[],
+  ): Promise<void>;
   stop(): void;
 }
 
 export function startChatService(core: AccountCore): ChatService {
   const { adapters, api, database, dataKey, records, sync } = core;
   const changes = createEmitter();
+  const draftChanges = createEmitter();
   const cipher = createMessageCipher();
   const chatSync = startChatSync(core, changes.emit);
   const sendQueue = startSendQueue(core, changes.emit);
@@ -60,6 +71,7 @@ export function startChatService(core: AccountCore): ChatService {
   return {
     ...createChatReader(core, cipher),
     subscribe: changes.subscribe,
+    subscribeToDrafts: draftChanges.subscribe,
     async openConversation(profileId, contactId) {
       const existing = await findConversation(profileId, contactId);
       if (existing) return existing;
@@ -83,7 +95,7 @@ export function startChatService(core: AccountCore): ChatService {
     },
     async saveDraft(conversationId, draft) {
       await writeDraft(database, dataKey, conversationId, draft);
-      changes.emit();
+      draftChanges.emit();
     },
     async markRead(conversationId, sentAt) {
       await raiseMarker(database, conversationId, 'readUpTo', sentAt);
@@ -95,6 +107,19 @@ export function startChatService(core: AccountCore): ChatService {
         pinContactKey(transaction, dataKey, id, contact.publicKey),
       );
       changes.emit();
+    },
+    async reportConversation({ id, profileId, memberId, contact }, report, disclosed) {
+      const messages = disclosed.map(({ isOwn, clientId, text }) => ({
+        senderId: isOwn ? memberId : contact.id,
+        clientId,
+        text,
+      }));
+      await api.sendRequest((client) =>
+        client.POST('/conversations/{id}/report', {
+          params: { path: { id }, query: { profileId } },
+          body: { ...report, messages },
+        }),
+      );
     },
     stop() {
       chatSync.stop();

@@ -12,8 +12,8 @@ import { calculateBackoffMs, coalesceRuns } from '@/utils/async';
 
 import type { AccountCore } from '../session/accountCore';
 
-export const MAX_ATTEMPT_COUNT = 3;
-const CONNECT_TIMEOUT_MS = 5000;
+const MAX_ATTEMPT_COUNT = 3;
+export const CONNECT_TIMEOUT_MS = 5000;
 const ACK_TIMEOUT_MS = 10_000;
 const MAX_RETRY_AFTER_MS = 60_000;
 /** Any other code is a refusal that a repeat would meet again. */

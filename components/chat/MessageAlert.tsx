@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/theme';
+import { useProfiles } from '@/context/ProfilesContext';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { useMessageAlert } from '@/hooks/useMessageAlert';
+import { useProfile } from '@/hooks/useProfileQueries';
+import { getThreadHref } from '@/hooks/useStartChat';
+
+import { Avatar } from '../ui/Avatar';
+import { IconButton } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+
+/** Announces a new message over any screen. It shows no message text, since phones are shared. */
+export function MessageAlert(): ReactNode {
+  const { t } = useTranslation();
+  const contentStyle = useContentStyle();
+  const insets = useSafeAreaInsets();
+  const { activeProfile } = useProfiles();
+  const { conversation, dismissAlert } = useMessageAlert();
+  const profile = useProfile(conversation?.profileId);
+  const title = conversation && t('chat.alertTitle', { name: conversation.contact.displayName });
+
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  if (!title || !profile) return null;
+  const isForActiveProfile = profile.id === activeProfile?.id;
+
+  const openAlert = (): void => {
+    dismissAlert();
+    router.push(isForActiveProfile ? getThreadHref(conversation.id) : '/profiles');
+  };
+
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[contentStyle, styles.host, { top: insets.top + SPACING.sm }]}
+    >
+      <Card isFlush>
+        <ListRow
+          title={title}
+          subtitle={
+            isForActiveProfile
+              ? t('chat.alertHint')
+              : t('chat.alertForProfile', { name: profile.displayName })
+          }
+          leading={<Avatar profile={conversation.contact} />}
+          accessory={<IconButton icon="close" label={t('common.dismiss')} onPress={dismissAlert} />}
+          onPress={openAlert}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ host: { position: 'absolute' } });
