@@ -16,7 +16,10 @@ from httpx import AsyncClient
 
 from app.main import JOBS
 from dev.router import router as development_router
+from dev.staff_logins import router as staff_login_router
+from tests.chat import emit_message, open_conversation
 from tests.helpers import build_key, create_profile, wait_until
+from tests.members import join_community
 from tests.smtp_server import find_free_port, run_smtp_server
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
@@ -62,6 +65,7 @@ async def start_two_workers(connection, database_url, tmp_path):
             **os.environ,
             "DATABASE_URL": database_url,
             "SECRET_KEY": secrets.token_hex(32),
+            "IMAGE_DIRECTORY": str(tmp_path / "images"),
             "REDIS_URL": f"redis://127.0.0.1:{redis_port}",
             "SMTP_HOST": smtp_settings.host,
             "SMTP_PORT": str(smtp_settings.port),
@@ -129,9 +133,8 @@ async def test_user_signs_in_and_the_logs_hold_no_credential(deployment):
 
 async def test_no_test_login_or_development_route_is_served(deployment):
     client = AsyncClient(base_url=deployment.urls[0], timeout=30)
-    requests = [
-        (method, route.path) for route in development_router.routes for method in route.methods
-    ]
+    routes = [*development_router.routes, *staff_login_router.routes]
+    requests = [(method, route.path) for route in routes for method in route.methods]
 
     statuses = {(await client.request(*request)).status_code for request in requests}
 
@@ -146,6 +149,27 @@ async def test_sync_changed_crosses_between_workers(deployment, open_socket):
 
     await wait_until(lambda: "sync:changed" in socket.events)
     assert socket.events["sync:changed"] == {"revision": 1}
+
+
+async def test_chat_crosses_between_workers(deployment, open_socket):
+    sender = await join_community(await sign_in_by_mail(deployment, "sender@example.org"))
+    recipient = await join_community(await sign_in_by_mail(deployment, "recipient@example.org"))
+    sender_socket = await open_socket(sender.client, worker_index=0)
+    recipient_socket = await open_socket(recipient.client, worker_index=1)
+
+    ack = await emit_message(sender_socket, await open_conversation(sender, recipient))
+
+    await wait_until(lambda: "message:new" in recipient_socket.events)
+    assert recipient_socket.events["message:new"] == ack["message"]
+
+
+async def test_sign_out_disconnects_a_socket_on_the_other_worker(deployment, open_socket):
+    client = await sign_in_by_mail(deployment, "name@example.org", worker_index=0)
+    socket = await open_socket(client, worker_index=1)
+
+    await client.post("/auth/sign-out")
+
+    await wait_until(lambda: not socket.connected)
 
 
 async def test_each_job_runs_once_with_two_workers(deployment):
