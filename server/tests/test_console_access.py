@@ -16,6 +16,9 @@ SECTION_ROLES = {
     "articles": ["editor"],
     "feedback": ["editor"],
     "surveys": ["editor"],
+    "reports": ["moderator"],
+    "hidden": ["moderator"],
+    "suspensions": ["moderator"],
 }
 PUBLIC_SECTIONS = {"sign-in", "sign-out"}
 

@@ -6,11 +6,18 @@ from starlette.exceptions import HTTPException
 
 from app.admin.dependencies import SignInRequiredError, verify_csrf_token
 from app.admin.pages import build_redirect, renderer
-from app.admin.routes import articles, feedback, log, sign_in, surveys
+from app.admin.routes import articles, feedback, log, moderation, sign_in, surveys
 from app.context import AppContext
 from app.errors import ApiError, DatabaseUnavailableError, InvalidRequestError
 
-ROUTERS = [sign_in.router, articles.router, feedback.router, surveys.router, log.router]
+ROUTERS = [
+    sign_in.router,
+    articles.router,
+    feedback.router,
+    surveys.router,
+    moderation.router,
+    log.router,
+]
 
 
 def render_error_page(code: str, status_code: int) -> Response:

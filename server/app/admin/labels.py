@@ -4,6 +4,7 @@ from typing import Literal
 
 from app.articles.schemas import ArticleCategory
 from app.feedback.schemas import FeedbackTopic
+from app.moderation.schemas import ReportReason
 
 type ActionName = Literal[
     "draft_saved",
@@ -15,6 +16,11 @@ type ActionName = Literal[
     "feedback_reopened",
     "invitation_published",
     "invitation_closed",
+    "post_hidden",
+    "post_restored",
+    "chat_report_closed",
+    "account_suspended",
+    "suspension_lifted",
 ]
 
 ACTION_LABELS: dict[ActionName, str] = {
@@ -27,6 +33,11 @@ ACTION_LABELS: dict[ActionName, str] = {
     "feedback_reopened": "Feedback reopened",
     "invitation_published": "Invitation published",
     "invitation_closed": "Invitation closed",
+    "post_hidden": "Hidden from the wall",
+    "post_restored": "Restored to the wall",
+    "chat_report_closed": "Chat report closed",
+    "account_suspended": "Account suspended from the community",
+    "suspension_lifted": "Suspension lifted",
 }
 
 CATEGORY_LABELS: dict[ArticleCategory, str] = {
@@ -34,7 +45,7 @@ CATEGORY_LABELS: dict[ArticleCategory, str] = {
     "care": "Care",
     "dailyLife": "Daily life",
     "community": "Community",
-    "app": "Using the app",
+    "app": "App",
 }
 
 TOPIC_LABELS: dict[FeedbackTopic, str] = {
@@ -42,5 +53,13 @@ TOPIC_LABELS: dict[FeedbackTopic, str] = {
     "problem": "A problem",
     "accessibility": "Ease of use",
     "articles": "Articles",
+    "other": "Something else",
+}
+
+REASON_LABELS: dict[ReportReason, str] = {
+    "harassment": "Unkind or abusive",
+    "harmful_advice": "Harmful medical advice",
+    "privacy": "Shares private details",
+    "spam": "Spam or advertising",
     "other": "Something else",
 }

@@ -20,6 +20,9 @@ SECTIONS: dict[StaffRole, dict[str, str]] = {
         "/admin/log": "Action log",
     },
     "moderator": {
+        "/admin/reports": "Reports",
+        "/admin/hidden": "Hidden posts",
+        "/admin/suspensions": "Suspensions",
         "/admin/log": "Action log",
     },
 }

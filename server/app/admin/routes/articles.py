@@ -5,11 +5,10 @@ from fastapi import APIRouter, Depends, Form, Response
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.admin.action_log import log_action
-from app.admin.dependencies import CurrentStaff, RoleRequirement
+from app.admin.action_log import ActionLog
+from app.admin.dependencies import RoleRequirement
 from app.admin.forms import FormValues, describe_field_errors
 from app.admin.labels import ActionName
-from app.admin.models import StaffMember
 from app.admin.pages import ConsoleView, View, build_redirect
 from app.admin.pagination import PageNumber, load_page
 from app.articles import service
@@ -50,7 +49,7 @@ def render_editor(
 async def save_article(
     session: AsyncSession,
     context: AppContext,
-    member: StaffMember,
+    log: ActionLog,
     article: Article | None,
     form: ArticleForm,
 ) -> Response:
@@ -69,7 +68,7 @@ async def save_article(
             is_published=is_published,
             now=now,
         )
-    log_action(session, context, member, action, target_id=article.id, target_label=article.title)
+    log.record_action(action, article.id, article.title)
     return build_redirect(f"/admin/articles/{article.id}", notice=action)
 
 
@@ -88,14 +87,14 @@ async def show_new_article(view: View) -> Response:
 async def submit_new_article(
     form: Annotated[ArticleForm, Form()],
     view: View,
-    staff: CurrentStaff,
+    log: ActionLog,
     session: Transaction,
     context: Context,
 ) -> Response:
     if form.intent == "preview":
         return render_editor(view, None, form)
     try:
-        return await save_article(session, context, staff.member, None, form)
+        return await save_article(session, context, log, None, form)
     except ValidationError as error:
         return render_editor(view, None, form, describe_field_errors(error))
 
@@ -111,7 +110,7 @@ async def submit_article(
     article_id: UUID,
     form: Annotated[ArticleForm, Form()],
     view: View,
-    staff: CurrentStaff,
+    log: ActionLog,
     session: Transaction,
     context: Context,
 ) -> Response:
@@ -119,7 +118,7 @@ async def submit_article(
     if form.intent == "preview":
         return render_editor(view, article, form)
     try:
-        return await save_article(session, context, staff.member, article, form)
+        return await save_article(session, context, log, article, form)
     except ValidationError as error:
         return render_editor(view, article, form, describe_field_errors(error))
     except service.ArticleChangedError:
@@ -130,13 +129,8 @@ async def submit_article(
 
 
 @router.post("/{article_id}/delete")
-async def delete_draft(
-    article_id: UUID, staff: CurrentStaff, session: Transaction, context: Context
-) -> Response:
+async def delete_draft(article_id: UUID, log: ActionLog, session: Transaction) -> Response:
     article = await service.get_article(session, article_id)
     await service.delete_draft(session, article)
-    action: ActionName = "draft_deleted"
-    log_action(
-        session, context, staff.member, action, target_id=article.id, target_label=article.title
-    )
-    return build_redirect("/admin/articles", notice=action)
+    log.record_action("draft_deleted", article.id, article.title)
+    return build_redirect("/admin/articles", notice="draft_deleted")

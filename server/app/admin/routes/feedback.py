@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Form, Response
 
-from app.admin.action_log import log_action
-from app.admin.dependencies import CurrentStaff, RoleRequirement
+from app.admin.action_log import ActionLog
+from app.admin.dependencies import RoleRequirement
 from app.admin.labels import TOPIC_LABELS, ActionName
 from app.admin.pages import View, build_redirect
 from app.admin.pagination import PageNumber, load_page
@@ -26,14 +26,9 @@ async def list_feedback(
 
 @router.post("/{feedback_id}")
 async def set_feedback_handled(
-    feedback_id: UUID,
-    is_handled: Annotated[bool, Form()],
-    staff: CurrentStaff,
-    session: Transaction,
-    context: Context,
+    feedback_id: UUID, is_handled: Annotated[bool, Form()], log: ActionLog, session: Transaction
 ) -> Response:
     feedback = await service.set_feedback_handled(session, feedback_id, is_handled)
     action: ActionName = "feedback_handled" if is_handled else "feedback_reopened"
-    label = TOPIC_LABELS[feedback.topic]
-    log_action(session, context, staff.member, action, target_id=feedback.id, target_label=label)
+    log.record_action(action, feedback.id, TOPIC_LABELS[feedback.topic])
     return build_redirect("/admin/feedback", notice=action)

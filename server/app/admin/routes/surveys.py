@@ -4,10 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Form, Response
 from pydantic import ValidationError
 
-from app.admin.action_log import log_action
-from app.admin.dependencies import CurrentStaff, RoleRequirement
+from app.admin.action_log import ActionLog
+from app.admin.dependencies import RoleRequirement
 from app.admin.forms import FormValues, describe_field_errors
-from app.admin.labels import ActionName
 from app.admin.pages import View, build_redirect
 from app.admin.pagination import PageNumber, load_page
 from app.context import Context, Transaction
@@ -41,7 +40,7 @@ async def show_new_invitation(view: View) -> Response:
 async def publish_invitation(
     form: Annotated[InvitationForm, Form()],
     view: View,
-    staff: CurrentStaff,
+    log: ActionLog,
     session: Transaction,
     context: Context,
 ) -> Response:
@@ -51,20 +50,14 @@ async def publish_invitation(
         values = {"form": form, "errors": describe_field_errors(error)}
         return view.render_page("survey_editor.html", values, 422)
     survey = await surveys.publish_invitation(session, content, context.clock())
-    action: ActionName = "invitation_published"
-    log_action(
-        session, context, staff.member, action, target_id=survey.id, target_label=survey.title
-    )
-    return build_redirect("/admin/surveys", notice=action)
+    log.record_action("invitation_published", survey.id, survey.title)
+    return build_redirect("/admin/surveys", notice="invitation_published")
 
 
 @router.post("/{invitation_id}/close")
 async def close_invitation(
-    invitation_id: UUID, staff: CurrentStaff, session: Transaction, context: Context
+    invitation_id: UUID, log: ActionLog, session: Transaction, context: Context
 ) -> Response:
     survey = await surveys.close_invitation(session, invitation_id, context.clock())
-    action: ActionName = "invitation_closed"
-    log_action(
-        session, context, staff.member, action, target_id=survey.id, target_label=survey.title
-    )
-    return build_redirect("/admin/surveys", notice=action)
+    log.record_action("invitation_closed", survey.id, survey.title)
+    return build_redirect("/admin/surveys", notice="invitation_closed")

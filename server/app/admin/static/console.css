@@ -171,6 +171,55 @@ a.list-row:hover {
   border-radius: 12px;
 }
 
+.images img {
+  display: block;
+  width: 160px;
+  height: 120px;
+  border-radius: 12px;
+  object-fit: cover;
+}
+
+.reports,
+.messages {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  padding: 0;
+  list-style: none;
+}
+
+.reports {
+  padding: 16px;
+  border-radius: 12px;
+  background: var(--background);
+}
+
+.messages {
+  max-width: 560px;
+}
+
+.messages li {
+  align-self: flex-end;
+  max-width: 85%;
+  padding: 8px 16px;
+  border-radius: 16px;
+  background: var(--accent-tint);
+}
+
+.messages li.reported {
+  align-self: flex-start;
+  background: var(--warning-tint);
+}
+
+.row > .confirmation {
+  margin-left: 8px;
+}
+
+.row > .confirmation[open] {
+  flex-basis: 100%;
+  margin-left: 0;
+}
+
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 1fr) 390px;

@@ -1,0 +1,21 @@
+{% extends "console.html" %}
+{% from "parts.html" import action_button, empty_state with context %}
+{% block title %}Suspensions{% endblock %}
+{% block subtitle %}A suspension closes the community to an account. It never blocks health data.{% endblock %}
+{% block content %}
+{% if suspensions %}
+<ul class="card list">
+  {% for suspension in suspensions %}
+  <li class="list-row">
+    <span>
+      <strong>{{ suspension.display_name }}</strong>
+      <span class="small">Since {{ suspension.created_at | time }}</span>
+    </span>
+    {{ action_button("/admin/suspensions/" ~ suspension.account_id ~ "/lift", "Lift suspension") }}
+  </li>
+  {% endfor %}
+</ul>
+{% else %}
+{{ empty_state("Nobody is suspended", "You can suspend an account from a report.") }}
+{% endif %}
+{% endblock %}
