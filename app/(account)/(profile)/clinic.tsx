@@ -1,0 +1,1 @@
+export { Clinic as default } from '@/components/clinic/Clinic';

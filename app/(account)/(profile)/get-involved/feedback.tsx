@@ -1,0 +1,1 @@
+export { FeedbackForm as default } from '@/components/getInvolved/FeedbackForm';

@@ -1,0 +1,1 @@
+export { GetInvolved as default } from '@/components/getInvolved/GetInvolved';
