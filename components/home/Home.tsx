@@ -6,6 +6,7 @@ import { useActiveProfile } from '@/context/ProfilesContext';
 import { useLocalNow } from '@/hooks/useNow';
 
 import { TabScreen } from '../navigation/TabScreen';
+import { LatestArticles } from '../news/LatestArticles';
 import { TimeZoneNotice } from '../profiles/TimeZoneNotice';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { SyncNotices } from '../sync/SyncNotices';
@@ -30,6 +31,7 @@ export function Home(): ReactNode {
           isHiddenWhenEmpty={subject.role !== 'patient' && subjects.length > 1}
         />
       ))}
+      <LatestArticles />
       <SyncIndicator />
     </TabScreen>
   );

@@ -19,6 +19,9 @@ const FADE_DURATION_MS = 150;
 
 const MENU_ITEMS: { labelKey: ParseKeys; icon: IconName; href: Href }[] = [
   { labelKey: 'menu.switchProfile', icon: 'people-outline', href: '/profiles' },
+  { labelKey: 'news.title', icon: 'newspaper-outline', href: '/news' },
+  { labelKey: 'getInvolved.title', icon: 'bulb-outline', href: '/get-involved' },
+  { labelKey: 'clinic.title', icon: 'business-outline', href: '/clinic' },
   { labelKey: 'menu.settings', icon: 'settings-outline', href: '/settings' },
 ];
 

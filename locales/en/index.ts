@@ -3,6 +3,7 @@ import { common, commonErrors } from './common';
 import { community, communityErrors } from './community';
 import { emergency, emergencyErrors } from './emergency';
 import { medicationErrors, medications } from './medications';
+import { news } from './news';
 import { onboarding } from './onboarding';
 import { profiles } from './profiles';
 import { reminders } from './reminders';
@@ -15,6 +16,7 @@ export const english = {
   ...chat,
   ...emergency,
   ...medications,
+  ...news,
   ...onboarding,
   ...profiles,
   ...reminders,

@@ -3,6 +3,7 @@ import type { Unsubscribe } from '@/utils/observable';
 import { startReminderService, type ReminderService } from '../reminders/reminderService';
 import { startChatService, type ChatService } from '../chat/chatService';
 import { startMembershipService, type MembershipService } from '../community/membership';
+import { createNewsService, type NewsService } from '../news';
 import { startPushAlerts, type PushAlerts } from '../pushAlerts';
 import { createAccountCore, type AccountCore, type AccountOptions } from './accountCore';
 
@@ -11,6 +12,7 @@ export interface Account extends AccountCore {
   reminders: ReminderService;
   chat: ChatService;
   membership: MembershipService;
+  news: NewsService;
   pushAlerts: PushAlerts;
   /** Reconnects and synchronizes, as after a new sign-in. */
   resume(): void;
@@ -53,7 +55,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const chat = startChatService(core);
   const pushAlerts = startPushAlerts(core);
   const membership = await startMembershipService(core);
-  const services: AccountService[] = [core.sync, reminders, chat, membership];
+  const news = createNewsService(core);
+  const services: AccountService[] = [core.sync, news, reminders, chat, membership];
   const subscriptions = startSyncTriggers(core, resume);
   resume();
 
@@ -62,6 +65,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     reminders,
     chat,
     membership,
+    news,
     pushAlerts,
     resume,
     async eraseDeviceData() {
