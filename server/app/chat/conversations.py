@@ -3,7 +3,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, func, select
+from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -41,50 +41,47 @@ class ConversationSide:
     contact_state: Participant
 
 
-def select_sides(
-    account_id: UUID,
-) -> Select[Conversation, PublicProfile, Participant, PublicProfile, Participant]:
-    """Select the fields of ConversationSide for each conversation that the account can see."""
-    is_contact_state = and_(
-        ContactState.conversation_id == Conversation.id, ContactState.member_id != OwnMember.id
+# Built once: every sync request runs one of these, and building it costs more than running it.
+SELECT_SIDES = (
+    select(Conversation, OwnMember, OwnState, ContactMember, ContactState)
+    .select_from(OwnMember)
+    .join(OwnState, OwnState.member_id == OwnMember.id)
+    .join(Conversation, Conversation.id == OwnState.conversation_id)
+    .join(
+        ContactState,
+        (ContactState.conversation_id == Conversation.id)
+        & (ContactState.member_id != OwnMember.id),
     )
-    return (
-        select(Conversation, OwnMember, OwnState, ContactMember, ContactState)
-        .select_from(OwnMember)
-        .join(OwnState, OwnState.member_id == OwnMember.id)
-        .join(Conversation, Conversation.id == OwnState.conversation_id)
-        .join(ContactState, is_contact_state)
-        .join(ContactMember, ContactMember.id == ContactState.member_id)
-        .where(
-            OwnMember.account_id == account_id,
-            OwnState.has_opened | (Conversation.last_message_at > 0),
-        )
+    .join(ContactMember, ContactMember.id == ContactState.member_id)
+    .where(
+        OwnMember.account_id == bindparam("account_id"),
+        OwnState.has_opened | (Conversation.last_message_at > 0),
     )
+)
+SELECT_ONE_SIDE = SELECT_SIDES.where(Conversation.id == bindparam("id")).execution_options(
+    populate_existing=True
+)
+SELECT_SIDES_WITH_BLOCKER = SELECT_SIDES.add_columns(
+    case(
+        (build_block_condition(OwnMember, ContactMember), "self"),
+        (build_block_condition(ContactMember, OwnMember), "contact"),
+    )
+).order_by(Conversation.id)
 
 
 async def get_side(
     session: AsyncSession, account_id: UUID, conversation_id: UUID
 ) -> ConversationSide:
-    """Raise NotFoundError unless a profile of `account_id` is in the conversation."""
-    result = await session.execute(
-        select_sides(account_id)
-        .where(Conversation.id == conversation_id)
-        .execution_options(populate_existing=True)
-    )
-    row = result.one_or_none()
+    """Raise NotFoundError unless a profile of `account_id` can see the conversation."""
+    parameters = {"account_id": account_id, "id": conversation_id}
+    row = (await session.execute(SELECT_ONE_SIDE, parameters)).one_or_none()
     if row is None:
         raise NotFoundError
     return ConversationSide(*row)
 
 
 async def list_conversations(session: AsyncSession, account_id: UUID) -> list[ConversationView]:
-    blocked_by = case(
-        (build_block_condition(OwnMember, ContactMember), "self"),
-        (build_block_condition(ContactMember, OwnMember), "contact"),
-    )
-    rows = await session.execute(
-        select_sides(account_id).add_columns(blocked_by).order_by(Conversation.id)
-    )
+    rows = await session.execute(SELECT_SIDES_WITH_BLOCKER, {"account_id": account_id})
     return [
         ConversationView(
             id=conversation.id,
