@@ -13,17 +13,11 @@ import {
   signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-const getChart = (page: Page) => page.getByRole('img', { name: /^Chart of/ });
+import { getChart, openHistory } from './support/insights';
 
 async function saveValue(page: Page, value: string) {
   await fillField(page, /^Value/, value);
   await pressButton(page, 'Save');
-}
-
-async function openHistory(page: Page, trackerName = 'Fatigue') {
-  await openTab(page, 'Trackers');
-  await pressButton(page, `${trackerName} history`);
 }
 
 test('acceptance 3: a scale value of 11 is blocked, and 7 is saved to History', async ({

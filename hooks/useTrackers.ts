@@ -1,9 +1,14 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
-import type { DateRange } from '@/domain/time';
+import { listDoseChanges, type DoseChange } from '@/domain/medications/doseChanges';
+import { DOSE_KINDS, MEDICATION_KINDS } from '@/domain/medications/records';
+import type { Profile } from '@/domain/profiles';
+import type { DateRange, LocalDate } from '@/domain/time';
 import { compareTrackers } from '@/domain/trackers/catalogue';
 import { entryKind, trackerKind, type Entry, type Tracker } from '@/domain/trackers/records';
-import { buildDailySeries, type DailyPoint } from '@/domain/trackers/series';
+import { buildTrackerSeries, getAllTimeRange, type TrackerSeries } from '@/domain/trackers/series';
+import { loadMedicationHistories } from '@/services/medications';
+import { loadRecap, type Recap } from '@/services/recap';
 import {
   listEntries,
   listTrackerOverviews,
@@ -14,17 +19,10 @@ import type { RecordReader } from '@/storage/recordReader';
 
 import { useRecordQuery, type Query } from './useRecordQuery';
 
-export interface TrackerSeries {
-  tracker: Tracker;
-  entries: Entry[];
-  points: DailyPoint[];
-}
-
 export interface TrackerHistory {
   range: DateRange;
   primary: TrackerSeries;
   overlay: TrackerSeries | null;
-  hasEarlierEntries: boolean;
 }
 
 export function useTrackerOverviews(profileId: string): Query<TrackerOverview[]> {
@@ -73,31 +71,63 @@ export function useEntryDraft(
   return useRecordQuery(load, []);
 }
 
+/** Loads the entries in `range` or, if that is `null`, those of all time. */
 export function useTrackerHistory(
   tracker: Tracker,
   overlayTracker: Tracker | null,
-  { startDate, endDate }: DateRange,
+  range: DateRange | null,
+  today: LocalDate,
 ): Query<TrackerHistory> {
+  const { startDate, endDate } = range ?? {};
   const load = useCallback(
     async (records: RecordReader): Promise<TrackerHistory> => {
-      const range = { startDate, endDate };
-      async function loadSeries(seriesTracker: Tracker): Promise<TrackerSeries> {
-        const entries = await listEntries(records, seriesTracker.id, range);
-        return { tracker: seriesTracker, entries, points: buildDailySeries(entries) };
-      }
-      const [firstDate = startDate] = await records.listDates(
-        entryKind,
-        { parentId: tracker.id },
-        { from: 'oldest', limit: 1 },
-      );
-      return {
-        range,
-        primary: await loadSeries(tracker),
-        overlay: overlayTracker && (await loadSeries(overlayTracker)),
-        hasEarlierEntries: firstDate < startDate,
-      };
+      const loadSeries = async (source: Tracker): Promise<TrackerSeries> =>
+        buildTrackerSeries(source, await listEntries(records, source.id, { startDate, endDate }));
+      const [primary, overlay] = await Promise.all([
+        loadSeries(tracker),
+        overlayTracker && loadSeries(overlayTracker),
+      ]);
+      const shownRange =
+        startDate && endDate
+          ? { startDate, endDate }
+          : getAllTimeRange([...primary.entries, ...(overlay?.entries ?? [])], today);
+      return { range: shownRange, primary, overlay };
     },
-    [tracker, overlayTracker, startDate, endDate],
+    [tracker, overlayTracker, startDate, endDate, today],
   );
   return useRecordQuery(load, [entryKind]);
+}
+
+export function useFirstEntryDate(trackerId: string): LocalDate | undefined {
+  const load = useCallback(
+    (records: RecordReader) =>
+      records.listDates(entryKind, { parentId: trackerId }, { from: 'oldest', limit: 1 }),
+    [trackerId],
+  );
+  return useRecordQuery(load, [entryKind]).data?.[0];
+}
+
+/** Returns the dose changes in `range`: none until the medications have loaded. */
+export function useDoseChanges(profileId: string, range: DateRange | undefined): DoseChange[] {
+  const load = useCallback(
+    (records: RecordReader) => loadMedicationHistories(records, profileId),
+    [profileId],
+  );
+  const histories = useRecordQuery(load, MEDICATION_KINDS).data;
+  return useMemo(
+    () => (histories && range ? listDoseChanges(histories, range) : []),
+    [histories, range],
+  );
+}
+
+export function useWeeklyRecap(
+  profile: Profile,
+  { startDate, endDate }: DateRange,
+  today: LocalDate,
+): Query<Recap> {
+  const load = useCallback(
+    (records: RecordReader) => loadRecap(records, profile, { startDate, endDate }, today),
+    [profile, startDate, endDate, today],
+  );
+  return useRecordQuery(load, [trackerKind, entryKind, ...DOSE_KINDS]);
 }

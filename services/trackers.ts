@@ -1,16 +1,19 @@
+import type { Profile } from '@/domain/profiles';
 import type { DateRange } from '@/domain/time';
 import { CATALOGUE, compareTrackers, type CatalogueKind } from '@/domain/trackers/catalogue';
-import type { CustomTrackerDetails } from '@/domain/trackers/forms';
+import type { CheckInQuestion } from '@/domain/trackers/checkIn';
+import { buildEntryTime, type CustomTrackerDetails } from '@/domain/trackers/forms';
 import {
   CUSTOM_TRACKER_KIND,
   entryKind,
   trackerKind,
   type Entry,
+  type EntryValue,
   type Tracker,
 } from '@/domain/trackers/records';
 import { buildDailySeries, type DailyPoint } from '@/domain/trackers/series';
 import type { RecordReader } from '@/storage/recordReader';
-import { buildSave } from '@/storage/recordStore';
+import { buildSave, buildUpdate } from '@/storage/recordStore';
 import { groupBy } from '@/utils/collections';
 
 import type { AccountCore } from './session/accountCore';
@@ -20,7 +23,8 @@ const SPARKLINE_DAY_COUNT = 10;
 export interface TrackerOverview {
   tracker: Tracker;
   latestEntry: Entry | null;
-  /** The last days that have entries. */
+  /** Those of the last days that have any, newest first. */
+  recentEntries: Entry[];
   recentPoints: DailyPoint[];
 }
 
@@ -42,10 +46,12 @@ export async function listEntries(
   return sortNewestFirst(await records.listRecords(entryKind, { parentId: trackerId, ...range }));
 }
 
-function buildOverview(tracker: Tracker, recentEntries: Entry[]): TrackerOverview {
+function buildOverview(tracker: Tracker, entries: Entry[]): TrackerOverview {
+  const recentEntries = sortNewestFirst(entries);
   return {
     tracker,
-    latestEntry: sortNewestFirst(recentEntries)[0] ?? null,
+    latestEntry: recentEntries[0] ?? null,
+    recentEntries,
     recentPoints: buildDailySeries(recentEntries),
   };
 }
@@ -114,4 +120,23 @@ export async function saveCustomTracker(
   });
   await records.commitWrites([write]);
   return write.id;
+}
+
+/** Adds today's entry, or changes the value of `answer`, which keeps its time and note. */
+export function saveCheckInAnswer(
+  { records, adapters }: AccountCore,
+  profile: Profile,
+  { tracker, answer }: CheckInQuestion,
+  value: EntryValue,
+): Promise<void> {
+  const write = answer
+    ? buildUpdate(entryKind, answer, { value })
+    : buildSave(entryKind, {
+        profileId: profile.id,
+        trackerId: tracker.id,
+        ...buildEntryTime(adapters.clock.getNow(), profile.timeZone),
+        value,
+        note: '',
+      });
+  return records.commitWrites([write]);
 }

@@ -1,59 +1,52 @@
 import { memo, type ReactNode } from 'react';
-import Svg from 'react-native-svg';
-import { VictoryAxis, VictoryBar, VictoryLine, VictoryScatter } from 'victory-native';
+import Svg, { Path } from 'react-native-svg';
+import { VictoryAxis, VictoryLine } from 'victory-native';
 
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { AXIS_INTERVAL_COUNT, type ValueAxis } from '@/domain/trackers/axes';
+import {
+  buildBarPath,
+  buildCirclePath,
+  buildCrossPath,
+  buildSquarePath,
+  buildWeeklyLine,
+  splitLineAtGaps,
+  type LineVertex,
+  type PlotPoint,
+} from '@/domain/trackers/plotShapes';
 
-export const PLOT_HEIGHT = 200;
-const MAX_DAY_COUNT_WITH_DOTS = 31;
+import { PLOT_HEIGHT, type PlotLayout, type PlotModel, type PlotSeries } from './plotModel';
+
+const MAX_POINT_COUNT_WITH_DOTS = 31;
 const LABEL_SIZE = 11;
+const LABEL_CHARACTER_WIDTH = 7.5;
+const STROKES = {
+  bold: { strokeWidth: 2 },
+  faint: { strokeWidth: 2, strokeOpacity: 0.4 },
+  hairline: { strokeWidth: 1, strokeOpacity: 0.3 },
+};
 
-export interface PlotSeries {
-  style: 'line' | 'dashedLine' | 'bar';
-  color: string;
-  axis: ValueAxis;
-  /** From the bottom of the axis to its top, one more than AXIS_INTERVAL_COUNT. */
-  axisLabels: string[];
-  /** One for each day of the range; `null` is a day without entries. */
-  values: (number | null)[];
+/** Leaves out every second date, keeping the last, if the labels would touch. */
+function listFittingTicks(dateLabels: Map<number, string>, dayWidth: number): number[] {
+  const ticks = [...dateLabels.keys()];
+  const [first = 0, second = Infinity] = ticks;
+  const characterCount = Math.max(...[...dateLabels.values()].map((label) => label.length));
+  if ((second - first) * dayWidth >= characterCount * LABEL_CHARACTER_WIDTH) return ticks;
+  return ticks.filter((_, index) => (ticks.length - 1 - index) % 2 === 0);
 }
 
-export interface PlotModel {
-  dayCount: number;
-  dateLabels: Map<number, string>;
-  primary: PlotSeries;
-  overlay: PlotSeries | null;
-}
-
-export function getPlotPadding({
-  primary,
-  overlay,
-}: PlotModel): Record<'top' | 'bottom' | 'left' | 'right', number> {
-  const measureAxis = (series: PlotSeries): number =>
-    14 + 7 * Math.max(2, ...series.axisLabels.map((label) => label.length));
-  return {
-    top: 16,
-    bottom: 28,
-    left: measureAxis(primary),
-    right: overlay ? measureAxis(overlay) : 30,
-  };
+interface Props {
+  model: PlotModel;
+  layout: PlotLayout;
 }
 
 /** The only module that draws with victory-native. It takes no touches. */
-export const ChartPlot = memo(function ChartPlot({
-  model,
-  width,
-}: {
-  model: PlotModel;
-  width: number;
-}): ReactNode {
+export const ChartPlot = memo(function ChartPlot({ model, layout }: Props): ReactNode {
   const { colors } = useTheme();
   const { dayCount, dateLabels, primary, overlay } = model;
-  const padding = getPlotPadding(model);
-  const dayWidth = (width - padding.left - padding.right) / dayCount;
-  const labelStyle = { fontFamily: FONTS.regular, fontSize: LABEL_SIZE, padding: 6 };
+  const { width, padding, dayWidth, getX, getY } = layout;
+  const labelStyle = { fontFamily: FONTS.regular, fontSize: LABEL_SIZE, padding: 8 };
 
   const getFrame = ({ min, max }: ValueAxis): object => ({
     standalone: false,
@@ -85,49 +78,89 @@ export const ChartPlot = memo(function ChartPlot({
     );
   }
 
-  function renderSeries({ style, color, axis, values }: PlotSeries): ReactNode {
-    const frame = getFrame(axis);
-    const data = values.map((y, x) => ({ x, y }));
-    const points = data.filter(({ y }) => y !== null);
-    // A day between two gaps has no line, and a zero has no bar, so each needs a dot.
-    const needsDot = ({ x, y }: (typeof data)[number]): boolean =>
-      style === 'bar'
-        ? y === 0
-        : dayCount <= MAX_DAY_COUNT_WITH_DOTS || (values[x - 1] ?? values[x + 1] ?? null) === null;
-    const dots = points.filter(needsDot);
-    const barWidth = Math.min(24, dayWidth * 0.7);
-    if (points.length === 0) return null;
+  function toPixels(points: PlotPoint[], axis: ValueAxis): PlotPoint[] {
+    return points.map(({ x, y }) => ({ x: getX(x), y: getY(y, axis) }));
+  }
+
+  function renderDots(series: PlotSeries, dots: PlotPoint[]): ReactNode {
+    const { style, color, axis, points, isDense } = series;
+    const radius = isDense ? 1.25 : points.length > 20 ? 2.5 : 3.75;
+    const buildPath = style === 'dashedLine' ? buildSquarePath : buildCirclePath;
+    const path = buildPath(toPixels(dots, axis), radius);
+    return dots.length > 0 && <Path d={path} fill={color} fillOpacity={isDense ? 0.5 : 1} />;
+  }
+
+  function renderLine(
+    series: PlotSeries,
+    data: LineVertex[],
+    weight: keyof typeof STROKES,
+  ): ReactNode {
+    const isDashed = series.style === 'dashedLine' && weight !== 'hairline';
+    const stroke = {
+      ...STROKES[weight],
+      stroke: series.color,
+      strokeLinejoin: 'round',
+      strokeDasharray: isDashed ? '5 3' : undefined,
+    };
+    return (
+      data.length > 0 && (
+        <VictoryLine {...getFrame(series.axis)} data={data} style={{ data: stroke }} />
+      )
+    );
+  }
+
+  function renderLineSeries(series: PlotSeries): ReactNode {
+    const { segments, connectors, isolatedPoints } = splitLineAtGaps(series.points);
+    if (series.isDense) {
+      return (
+        <>
+          {renderLine(series, segments, 'hairline')}
+          {renderDots(series, isolatedPoints)}
+          {renderLine(series, buildWeeklyLine(series.points), 'bold')}
+        </>
+      );
+    }
+    const hasAllDots = series.points.length <= MAX_POINT_COUNT_WITH_DOTS;
     return (
       <>
-        {style === 'bar' ? (
-          <VictoryBar
-            {...frame}
-            data={points}
-            barWidth={barWidth}
-            cornerRadius={{ top: Math.min(4, barWidth / 3) }}
-            style={{ data: { fill: color, strokeWidth: 0 } }}
-          />
-        ) : (
-          <VictoryLine
-            {...frame}
-            data={data}
-            style={{
-              data: {
-                stroke: color,
-                strokeWidth: dayWidth < 2 ? 1.25 : 2,
-                strokeLinejoin: 'round',
-                strokeDasharray: style === 'dashedLine' ? '5 3' : undefined,
-              },
-            }}
-          />
-        )}
-        {dots.length > 0 && (
-          <VictoryScatter
-            {...frame}
-            data={dots}
-            size={Math.min(4, Math.max(points.length > 100 ? 1.25 : 2.5, dayWidth / 3.5))}
-            symbol={style === 'dashedLine' ? 'square' : 'circle'}
-            style={{ data: { fill: color } }}
+        {renderLine(series, connectors, 'faint')}
+        {renderLine(series, segments, 'bold')}
+        {renderDots(series, hasAllDots ? series.points : isolatedPoints)}
+      </>
+    );
+  }
+
+  function renderBarSeries(series: PlotSeries): ReactNode {
+    const { color, axis, points } = series;
+    const barWidth = Math.min(24, Math.max(dayWidth * 0.7, series.isDense ? 0.6 : 2));
+    const ends = toPixels(
+      points.filter(({ y }) => y !== 0),
+      axis,
+    );
+    // A zero has no bar, so a dot tells it from a day without entries.
+    const zeros = points.filter(({ y }) => y === 0);
+    return (
+      <>
+        {ends.length > 0 && <Path d={buildBarPath(ends, getY(0, axis), barWidth)} fill={color} />}
+        {renderDots(series, zeros)}
+      </>
+    );
+  }
+
+  function renderSeries(series: PlotSeries): ReactNode {
+    const crosses = series.unableDayIndexes.map((index) => ({
+      x: getX(index),
+      y: padding.top / 2,
+    }));
+    return (
+      <>
+        {series.style === 'bar' ? renderBarSeries(series) : renderLineSeries(series)}
+        {crosses.length > 0 && (
+          <Path
+            d={buildCrossPath(crosses, 3.5)}
+            stroke={series.color}
+            strokeWidth={2}
+            strokeLinejoin="round"
           />
         )}
       </>
@@ -140,12 +173,12 @@ export const ChartPlot = memo(function ChartPlot({
         {...getFrame(primary.axis)}
         crossAxis={false}
         offsetY={padding.bottom}
-        tickValues={[...dateLabels.keys()]}
+        tickValues={listFittingTicks(dateLabels, dayWidth)}
         tickFormat={(dayIndex: number) => dateLabels.get(dayIndex) ?? ''}
         style={{
           axis: { stroke: 'none' },
           grid: { stroke: 'none' },
-          tickLabels: { ...labelStyle, fill: colors.secondaryText },
+          tickLabels: { ...labelStyle, padding: 13, fill: colors.secondaryText },
         }}
       />
       {renderValueAxis(primary, 'left')}

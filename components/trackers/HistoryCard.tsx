@@ -4,36 +4,69 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
+import type { DoseChange } from '@/domain/medications/doseChanges';
+import { isDailyTracker } from '@/domain/trackers/catalogue';
+import { formatDateRange } from '@/domain/trackers/labels';
 import { summarizeSeries, type SeriesSummary } from '@/domain/trackers/series';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 import type { TrackerHistory } from '@/hooks/useTrackers';
 
-import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { HistoryChart, type ChartStyle } from './HistoryChart';
+import { HistoryChart } from './HistoryChart';
+import { PeriodPager } from './PeriodPager';
+import type { ChartStyle } from './plotModel';
+
+interface Statistic {
+  label: string;
+  value: string;
+}
 
 interface Props {
   history: TrackerHistory;
+  doseChanges: DoseChange[];
   chartStyle: ChartStyle;
+  hasEarlierPeriod: boolean;
   hasLaterPeriod: boolean;
   onMovePeriod(direction: 1 | -1): void;
 }
 
 export function HistoryCard({
   history,
+  doseChanges,
   chartStyle,
+  hasEarlierPeriod,
   hasLaterPeriod,
   onMovePeriod,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatter();
+  const formatter = useFormatter();
+  const { formatNumber } = formatter;
   const { getTrackerName, formatMean } = useTrackerLabels();
-  const { tracker, points } = history.primary;
-  const { startDate, endDate } = history.range;
+  const { tracker, points, unableDates } = history.primary;
 
-  function listStatistics(summary: SeriesSummary): { label: string; value: string }[] {
+  /** For values that are measured now and then, where an average over years says little. */
+  function listEndpoints(): Statistic[] {
+    const results = [...points, ...unableDates.map((date) => ({ date, mean: null }))];
+    const means = results.sort((a, b) => a.date.localeCompare(b.date)).map(({ mean }) => mean);
+    const formatResult = (mean: number | null): string =>
+      mean === null ? t('entries.unable') : formatMean(tracker, mean);
+    const [first = null] = means;
+    const last = means.at(-1) ?? null;
+    const latest = { label: t('history.latest'), value: formatResult(last) };
+    if (means.length <= 1) return means.length === 1 ? [latest] : [];
+
+    const earliest = { label: t('history.first'), value: formatResult(first) };
+    if (first === null || last === null) return [earliest, latest];
+    const sign = last === first ? '' : last > first ? '+' : '−';
+    const change = sign + formatMean(tracker, Math.abs(last - first));
+    return [earliest, { label: t('history.change'), value: change }, latest];
+  }
+
+  function listStatistics(summary: SeriesSummary | null): Statistic[] {
+    const isOccasional = tracker.valueType === 'number' && !isDailyTracker(tracker);
+    if (!summary || isOccasional) return listEndpoints();
     const average = { label: t('history.average'), value: formatMean(tracker, summary.mean) };
     const days = { label: t('history.daysLogged'), value: formatNumber(summary.dayCount) };
     const entries = { label: t('history.entries'), value: formatNumber(summary.entryCount) };
@@ -53,46 +86,41 @@ export function HistoryCard({
     }
   }
 
-  const summary = summarizeSeries(points);
-  const statistics = summary ? listStatistics(summary) : [];
-  const startStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'short' : 'medium';
-  const period = `${formatDate(startDate, startStyle)} – ${formatDate(endDate, 'medium')}`;
+  const statistics = listStatistics(summarizeSeries(points));
+  const period = formatDateRange(formatter, history.range);
   const spokenSummary = [
     t('history.chartOf', { tracker: getTrackerName(tracker), period }),
-    ...(summary
-      ? statistics.map(({ label, value }) => `${label}: ${value}`)
-      : [t('trackers.noEntries')]),
-  ].join('. ');
+    ...statistics.map(({ label, value }) => `${label}: ${value}`),
+    statistics.length === 0 && t('trackers.noEntries'),
+    unableDates.length > 0 && t('history.unableDays', { count: unableDates.length }),
+    doseChanges.length > 0 && t('history.doseChangeCount', { count: doseChanges.length }),
+  ]
+    .filter(Boolean)
+    .join('. ');
 
   return (
     <Card style={styles.card}>
-      <Row gap="none" style={styles.period}>
-        <IconButton
-          variant="plain"
-          icon="chevron-back"
-          label={t('history.earlier')}
-          disabled={!history.hasEarlierEntries}
-          onPress={() => onMovePeriod(-1)}
-        />
-        <Column gap="none" isFlexible>
-          <Text variant="caption" isCentered>
-            {t(`history.captions.${tracker.valueType}`)}
-            {tracker.unit && <Text variant="small"> ({tracker.unit})</Text>}
-          </Text>
-          <Text variant="smallStrong" isCentered>
-            {period}
-          </Text>
-        </Column>
-        <IconButton
-          variant="plain"
-          icon="chevron-forward"
-          label={t('history.later')}
-          disabled={!hasLaterPeriod}
-          onPress={() => onMovePeriod(1)}
-        />
-      </Row>
-      <HistoryChart history={history} chartStyle={chartStyle} summary={spokenSummary} />
-      {summary && (
+      <PeriodPager hasEarlier={hasEarlierPeriod} hasLater={hasLaterPeriod} onMove={onMovePeriod}>
+        <Text variant="caption" isCentered>
+          {t(`history.captions.${tracker.valueType}`)}
+          {tracker.unit && (
+            <Text variant="small" style={styles.unit}>
+              {' '}
+              ({tracker.unit})
+            </Text>
+          )}
+        </Text>
+        <Text variant="smallStrong" isCentered>
+          {period}
+        </Text>
+      </PeriodPager>
+      <HistoryChart
+        history={history}
+        doseChanges={doseChanges}
+        chartStyle={chartStyle}
+        summary={spokenSummary}
+      />
+      {statistics.length > 0 && (
         <Row align="flex-start">
           {statistics.map(({ label, value }) => (
             <Column key={label} accessible gap="none" isFlexible>
@@ -111,6 +139,6 @@ export function HistoryCard({
 }
 
 const styles = StyleSheet.create({
+  unit: { textTransform: 'none' },
   card: { gap: 12, padding: 12, paddingTop: SPACING.sm },
-  period: { marginHorizontal: -SPACING.sm },
 });

@@ -2,156 +2,151 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CARD_SHADOW, RADIUS, SPACING, type Theme } from '@/constants/theme';
+import { CARD_SHADOW, RADIUS, SPACING, type IconName } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import { useTheme } from '@/context/ThemeContext';
+import type { DoseChange } from '@/domain/medications/doseChanges';
 import { addDays, countDaysBetween } from '@/domain/time';
-import { AXIS_INTERVAL_COUNT, calculateValueAxis, listDateTicks } from '@/domain/trackers/axes';
-import { getTrackerAppearance } from '@/domain/trackers/catalogue';
 import { createStyleHook } from '@/hooks/useStyles';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
-import type { TrackerHistory, TrackerSeries } from '@/hooks/useTrackers';
-import type { Formatter } from '@/utils/format';
+import type { TrackerHistory } from '@/hooks/useTrackers';
 
+import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { ChartPlot } from './ChartPlot';
+import { DoseChangeMarkers } from './DoseChangeMarkers';
 import {
-  ChartPlot,
-  getPlotPadding,
+  buildPlotLayout,
+  buildPlotModel,
   PLOT_HEIGHT,
+  type ChartStyle,
   type PlotModel,
-  type PlotSeries,
-} from './ChartPlot';
+} from './plotModel';
 
-export type ChartStyle = 'line' | 'bar';
+const PANEL_BORDER_WIDTH = 1;
+/** A tap this close to a dose change selects it: on a long range a day is narrower than a finger. */
+const MARKER_SNAP_DISTANCE = 5;
 
-function buildPlotModel(
-  history: TrackerHistory,
-  chartStyle: ChartStyle,
-  { accents }: Theme,
-  formatter: Formatter,
-): PlotModel {
-  const { startDate, endDate } = history.range;
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-
-  function buildSeries(
-    { tracker, points }: TrackerSeries,
-    style: PlotSeries['style'],
-    color: string,
-  ): PlotSeries {
-    const { valueType } = tracker;
-    const axis = calculateValueAxis(
-      valueType,
-      points.map((point) => point.mean),
-      style === 'bar',
-    );
-    const values = new Array<number | null>(dayCount).fill(null);
-    for (const point of points) values[countDaysBetween(startDate, point.date)] = point.mean;
-    const axisLabels = Array.from({ length: AXIS_INTERVAL_COUNT + 1 }, (_, index) => {
-      const tick = axis.min + ((axis.max - axis.min) * index) / AXIS_INTERVAL_COUNT;
-      if (valueType === 'text') return '';
-      return valueType === 'boolean'
-        ? formatter.formatPercent(tick)
-        : formatter.formatNumber(tick, 2);
-    });
-    return { style, color, axis, axisLabels, values };
-  }
-
-  const primaryColor = getTrackerAppearance(history.primary.tracker).color;
-  const overlayColor = primaryColor === 'blue' || primaryColor === 'teal' ? 'orange' : 'blue';
-  const dateStyle = dayCount > 180 ? 'month' : 'short';
-  const ticks = listDateTicks(dayCount);
-  return {
-    dayCount,
-    dateLabels: new Map(
-      ticks.map((index) => [index, formatter.formatDate(addDays(startDate, index), dateStyle)]),
-    ),
-    primary: buildSeries(history.primary, chartStyle, accents[primaryColor].color),
-    overlay:
-      history.overlay && buildSeries(history.overlay, 'dashedLine', accents[overlayColor].color),
-  };
-}
-
-function findNearestDay({ primary, overlay }: PlotModel, dayPosition: number): number | null {
-  const distances = primary.values.map((value, index) =>
-    (value ?? overlay?.values[index] ?? null) === null ? Infinity : Math.abs(index - dayPosition),
-  );
-  const minDistance = Math.min(...distances);
-  return minDistance === Infinity ? null : distances.indexOf(minDistance);
+function listEntryDayIndexes({ primary, overlay }: PlotModel): number[] {
+  return (overlay ? [primary, overlay] : [primary]).flatMap((series) => [
+    ...series.points.map(({ x }) => x),
+    ...series.unableDayIndexes,
+  ]);
 }
 
 interface Props {
   history: TrackerHistory;
+  doseChanges: DoseChange[];
   chartStyle: ChartStyle;
   /** What a screen reader says in place of the picture. */
   summary: string;
 }
 
-export function HistoryChart({ history, chartStyle, summary }: Props): ReactNode {
+export function HistoryChart({ history, doseChanges, chartStyle, summary }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
   const formatter = useFormatter();
-  const { getTrackerName, describeDay } = useTrackerLabels();
+  const { getTrackerName, describeSeriesDay } = useTrackerLabels();
   const [width, setWidth] = useState(0);
   const [selection, setSelection] = useState<{ model: PlotModel; dayIndex: number | null }>();
   const model = useMemo(
     () => buildPlotModel(history, chartStyle, theme, formatter),
     [history, chartStyle, theme, formatter],
   );
+  const layout = useMemo(() => buildPlotLayout(model, width), [model, width]);
 
-  const padding = getPlotPadding(model);
-  const dayWidth = (width - padding.left - padding.right) / model.dayCount;
+  const { startDate } = history.range;
+  const markerIndexes = [
+    ...new Set(doseChanges.map(({ date }) => countDaysBetween(startDate, date))),
+  ];
   const selectedIndex = selection?.model === model ? selection.dayIndex : null;
   const shownSeries = [{ ...history.primary, color: model.primary.color }];
   if (history.overlay && model.overlay)
     shownSeries.push({ ...history.overlay, color: model.overlay.color });
 
   function selectDay(locationX: number): void {
-    const dayIndex = findNearestDay(model, (locationX - padding.left) / dayWidth - 0.5);
+    const getDistance = (dayIndex: number): number => Math.abs(layout.getX(dayIndex) - locationX);
+    const nearMarkers = markerIndexes.filter((index) => getDistance(index) <= MARKER_SNAP_DISTANCE);
+    const candidates =
+      nearMarkers.length > 0 ? nearMarkers : [...listEntryDayIndexes(model), ...markerIndexes];
+    const [dayIndex = null] = candidates.sort((a, b) => getDistance(a) - getDistance(b));
     setSelection({ model, dayIndex: dayIndex === selectedIndex ? null : dayIndex });
   }
 
   function renderTooltip(dayIndex: number): ReactNode {
-    const date = addDays(history.range.startDate, dayIndex);
-    const x = padding.left + (dayIndex + 0.5) * dayWidth;
+    const date = addDays(startDate, dayIndex);
+    const x = layout.getX(dayIndex);
+    const { top, bottom } = layout.padding;
     const side = x > width / 2 ? { right: width - x + SPACING.sm } : { left: x + SPACING.sm };
+    const changedNames = doseChanges
+      .filter((change) => change.date === date)
+      .map(({ medication }) => medication.name);
     return (
       <>
-        <View style={[styles.cursor, { left: x, top: padding.top, bottom: padding.bottom }]} />
-        <Column role="tooltip" gap="none" style={[styles.tooltip, side, { maxWidth: width / 2 }]}>
-          <Text variant="small">{formatter.formatDate(date, 'shortWithWeekday')}</Text>
-          {shownSeries.map(({ tracker, points, color }) => {
-            const point = points.find((candidate) => candidate.date === date);
-            return (
-              <Text key={tracker.id} variant="smallStrong" style={{ color }}>
-                {point ? describeDay(tracker, point) : t('trackers.noEntries')}
-              </Text>
-            );
-          })}
+        <View style={[styles.cursor, { left: x - 0.5, top, bottom }]} />
+        <Column
+          role="tooltip"
+          gap="none"
+          style={[styles.tooltip, side, { maxWidth: width / 2 - SPACING.sm }]}
+        >
+          <Text variant="small">
+            {formatter.formatDate(date, model.dayCount > 180 ? 'medium' : 'shortWithWeekday')}
+          </Text>
+          {shownSeries.map((series) => (
+            <Text key={series.tracker.id} variant="smallStrong" style={{ color: series.color }}>
+              {describeSeriesDay(series, date) ?? t('trackers.noEntries')}
+            </Text>
+          ))}
+          {changedNames.length > 0 && (
+            <Text variant="smallStrong" numberOfLines={3}>
+              {t('history.doseChangeOf', { names: [...new Set(changedNames)].join(', ') })}
+            </Text>
+          )}
         </Column>
       </>
     );
   }
 
+  function renderLegendItem(icon: IconName, color: string, label: string): ReactNode {
+    return (
+      <Row gap="xs">
+        <Icon name={icon} size={icon === 'close' ? 16 : 10} color={color} />
+        <Text variant="small">{label}</Text>
+      </Row>
+    );
+  }
+
+  const unableColor = shownSeries.find(({ unableDates }) => unableDates.length > 0)?.color;
+  const hasWeeklyLine = [model.primary, model.overlay].some(
+    (series) => series?.isDense && series.style !== 'bar',
+  );
   return (
     <Column gap="sm">
       <View
         accessible
         role="img"
         aria-label={summary}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * PANEL_BORDER_WIDTH)}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={({ nativeEvent }) => selectDay(nativeEvent.locationX)}
+        onResponderRelease={({ nativeEvent }) =>
+          selectDay(nativeEvent.locationX - PANEL_BORDER_WIDTH)
+        }
         style={styles.panel}
       >
-        <View pointerEvents="none">
-          {width > 0 && <ChartPlot model={model} width={width} />}
-          {selectedIndex !== null && renderTooltip(selectedIndex)}
-        </View>
+        {width > 0 && (
+          <View pointerEvents="none">
+            <DoseChangeMarkers dayIndexes={markerIndexes} layout={layout} />
+            <View>
+              <ChartPlot model={model} layout={layout} />
+            </View>
+            {selectedIndex !== null && renderTooltip(selectedIndex)}
+          </View>
+        )}
       </View>
       {history.overlay && (
-        <Row gap="md" justify="space-between">
+        <Row gap="md" justify="space-between" align="flex-start">
           {shownSeries.map(({ tracker, color }, index) => (
             <Text key={tracker.id} variant="smallStrong" style={{ color }}>
               {t(index === 0 ? 'history.leftAxis' : 'history.rightAxis', {
@@ -161,13 +156,27 @@ export function HistoryChart({ history, chartStyle, summary }: Props): ReactNode
           ))}
         </Row>
       )}
+      {(hasWeeklyLine || unableColor !== undefined || markerIndexes.length > 0) && (
+        <Row gap="md" justify="center" wraps>
+          {hasWeeklyLine && <Text variant="small">{t('history.weeklyAverage')}</Text>}
+          {unableColor && renderLegendItem('close', unableColor, t('entries.unable'))}
+          {markerIndexes.length > 0 &&
+            renderLegendItem('triangle', theme.colors.text, t('history.doseChange'))}
+        </Row>
+      )}
     </Column>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  panel: { height: PLOT_HEIGHT, borderRadius: RADIUS.md, backgroundColor: colors.background },
-  cursor: { position: 'absolute', width: 1, backgroundColor: colors.secondaryText },
+  panel: {
+    height: PLOT_HEIGHT + 2 * PANEL_BORDER_WIDTH,
+    borderRadius: RADIUS.md,
+    borderWidth: PANEL_BORDER_WIDTH,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.background,
+  },
+  cursor: { position: 'absolute', width: 1, backgroundColor: colors.text },
   tooltip: {
     position: 'absolute',
     top: SPACING.sm,

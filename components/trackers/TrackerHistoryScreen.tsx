@@ -6,12 +6,13 @@ import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import type { Profile } from '@/domain/profiles';
-import { addDays, getRangeEndingOn, type LocalDate } from '@/domain/time';
+import { addDays, getRangeEndingOn, type DateRange, type LocalDate } from '@/domain/time';
+import { isClinicMeasurement } from '@/domain/trackers/catalogue';
 import { CUSTOM_TRACKER_KIND, type Tracker } from '@/domain/trackers/records';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useLocalNow } from '@/hooks/useNow';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
-import { useTrackerHistory } from '@/hooks/useTrackers';
+import { useDoseChanges, useFirstEntryDate, useTrackerHistory } from '@/hooks/useTrackers';
 import { groupBy } from '@/utils/collections';
 
 import { SubScreen } from '../navigation/SubScreen';
@@ -20,13 +21,30 @@ import { Chip, SegmentedControl } from '../ui/Choices';
 import { Column, Row } from '../ui/Layout';
 import { EmptyState, QueryView } from '../ui/States';
 import { CompareSheet } from './CompareSheet';
+import { ConnectionCard } from './ConnectionCard';
 import { CustomTrackerSheet } from './CustomTrackerSheet';
 import { DayEntries } from './DayEntries';
+import { DoseChangeList } from './DoseChangeList';
 import { HistoryCard } from './HistoryCard';
-import type { ChartStyle } from './HistoryChart';
+import type { ChartStyle } from './plotModel';
 import { getEntryHref } from './trackerRoutes';
 
 const RANGE_DAY_COUNTS = [7, 30, 90, 365] as const;
+
+interface Period {
+  length: (typeof RANGE_DAY_COUNTS)[number] | 'all';
+  /** How many periods after the one that ends today. */
+  offset: number;
+}
+
+function getInitialPeriod(tracker: Tracker): Period {
+  if (isClinicMeasurement(tracker)) return { length: 'all', offset: 0 };
+  return { length: tracker.kind === 'weight' ? 90 : 7, offset: 0 };
+}
+
+function getPeriodRange({ length, offset }: Period, today: LocalDate): DateRange | null {
+  return length === 'all' ? null : getRangeEndingOn(addDays(today, offset * length), length);
+}
 
 interface Props {
   profile: Profile;
@@ -37,17 +55,20 @@ interface Props {
 export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
-  const { getTrackerName, describeDay } = useTrackerLabels();
+  const { getTrackerName, describeSeriesDay } = useTrackerLabels();
   const today = useLocalNow(profile.timeZone).date;
   const isContinuous = tracker.valueType === 'scale0to10' || tracker.valueType === 'number';
   const [chartStyle, setChartStyle] = useState<ChartStyle>(isContinuous ? 'line' : 'bar');
-  const [period, setPeriod] = useState({ dayCount: 7, offset: 0 });
+  const [period, setPeriod] = useState(getInitialPeriod(tracker));
   const [overlayId, setOverlayId] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<'compare' | 'rename' | null>(null);
 
   const overlayTracker = siblings.find(({ id }) => id === overlayId) ?? null;
-  const range = getRangeEndingOn(addDays(today, period.offset * period.dayCount), period.dayCount);
-  const query = useTrackerHistory(tracker, overlayTracker, range);
+  const range = getPeriodRange(period, today);
+  const query = useTrackerHistory(tracker, overlayTracker, range, today);
+  // Separate queries, so that the chart does not wait for them.
+  const doseChanges = useDoseChanges(profile.id, query.data?.range);
+  const firstEntryDate = useFirstEntryDate(tracker.id);
   const { primary, overlay } = query.data ?? {};
   const entriesByDate = useMemo(
     () => groupBy(primary?.entries ?? [], (entry) => entry.localDate),
@@ -56,7 +77,7 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
   const dates = useMemo(() => [...entriesByDate.keys()].sort().reverse(), [entriesByDate]);
 
   function renderDay({ item: date }: { item: LocalDate }): ReactNode {
-    const overlayPoint = overlay?.points.find((point) => point.date === date);
+    const overlayValue = overlay && describeSeriesDay(overlay, date);
     return (
       <View style={contentStyle}>
         <DayEntries
@@ -66,8 +87,8 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
           entries={entriesByDate.get(date) ?? []}
           today={today}
           overlayText={
-            overlay && overlayPoint
-              ? `${getTrackerName(overlay.tracker)}: ${describeDay(overlay.tracker, overlayPoint)}`
+            overlay && overlayValue
+              ? `${getTrackerName(overlay.tracker)}: ${overlayValue}`
               : undefined
           }
         />
@@ -77,20 +98,28 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
 
   const header = (
     <Column style={[contentStyle, { paddingTop: SPACING.xs }]}>
-      <SegmentedControl
+      <SegmentedControl<Period['length']>
         label={t('history.rangeLabel')}
-        options={RANGE_DAY_COUNTS.map((value) => ({
-          value,
-          label: t(`history.ranges.days${value}`),
-        }))}
-        value={period.dayCount}
-        onChange={(dayCount) => setPeriod({ dayCount, offset: 0 })}
+        options={[
+          ...RANGE_DAY_COUNTS.map((value) => ({
+            value,
+            label: t(`history.ranges.days${value}`),
+            shortLabel: t(`history.shortRanges.days${value}`),
+          })),
+          { value: 'all', label: t('history.ranges.all') },
+        ]}
+        value={period.length}
+        onChange={(length) => setPeriod({ length, offset: 0 })}
       />
       <QueryView query={query}>
         {(history) => (
           <HistoryCard
             history={history}
+            doseChanges={doseChanges}
             chartStyle={chartStyle}
+            hasEarlierPeriod={
+              firstEntryDate !== undefined && firstEntryDate < history.range.startDate
+            }
             hasLaterPeriod={period.offset < 0}
             onMovePeriod={(direction) =>
               setPeriod({ ...period, offset: period.offset + direction })
@@ -98,6 +127,7 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
           />
         )}
       </QueryView>
+      {primary && overlay && <ConnectionCard primary={primary} overlay={overlay} />}
       <Row wraps>
         <Chip
           icon={chartStyle === 'line' ? 'stats-chart-outline' : 'analytics-outline'}
@@ -115,11 +145,12 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
           onPress={() => setOpenSheet('compare')}
         />
       </Row>
+      <DoseChangeList doseChanges={doseChanges} today={today} />
       {primary?.entries.length === 0 && (
         <EmptyState
           icon="calendar-outline"
-          title={t('history.emptyTitle')}
-          message={t('history.emptyMessage')}
+          title={t(range ? 'history.emptyTitle' : 'history.neverLoggedTitle')}
+          message={t(range ? 'history.emptyMessage' : 'history.neverLoggedMessage')}
         />
       )}
     </Column>

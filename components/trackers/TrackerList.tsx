@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveProfile } from '@/context/ProfilesContext';
-import { getTrackerAppearance } from '@/domain/trackers/catalogue';
+import { getTrackerAppearance, isClinicMeasurement } from '@/domain/trackers/catalogue';
 import { useDateLabels } from '@/hooks/useDateLabels';
 import { useLocalNow } from '@/hooks/useNow';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
@@ -19,6 +19,7 @@ import { Icon, IconBadge } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { EmptyState, QueryView } from '../ui/States';
 import { CatalogueSheet } from './CatalogueSheet';
+import { InsightLinks } from './InsightLinks';
 import { getEntryHref, getHistoryHref } from './trackerRoutes';
 
 const MAX_PREVIEW_LENGTH = 40;
@@ -70,19 +71,25 @@ export function TrackerList(): ReactNode {
 
   function renderLists(overviews: TrackerOverview[]): ReactNode {
     const enabled = overviews.filter(({ tracker }) => tracker.enabled);
+    const frequent = enabled.filter(({ tracker }) => !isClinicMeasurement(tracker));
+    const clinic = enabled.filter(({ tracker }) => isClinicMeasurement(tracker));
     const disabled = overviews.filter(
       ({ tracker, latestEntry }) => !tracker.enabled && latestEntry,
     );
     return (
       <>
         {enabled.length > 0 ? (
-          <ListCard>{enabled.map(renderRow)}</ListCard>
+          <InsightLinks profile={subject} overviews={overviews} />
         ) : (
           <EmptyState
             icon="pulse"
             title={t('trackers.emptyTitle')}
             message={t('trackers.emptyMessage', { name: subject.displayName })}
           />
+        )}
+        {frequent.length > 0 && <ListCard>{frequent.map(renderRow)}</ListCard>}
+        {clinic.length > 0 && (
+          <ListCard caption={t('trackers.groups.clinic')}>{clinic.map(renderRow)}</ListCard>
         )}
         {disabled.length > 0 && (
           <ListCard caption={t('trackers.turnedOff')}>{disabled.map(renderRow)}</ListCard>

@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import type { Profile } from '@/domain/profiles';
 import type { LocalDate } from '@/domain/time';
-import { getTrackerAppearance } from '@/domain/trackers/catalogue';
+import { getTrackerAppearance, isClinicMeasurement } from '@/domain/trackers/catalogue';
 import { useDateLabels } from '@/hooks/useDateLabels';
 import { useLocalNow } from '@/hooks/useNow';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
@@ -21,6 +21,7 @@ import { EmptyState, QueryView } from '../ui/States';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CatalogueSheet } from './CatalogueSheet';
+import { InsightLinks } from './InsightLinks';
 import { Sparkline } from './Sparkline';
 import { getEntryHref } from './trackerRoutes';
 
@@ -98,10 +99,13 @@ export function TrackerShortcuts({ profile, isHiddenWhenEmpty }: Props): ReactNo
   const enabled = query.data?.filter(({ tracker }) => tracker.enabled) ?? [];
   if (isHiddenWhenEmpty && enabled.length === 0) return null;
 
+  // Twice-yearly measurements stay on the Trackers tab, unless nothing else is tracked.
+  const frequent = enabled.filter(({ tracker }) => !isClinicMeasurement(tracker));
+  const shown = frequent.length > 0 ? frequent : enabled;
   const cellWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
   const grid = (
     <View style={styles.grid}>
-      {enabled.map((overview) => (
+      {shown.map((overview) => (
         <View key={overview.tracker.id} style={[styles.cell, { width: cellWidth }]}>
           <Shortcut {...overview} profile={profile} today={today} />
         </View>
@@ -123,10 +127,11 @@ export function TrackerShortcuts({ profile, isHiddenWhenEmpty }: Props): ReactNo
     </Card>
   );
   return (
-    <Column gap="sm">
+    <Column style={styles.section}>
       <Text role="heading" variant="heading">
         {t('trackers.ofProfile', { name: profile.displayName })}
       </Text>
+      {query.data && <InsightLinks profile={profile} overviews={query.data} />}
       <QueryView query={query}>{() => (enabled.length > 0 ? grid : emptyState)}</QueryView>
       {isCatalogueOpen && query.data && (
         <CatalogueSheet
@@ -140,6 +145,7 @@ export function TrackerShortcuts({ profile, isHiddenWhenEmpty }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
+  section: { gap: 12 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -6 },
   cell: { padding: 6 },
   card: { flexGrow: 1 },

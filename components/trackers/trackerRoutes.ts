@@ -10,3 +10,11 @@ export function getEntryHref(trackerId: string, entryId?: string): Href {
     params: { trackerId, ...(entryId && { entryId }) },
   };
 }
+
+export function getCheckInHref(profileId: string): Href {
+  return `/check-in/${profileId}`;
+}
+
+export function getRecapHref(profileId: string): Href {
+  return `/recap/${profileId}`;
+}

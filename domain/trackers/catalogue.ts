@@ -44,7 +44,7 @@ const ITEMS_BY_GROUP = {
     walkingDistance: defineMeasurement('m', [0, 100_000, 10], { icon: 'walk', color: 'orange' }),
   },
   care: {
-    stretching: { valueType: 'boolean', icon: 'body', color: 'purple' },
+    stretching: { valueType: 'boolean', icon: 'move', color: 'purple' },
     nightSplints: { valueType: 'boolean', icon: 'bed', color: 'blue' },
     nightVentilation: defineMeasurement('h', [0, 24, 0.5], { icon: 'cloudy-night', color: 'teal' }),
   },

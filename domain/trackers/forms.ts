@@ -50,6 +50,12 @@ export function buildValueSchema(tracker: Tracker): z.ZodType<EntryValue, string
   }
 }
 
+export function buildAnswerFormSchema(
+  tracker: Tracker,
+): z.ZodType<{ value: EntryValue }, { value: string }> {
+  return z.object({ value: buildValueSchema(tracker) });
+}
+
 export function formatValueForInput(value: EntryValue, decimalSeparator: string): string {
   if (value === UNABLE) return UNABLE_INPUT;
   return typeof value === 'number' ? formatNumberForInput(value, decimalSeparator) : String(value);

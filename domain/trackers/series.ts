@@ -1,7 +1,9 @@
 import { calculateSum, groupBy } from '@/utils/collections';
 
-import type { LocalDate } from '../time';
-import { UNABLE, type EntryData, type EntryValue } from './records';
+import { getRangeEndingOn, type DateRange, type LocalDate } from '../time';
+import { UNABLE, type Entry, type EntryData, type EntryValue, type Tracker } from './records';
+
+const MIN_ALL_TIME_DAY_COUNT = 30;
 
 export interface DailyPoint {
   date: LocalDate;
@@ -19,6 +21,13 @@ export interface SeriesSummary {
   total: number;
   entryCount: number;
   dayCount: number;
+}
+
+export interface TrackerSeries {
+  tracker: Tracker;
+  entries: Entry[];
+  points: DailyPoint[];
+  unableDates: LocalDate[];
 }
 
 type DatedValue = Pick<EntryData, 'localDate' | 'value'>;
@@ -45,6 +54,25 @@ export function buildDailySeries(entries: readonly DatedValue[]): DailyPoint[] {
 export function listUnableDates(entries: readonly DatedValue[]): LocalDate[] {
   const dates = entries.filter(({ value }) => value === UNABLE).map((entry) => entry.localDate);
   return [...new Set(dates)].sort();
+}
+
+export function buildTrackerSeries(tracker: Tracker, entries: Entry[]): TrackerSeries {
+  return {
+    tracker,
+    entries,
+    points: buildDailySeries(entries),
+    unableDates: listUnableDates(entries),
+  };
+}
+
+/** Returns a range that holds the last 30 days and every entry, even one dated by a wrong clock. */
+export function getAllTimeRange(entries: readonly DatedValue[], today: LocalDate): DateRange {
+  const range = getRangeEndingOn(today, MIN_ALL_TIME_DAY_COUNT);
+  for (const { localDate } of entries) {
+    if (localDate < range.startDate) range.startDate = localDate;
+    if (localDate > range.endDate) range.endDate = localDate;
+  }
+  return range;
 }
 
 export function summarizeSeries(points: readonly DailyPoint[]): SeriesSummary | null {
