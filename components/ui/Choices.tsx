@@ -13,6 +13,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** What a segment shows in place of `label`, which screen readers still say. */
+  shortLabel?: string;
   icon?: IconName;
 }
 
@@ -29,12 +31,13 @@ export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.track}>
-      {props.options.map(({ value, label }) => {
+      {props.options.map(({ value, label, shortLabel = label }) => {
         const isSelected = value === props.value;
         return (
           <Touchable
             key={String(value)}
             role="radio"
+            aria-label={label}
             aria-checked={isSelected}
             onPress={() => props.onChange(value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
@@ -46,7 +49,7 @@ export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactNode {
               isCentered
               style={styles.segmentLabel}
             >
-              {label}
+              {shortLabel}
             </Text>
           </Touchable>
         );
