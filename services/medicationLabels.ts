@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { DoseChange } from '@/domain/medications/doseChanges';
 import type { Prescription, Recurrence } from '@/domain/medications/records';
-import { ISO_WEEKDAYS, type CycleDay } from '@/domain/medications/recurrence';
+import { isEveryDay, type CycleDay } from '@/domain/medications/recurrence';
 import { addDays } from '@/domain/time';
 import type { DateStyle, Formatter } from '@/utils/format';
 
@@ -10,7 +10,7 @@ type Dosing = Pick<Prescription, 'unit' | 'regimen'>;
 
 export interface MedicationLabels {
   /** "mg" or "tablets". */
-  getUnitName(unit: string): string;
+  getUnitName(unit: string, count?: number): string;
   /** "15 mg" or "1 tablet". */
   formatAmount(dose: { amount: number; unit: string }): string;
   /** `weekday` is 1 for Monday. */
@@ -47,7 +47,7 @@ export function createMedicationLabels(t: TFunction, formatter: Formatter): Medi
   function describeRecurrence(recurrence: Recurrence): string {
     switch (recurrence.type) {
       case 'weekdays':
-        return recurrence.weekdays.length === ISO_WEEKDAYS.length
+        return isEveryDay(recurrence)
           ? t('schedules.everyDay')
           : t('schedules.onWeekdays', {
               weekdays: recurrence.weekdays.map((weekday) => formatWeekday(weekday)).join(', '),

@@ -12,6 +12,7 @@ import { addDays, toLocalDateTime } from '@/domain/time';
 import type { RecordReader } from '@/storage/recordReader';
 import { buildDeletion, buildSave } from '@/storage/recordStore';
 
+import { loadMedicationHistories } from './medications';
 import type { AccountCore } from './session/accountCore';
 
 /** A dose can be given days after its scheduled date, by which its mark is indexed. */
@@ -24,13 +25,13 @@ export interface SupplyRecords {
   marks: DoseEvent[];
 }
 
-/** Returns the supply records of those of one profile's `histories` that have a count. */
+/** Returns the supply records of a profile's medications that have a count. */
 export async function loadSupplyRecords(
   records: RecordReader,
   profileId: string,
-  histories: readonly MedicationHistory[],
 ): Promise<SupplyRecords[]> {
   const counts = await records.listRecords(supplyCountKind, { profileId });
+  const histories = counts.length > 0 ? await loadMedicationHistories(records, profileId) : [];
   const supplies: SupplyRecords[] = [];
   for (const history of histories) {
     const count = counts.find(({ medicationId }) => medicationId === history.medication.id);

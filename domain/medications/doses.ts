@@ -21,6 +21,8 @@ import type { DoseEvent, Medication } from './records';
 import { getCycleDay, isDoseDay, type CycleDay } from './recurrence';
 
 export const MISSED_AFTER_MS = 2 * HOUR_MS;
+/** How long a dose of the evening before stays on today's list. */
+const CARRY_OVER_MS = 6 * HOUR_MS;
 /** Over two periods of the longest recurrence that the form accepts. */
 const LOOKAHEAD_DAY_COUNT = 800;
 
@@ -83,7 +85,7 @@ export function getCycleDayOn(history: MedicationHistory, date: LocalDate): Cycl
 }
 
 /** Returns what the schedule prescribes on `date`, even while paused or before it was added. */
-export function listPrescribedDoses(
+function listPrescribedDoses(
   history: MedicationHistory,
   date: LocalDate,
   timeZone: string,
@@ -126,6 +128,37 @@ export function listScheduledDoses(
   timeZone: string,
 ): ScheduledDose[] {
   return [...iterateScheduledDoses(history, timeZone, startDate, endDate)];
+}
+
+/** Returns the doses of the day on which a medication was added that were earlier than that. */
+export function listDosesBeforeAdding(
+  history: MedicationHistory,
+  timeZone: string,
+): ScheduledDose[] {
+  const { addedDate, addedTime } = history.medication;
+  return listPrescribedDoses(history, addedDate, timeZone).filter(({ time }) => time < addedTime);
+}
+
+/** Returns the medications that are in the days off of their cycle at `moment`. */
+export function listDaysOff(
+  histories: readonly MedicationHistory[],
+  moment: LocalDateTime,
+): { medication: Medication; cycleDay: CycleDay }[] {
+  return histories.flatMap((history) => {
+    const { medication } = history;
+    const cycleDay = getCycleDayOn(history, moment.date);
+    const isInUse = medication.addedDate <= moment.date && !isStoppedAt(history, moment);
+    return cycleDay && !cycleDay.isOn && isInUse ? [{ medication, cycleDay }] : [];
+  });
+}
+
+/** Whether a dose belongs on today's list, where one tap marks it as given now. */
+export function isRecentDose(
+  { date, dueAt }: ScheduledDose,
+  today: LocalDate,
+  now: number,
+): boolean {
+  return date === today || now - dueAt < CARRY_OVER_MS;
 }
 
 /** Returns the mark that decides a dose's state: the first "taken", or else the first skip. */
@@ -209,5 +242,17 @@ export function buildDoseLog(
     histories,
     doses: doses.sort((a, b) => a.dueAt - b.dueAt),
     unscheduledDoses: unscheduledDoses.sort((a, b) => compareMarks(a.mark, b.mark)),
+  };
+}
+
+/** Returns the part of `log` that is about one medication. */
+export function filterDoseLog<Log extends DoseLog>(log: Log, medicationId: string): Log {
+  const isIncluded = ({ medication }: { medication: Medication }): boolean =>
+    medication.id === medicationId;
+  return {
+    ...log,
+    histories: log.histories.filter(isIncluded),
+    doses: log.doses.filter(isIncluded),
+    unscheduledDoses: log.unscheduledDoses.filter(isIncluded),
   };
 }

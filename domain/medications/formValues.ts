@@ -1,8 +1,8 @@
 import { formatNumberForInput } from '../numbers';
-import { addDays, type LocalDate } from '../time';
+import { addDays, type LocalDate, type LocalTime } from '../time';
 import type { MedicationDetails, MedicationFormInput } from './medicationForm';
 import type { Prescription, Regimen } from './records';
-import { getCycleDay, getPeriodIndex, ISO_WEEKDAYS } from './recurrence';
+import { getCycleDay, getPeriodIndex, isEveryDay } from './recurrence';
 
 export function buildEmptyFormInput(today: LocalDate): MedicationFormInput {
   return {
@@ -36,9 +36,7 @@ function buildRecurrenceInput(
   const { recurrence } = regimen;
   switch (recurrence.type) {
     case 'weekdays':
-      return recurrence.weekdays.length === ISO_WEEKDAYS.length
-        ? {}
-        : { frequency: 'weekdays', weekdays: recurrence.weekdays };
+      return isEveryDay(recurrence) ? {} : { frequency: 'weekdays', weekdays: recurrence.weekdays };
     case 'interval': {
       const { anchorDate, dayCount } = recurrence;
       const daysUntilDose = getPeriodIndex(today, dayCount, anchorDate);
@@ -84,4 +82,11 @@ export function buildFormInput(
     ...{ name, form, instructions, isSteroid, unit, startDate, endDate, type: regimen.type },
     ...regimenInput,
   };
+}
+
+const COMMON_TIMES = ['08:00', '20:00', '12:00', '16:00'];
+
+/** Returns a common time that is not among `usedTimes`, for a new row of the form. */
+export function suggestNextTime(usedTimes: readonly LocalTime[]): LocalTime {
+  return COMMON_TIMES.find((time) => !usedTimes.includes(time)) ?? '22:00';
 }

@@ -87,9 +87,13 @@ export function getFinalDate({ timeline }: MedicationHistory): LocalDate | null 
   return timeline.at(-1)?.endDate ?? null;
 }
 
+export function isPastFinalDate(history: MedicationHistory, date: LocalDate): boolean {
+  return date > (getFinalDate(history) ?? date);
+}
+
 /** A medication that has not started yet is active; one past its end date has ended. */
 export function getStatus(history: MedicationHistory, moment: LocalDateTime): MedicationStatus {
-  if (moment.date > (getFinalDate(history) ?? moment.date)) return 'ended';
+  if (isPastFinalDate(history, moment.date)) return 'ended';
   return findStatusChangeAt(history, moment)?.status ?? 'active';
 }
 

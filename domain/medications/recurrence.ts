@@ -30,6 +30,10 @@ export function getCycleDay(regimen: Regimen, date: LocalDate): CycleDay | null 
     : { isOn: false, day: index - onDayCount + 1, dayCount: offDayCount };
 }
 
+export function isEveryDay(recurrence: Recurrence): boolean {
+  return recurrence.type === 'weekdays' && recurrence.weekdays.length === ISO_WEEKDAYS.length;
+}
+
 export function isDoseDay(recurrence: Recurrence, date: LocalDate): boolean {
   switch (recurrence.type) {
     case 'weekdays':

@@ -20,30 +20,54 @@ export interface ScheduleEdit {
   keepsLaterSteps: boolean;
 }
 
+export type EditStart = Omit<ScheduleEdit, 'keepsLaterSteps'>;
+
 export interface WriteContext {
   today: LocalDate;
   now: number;
   generateId(): string;
 }
 
-/** A medication with no marks and no past change has no history to protect. */
-export function isCorrectable(
-  history: MedicationHistory,
-  hasMarks: boolean,
-  today: LocalDate,
-): boolean {
-  return (
-    !hasMarks &&
-    listConflictingSchedules(history).length === 0 &&
-    getNearestSchedule(history, today) === history.timeline[0]
-  );
+/** Why the form was opened. `resolve` starts from one of the concurrent edits. */
+export type EditIntent =
+  { type: 'edit' | 'step' | 'restart' } | { type: 'resolve'; version: Schedule };
+
+const DEFAULT_STEP_DAY_COUNT = 7;
+
+/** Returns an edit of `base` from tomorrow, unless `base` starts later or ends today. */
+function buildDatedEdit(base: Schedule, today: LocalDate): EditStart {
+  const firstDate = base.endDate === today ? today : addDays(today, 1);
+  const startDate = base.startDate > firstDate ? base.startDate : firstDate;
+  return { base, prescription: { ...base, startDate }, isCorrection: false };
 }
 
-/** Returns the first date of an edit by default: tomorrow, unless `base` starts later or ends today. */
-export function getDefaultStartDate(base: Schedule, today: LocalDate): LocalDate {
-  const tomorrow = addDays(today, 1);
-  if (base.endDate === today) return today;
-  return base.startDate > tomorrow ? base.startDate : tomorrow;
+/** Returns what the form opens with. */
+export function getEditStart(
+  history: MedicationHistory,
+  intent: EditIntent,
+  hasMarks: boolean,
+  today: LocalDate,
+): EditStart {
+  const [first] = history.timeline;
+  const last = history.timeline.at(-1) ?? first;
+  switch (intent.type) {
+    case 'resolve':
+      return buildDatedEdit(intent.version, today);
+    case 'restart': {
+      const prescription = { ...last, startDate: addDays(today, 1), endDate: null };
+      return { base: last, prescription, isCorrection: false };
+    }
+    case 'step': {
+      const previousDate = last.startDate > today ? last.startDate : today;
+      const startDate = addDays(previousDate, DEFAULT_STEP_DAY_COUNT);
+      return { base: last, prescription: { ...last, startDate }, isCorrection: false };
+    }
+    case 'edit':
+      // With no marks and no past change, there is no history to protect.
+      return !hasMarks && getNearestSchedule(history, today) === first
+        ? { base: first, prescription: first, isCorrection: true }
+        : buildDatedEdit(getNearestSchedule(history, addDays(today, 1)), today);
+  }
 }
 
 /** Returns the planned changes that would follow `edit`, which the user must keep or remove. */
@@ -61,7 +85,7 @@ export function listLaterSteps(
 /** Returns false if saving `edit` would leave every dose as it is, so that it needs no schedule. */
 export function changesSchedule(
   history: MedicationHistory,
-  { prescription, base, isCorrection }: Omit<ScheduleEdit, 'keepsLaterSteps'>,
+  { prescription, base, isCorrection }: EditStart,
 ): boolean {
   if (listConflictingSchedules(history).length > 0) return true;
   const current = isCorrection ? base : getNearestSchedule(history, prescription.startDate);

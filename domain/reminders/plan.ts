@@ -126,6 +126,10 @@ function listFirstInstants(sequences: Iterable<number>[], excluded: Set<number>)
   );
 }
 
+export function getSnoozeId(dueAt: number): string {
+  return `snooze-${dueAt}`;
+}
+
 function buildDoseSlot(dueAt: number): Slot {
   return { id: `doses-${dueAt}`, fireAt: dueAt, target: { type: 'doses', dueAt } };
 }
@@ -154,7 +158,7 @@ function listCandidateSlots(input: PlanInput, finder: DoseFinder): Slot[] {
     : [];
   const snoozeSlots = snoozes
     .filter(({ dueAt }) => finder.listDosesAt(dueAt).length > 0)
-    .map(({ dueAt, fireAt }) => ({ ...buildDoseSlot(dueAt), id: `snooze-${dueAt}`, fireAt }));
+    .map(({ dueAt, fireAt }) => ({ ...buildDoseSlot(dueAt), id: getSnoozeId(dueAt), fireAt }));
   const nextDoseSlots = listFirstInstants(finder.listSequences(now), new Set()).map(buildDoseSlot);
   const doseSlots = listInstantsUntil(
     finder.listSequences(now - MISSED_AFTER_MS),

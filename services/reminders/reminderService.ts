@@ -1,9 +1,15 @@
 import { Mutex } from 'async-mutex';
 
 import type { NotificationPermissions, NotificationRequest } from '@/adapters/notifications';
+import { AppError } from '@/api/errors';
 import { DOSE_KINDS, doseEventKind } from '@/domain/medications/records';
 import { profileKind, type Profile } from '@/domain/profiles';
-import { createDoseFinder, planReminders, type PlanInput } from '@/domain/reminders/plan';
+import {
+  createDoseFinder,
+  getSnoozeId,
+  planReminders,
+  type PlanInput,
+} from '@/domain/reminders/plan';
 import {
   DEFAULT_REMINDER_SETTINGS,
   SNOOZE_MS,
@@ -45,7 +51,8 @@ export interface ReminderService {
   updateSettings(changes: Partial<ReminderSettings>): Promise<void>;
   /** Shows the system's prompt if reminders are on and the system would show it. */
   requestPermission(): Promise<void>;
-  snoozeDoses(dueAt: number): Promise<void>;
+  /** Returns false if the doses of `dueAt` need no reminder any more. */
+  snoozeDoses(dueAt: number): Promise<boolean>;
   sendTestReminder(): Promise<void>;
   stop(): Promise<void>;
   eraseDeviceData(): Promise<void>;
@@ -172,6 +179,12 @@ export async function startReminderService(core: AccountCore): Promise<ReminderS
     );
   });
 
+  async function requireReconciled(): Promise<void> {
+    await reconcile();
+    const { hasFailed, permissions } = status.getValue();
+    if (hasFailed || permissions?.status !== 'granted') throw new AppError('reminder_not_set');
+  }
+
   async function requestPermission(): Promise<void> {
     if (settings.getValue().isEnabled && (await readPermissions()).status === 'askable') {
       await notifications.requestPermission();
@@ -212,11 +225,12 @@ export async function startReminderService(core: AccountCore): Promise<ReminderS
           { dueAt, fireAt: now + SNOOZE_MS },
         ]);
       });
-      await reconcile();
+      await requireReconciled();
+      return sentRequests.has(getSnoozeId(dueAt));
     },
     async sendTestReminder() {
       testAt = clock.getNow() + TEST_REMINDER_DELAY_SECONDS * 1000;
-      await reconcile();
+      await requireReconciled();
     },
     async stop() {
       subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,0 +1,1 @@
+export { MedicationList as default } from '@/components/medications/MedicationList';

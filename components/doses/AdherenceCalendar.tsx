@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, type ColorName, type IconName } from '@/constants/theme';
+import { useFormatter } from '@/context/FormatContext';
+import { useTheme } from '@/context/ThemeContext';
+import { getDayState, type DayState } from '@/domain/medications/adherence';
+import type { DoseLog } from '@/domain/medications/doses';
+import { getIsoWeekday, ISO_WEEKDAYS } from '@/domain/medications/recurrence';
+import { addDays, countDaysBetween, type LocalDate } from '@/domain/time';
+import { useMedicationLabels } from '@/hooks/useMedicationLabels';
+import { groupBy } from '@/utils/collections';
+
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const DAY_ICONS: Record<DayState, { name: IconName; color: ColorName } | null> = {
+  complete: { name: 'checkmark-circle', color: 'accent' },
+  skipped: { name: 'remove-circle', color: 'secondaryText' },
+  missed: { name: 'alert-circle', color: 'warning' },
+  open: { name: 'ellipse-outline', color: 'secondaryText' },
+  empty: null,
+};
+
+export function DayIcon({ state }: { state: DayState }): ReactNode {
+  const { colors } = useTheme();
+  const icon = DAY_ICONS[state];
+  return (
+    <View style={styles.icon}>
+      {icon && <Icon name={icon.name} size={20} color={colors[icon.color]} />}
+    </View>
+  );
+}
+
+interface Props {
+  log: Pick<DoseLog, 'range' | 'doses'>;
+  now: number;
+  selectedDate: LocalDate;
+  onSelect(date: LocalDate): void;
+}
+
+export function AdherenceCalendar({ log, now, selectedDate, onSelect }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDate } = useFormatter();
+  const { formatWeekday } = useMedicationLabels();
+  const { startDate, endDate } = log.range;
+  const dosesByDate = groupBy(log.doses, (dose) => dose.date);
+  const firstMonday = addDays(startDate, 1 - getIsoWeekday(startDate));
+  const weekCount = Math.floor(countDaysBetween(firstMonday, endDate) / 7) + 1;
+  const mondays = Array.from({ length: weekCount }, (_, index) => addDays(firstMonday, 7 * index));
+
+  function renderDay(date: LocalDate): ReactNode {
+    if (date < startDate || date > endDate) return <View key={date} style={styles.cell} />;
+    const state = getDayState(dosesByDate.get(date) ?? [], now);
+    const isSelected = date === selectedDate;
+    const selection = { borderColor: colors.accent, backgroundColor: colors.accentTint };
+    return (
+      <Touchable
+        key={date}
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={`${formatDate(date, 'long')}: ${t(`doseLog.dayStates.${state}`)}`}
+        onPress={() => onSelect(date)}
+        style={[styles.cell, isSelected && selection]}
+      >
+        <Text
+          variant={isSelected ? 'smallStrong' : 'small'}
+          color="text"
+          maxFontSizeMultiplier={1.4}
+        >
+          {Number(date.slice(8))}
+        </Text>
+        <DayIcon state={state} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.calendar}>
+      <Row aria-hidden gap="none">
+        {ISO_WEEKDAYS.map((weekday) => (
+          <Text key={weekday} variant="small" allowFontScaling={false} style={styles.weekday}>
+            {formatWeekday(weekday)}
+          </Text>
+        ))}
+      </Row>
+      <View role="radiogroup" aria-label={t('dateBar.day')}>
+        {mondays.map((monday) => (
+          <Row key={monday} gap="none">
+            {ISO_WEEKDAYS.map((weekday) => renderDay(addDays(monday, weekday - 1)))}
+          </Row>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { gap: SPACING.xs, padding: SPACING.sm, paddingTop: 12 },
+  weekday: { flex: 1, textAlign: 'center' },
+  // Seven columns are under the minimum width on a small phone; the date bar does the same job.
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    borderRadius: RADIUS.md,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  icon: { width: 20, height: 22, justifyContent: 'center' },
+});

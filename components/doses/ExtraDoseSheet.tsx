@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getNearestSchedule, type MedicationHistory } from '@/domain/medications/history';
+import type { Profile } from '@/domain/profiles';
+import { toInstant, type LocalDate } from '@/domain/time';
+import { useMedicationLabels } from '@/hooks/useMedicationLabels';
+import { useLocalNow } from '@/hooks/useNow';
+
+import { MedicationIcon } from '../medications/MedicationIcon';
+import { ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import { MarkSheet, type MarkDraft } from './MarkSheet';
+
+interface Props {
+  profile: Profile;
+  histories: readonly MedicationHistory[];
+  /** The day that the dose starts on. */
+  date: LocalDate;
+  onClose(): void;
+}
+
+/** Asks which medicine an as-needed or extra dose was of, then for its details. */
+export function ExtraDoseSheet({ profile, histories, date, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { describeSchedule } = useMedicationLabels();
+  const localNow = useLocalNow(profile.timeZone);
+  const [draft, setDraft] = useState<MarkDraft | null>(null);
+
+  function selectMedication(history: MedicationHistory): void {
+    const { regimen, unit } = getNearestSchedule(history, date);
+    const amount = regimen.type === 'asNeeded' ? regimen.amount : (regimen.times[0]?.amount ?? 0);
+    const isToday = date === localNow.date;
+    setDraft({
+      subject: { medication: history.medication, amount, unit },
+      suggestedAt: isToday ? undefined : toInstant({ date, time: '12:00' }, profile.timeZone),
+    });
+  }
+
+  return (
+    <Sheet title={t('doseLog.chooseMedicine')} subtitle={t('doseLog.chooseHint')} onClose={onClose}>
+      <ListCard>
+        {histories.map((history) => (
+          <ListRow
+            key={history.medication.id}
+            leading={<MedicationIcon medication={history.medication} />}
+            title={history.medication.name}
+            subtitle={describeSchedule(getNearestSchedule(history, date))}
+            onPress={() => selectMedication(history)}
+          />
+        ))}
+      </ListCard>
+      {draft && <MarkSheet {...{ profile, draft, histories, onClose }} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,206 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/context/FormatContext';
+import { listDoseChanges } from '@/domain/medications/doseChanges';
+import { getCycleDayOn } from '@/domain/medications/doses';
+import {
+  getFinalDate,
+  getNearestSchedule,
+  getStatus,
+  getStopDate,
+  listConflictingSchedules,
+  type MedicationHistory,
+} from '@/domain/medications/history';
+import type { Schedule } from '@/domain/medications/records';
+import type { EditIntent } from '@/domain/medications/scheduleEdits';
+import type { Profile } from '@/domain/profiles';
+import type { LocalDate, LocalDateTime } from '@/domain/time';
+import { useDateLabels } from '@/hooks/useDateLabels';
+import { useMedicationLabels } from '@/hooks/useMedicationLabels';
+import type { MedicationRecords } from '@/hooks/useMedications';
+import { useLocalNow } from '@/hooks/useNow';
+
+import { SubScreen } from '../navigation/SubScreen';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card, ListCard } from '../ui/Card';
+import { IconBadge } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { EditMedicationSheet } from './form/EditMedicationSheet';
+import { MedicationIcon } from './MedicationIcon';
+import { getDoseLogHref } from './medicationRoutes';
+import { PlannedSteps } from './PlannedSteps';
+import { StatusActions } from './StatusActions';
+import { SupplyCard } from './SupplyCard';
+
+function Overview(props: { history: MedicationHistory; localNow: LocalDateTime }): ReactNode {
+  const { history, localNow } = props;
+  const { t } = useTranslation();
+  const { describeDate } = useDateLabels();
+  const { describeAmounts, describeFrequency, describeCycleDay } = useMedicationLabels();
+  const { medication } = history;
+  const today = localNow.date;
+  const schedule = getNearestSchedule(history, today);
+  const status = getStatus(history, localNow);
+  const stopDate = getStopDate(history, localNow);
+  const finalDate = getFinalDate(history);
+  const cycleDay = status === 'active' && getCycleDayOn(history, today);
+  const tags = [
+    t(`medicationForms.${medication.form}`),
+    medication.isSteroid && t('medications.steroid'),
+    cycleDay && describeCycleDay(cycleDay),
+    schedule.startDate > today &&
+      t('medications.starts', { date: describeDate(schedule.startDate, today) }),
+    finalDate && t('medications.lastDay', { date: describeDate(finalDate, today) }),
+  ];
+  return (
+    <>
+      {status !== 'active' && stopDate && (
+        <Banner
+          icon={status === 'paused' ? 'pause-circle' : 'stop-circle'}
+          title={t(`medications.stoppedOn.${status}`, { date: describeDate(stopDate, today) })}
+          message={t('medications.stoppedMessage')}
+        />
+      )}
+      <Card>
+        <Row gap="md">
+          <MedicationIcon medication={medication} />
+          <Column gap="none" isFlexible>
+            <Text variant="heading">{describeAmounts(schedule)}</Text>
+            <Text>{describeFrequency(schedule)}</Text>
+            <Text variant="small">{tags.filter(Boolean).join(' · ')}</Text>
+          </Column>
+        </Row>
+        {medication.instructions !== '' && (
+          <Text color="secondaryText">{medication.instructions}</Text>
+        )}
+      </Card>
+    </>
+  );
+}
+
+interface ConflictProps {
+  versions: Schedule[];
+  today: LocalDate;
+  onPick(version: Schedule): void;
+}
+
+function ScheduleConflict({ versions, today, onPick }: ConflictProps): ReactNode {
+  const { t } = useTranslation();
+  const { describeDate, describeInstant } = useDateLabels();
+  const { describeSchedule } = useMedicationLabels();
+  function describeDates({ startDate, endDate, createdAt }: Schedule): string {
+    const lines = [
+      t('medications.stepFrom', { date: describeDate(startDate, today) }),
+      endDate && t('medications.lastDay', { date: describeDate(endDate, today) }),
+      t('medications.savedAt', { time: describeInstant(createdAt) }),
+    ];
+    return lines.filter(Boolean).join('\n');
+  }
+  return (
+    <>
+      <Banner
+        tone="warning"
+        title={t('medications.conflictTitle')}
+        message={t('medications.conflictMessage')}
+      />
+      <ListCard caption={t('medications.conflictCaption')}>
+        {versions.map((version) => (
+          <ListRow
+            key={version.id}
+            title={describeSchedule(version)}
+            subtitle={describeDates(version)}
+            onPress={() => onPick(version)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+function PastChanges(props: { history: MedicationHistory; today: LocalDate }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { describeSchedule } = useMedicationLabels();
+  const range = { startDate: '0000-01-01', endDate: props.today };
+  const changes = listDoseChanges([props.history], range).reverse();
+  if (changes.length === 0) return null;
+  return (
+    <ListCard caption={t('medications.pastChanges')}>
+      {changes.map(({ type, date, schedule }, index) => (
+        <ListRow
+          key={index}
+          title={t(`medications.changeTypes.${type}`, { date: formatDate(date, 'medium') })}
+          subtitle={
+            type === 'started' || type === 'changed' ? describeSchedule(schedule) : undefined
+          }
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+export function MedicationScreen(props: MedicationRecords & { profile: Profile }): ReactNode {
+  const { profile, history, recentMarks } = props;
+  const { t } = useTranslation();
+  const localNow = useLocalNow(profile.timeZone);
+  const today = localNow.date;
+  const [intent, setIntent] = useState<EditIntent | null>(null);
+  const { medication } = history;
+  const versions = listConflictingSchedules(history);
+  const hasConflict = versions.length > 0;
+
+  const footer = !hasConflict && (
+    <Button
+      icon="create-outline"
+      label={t('medicationForm.titles.edit')}
+      onPress={() => setIntent({ type: 'edit' })}
+    />
+  );
+  return (
+    <SubScreen
+      title={medication.name}
+      subtitle={t('common.forProfile', { name: profile.displayName })}
+      footer={footer}
+    >
+      {hasConflict && (
+        <ScheduleConflict
+          versions={versions}
+          today={today}
+          onPick={(version) => setIntent({ type: 'resolve', version })}
+        />
+      )}
+      <Overview history={history} localNow={localNow} />
+      {!hasConflict && getStatus(history, localNow) !== 'ended' && (
+        <PlannedSteps
+          {...{ profile, history, today }}
+          onPlanStep={() => setIntent({ type: 'step' })}
+        />
+      )}
+      <SupplyCard {...{ profile, history, today }} />
+      <ListCard>
+        <ListRow
+          leading={<IconBadge icon="calendar" />}
+          title={t('doseLog.title')}
+          subtitle={t('doseLog.openHint')}
+          onPress={() => router.push(getDoseLogHref(profile.id, medication.id))}
+        />
+      </ListCard>
+      <PastChanges history={history} today={today} />
+      <StatusActions
+        {...{ profile, history, localNow }}
+        onRestart={() => setIntent({ type: 'restart' })}
+      />
+      {intent && (
+        <EditMedicationSheet
+          {...{ profile, history, recentMarks, intent }}
+          onClose={() => setIntent(null)}
+        />
+      )}
+    </SubScreen>
+  );
+}
