@@ -5,6 +5,7 @@ import { useFormatter } from '@/context/FormatContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useLocalNow } from '@/hooks/useNow';
 
+import { HomeDoses } from '../doses/HomeDoses';
 import { TabScreen } from '../navigation/TabScreen';
 import { LatestArticles } from '../news/LatestArticles';
 import { TimeZoneNotice } from '../profiles/TimeZoneNotice';
@@ -24,6 +25,7 @@ export function Home(): ReactNode {
       {subjects.map((subject) => (
         <TimeZoneNotice key={subject.id} profile={subject} />
       ))}
+      <HomeDoses />
       {subjects.map((subject) => (
         <TrackerShortcuts
           key={subject.id}

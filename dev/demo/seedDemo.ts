@@ -3,9 +3,10 @@ import { listProfiles } from '@/services/profiles';
 
 import { HeadlessPhone, type Login } from '../headlessPhone';
 import type { DemoFamily } from './demoFamily';
+import { seedMedications } from './medications';
 import { seedTrackers } from './trackers';
 
-const SEEDERS: ((family: DemoFamily) => Promise<void>)[] = [seedTrackers];
+const SEEDERS: ((family: DemoFamily) => Promise<void>)[] = [seedTrackers, seedMedications];
 
 /** Fills the account of `login` through the app's own services, unless it has profiles. */
 export async function seedDemo(apiUrl: string, login: Login, timeZone: string): Promise<void> {

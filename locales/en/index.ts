@@ -1,6 +1,7 @@
 import { chat, chatErrors } from './chat';
 import { common, commonErrors } from './common';
 import { community, communityErrors } from './community';
+import { doses } from './doses';
 import { emergency, emergencyErrors } from './emergency';
 import { medicationErrors, medications } from './medications';
 import { news } from './news';
@@ -14,6 +15,7 @@ export const english = {
   ...common,
   ...community,
   ...chat,
+  ...doses,
   ...emergency,
   ...medications,
   ...news,

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MessageAlert } from '@/components/chat/MessageAlert';
+import { ReminderNavigation } from '@/components/reminders/ReminderNavigation';
 import { useProfiles } from '@/context/ProfilesContext';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -13,6 +14,7 @@ export default function ProfileLayout(): ReactNode {
       <>
         <Stack screenOptions={{ headerShown: false }} />
         <MessageAlert />
+        <ReminderNavigation />
       </>
     )
   );

@@ -14,6 +14,12 @@ export default function TabsLayout(): ReactNode {
       icon: 'stats-chart-outline',
       activeIcon: 'stats-chart',
     },
+    {
+      routeName: 'medications',
+      label: t('medications.tab'),
+      icon: 'medkit-outline',
+      activeIcon: 'medkit',
+    },
   ];
   return (
     <Tabs
