@@ -22,10 +22,9 @@ const cardSchema = z.object({
   hasNoKnownAllergies: z.boolean(),
   mobility: z.string(),
   ventilation: z.string(),
-  savedAt: z.number(),
 });
 
-const sickDayPlanSchema = z.object({ text: z.string(), savedAt: z.number() });
+const sickDayPlanSchema = z.object({ text: z.string() });
 
 const contactSchema = z.object({
   name: z.string(),
@@ -41,7 +40,6 @@ export const contactKind = defineRecordKind({ name: 'emergencyContact', schema: 
 
 export type SteroidConfirmation = z.infer<typeof steroidConfirmationSchema>;
 export type SteroidAnswer = SteroidConfirmation['answer'];
-export type CardDetails = Omit<z.infer<typeof cardSchema>, 'savedAt'>;
-export type SickDayPlan = Stored<z.infer<typeof sickDayPlanSchema>>;
+export type CardDetails = z.infer<typeof cardSchema>;
 export type Contact = Stored<z.infer<typeof contactSchema>>;
 export type ContactDetails = Pick<Contact, 'name' | 'relationship' | 'phoneNumber'>;

@@ -2,9 +2,9 @@ export const emergency = {
   emergencyCard: {
     title: 'Emergency card',
     ofProfile: 'Emergency card for {{name}}',
-    noPatientMessage: 'Add a profile with the role Patient, and their emergency card appears here.',
     diagnosis: 'Duchenne muscular dystrophy',
     born: 'Born {{year}}',
+    birthYear: 'Born',
     weight: 'Weight',
     weightOn: '{{weight}} on {{date}}',
     allergies: 'Allergies',
@@ -17,18 +17,22 @@ export const emergency = {
     medicines: 'Current medicines',
     noMedicines: 'None recorded in the app',
     pausedSince: 'Paused since {{date}}',
-    conflictingSchedule: 'Two phones hold different schedules for this. Check it with the family.',
+    conflictingSchedule: 'Edited on two phones at once: check this with the family',
     noPlan: 'None written. Ask the care team.',
     sources: 'Sources',
     disclaimer:
       'The warnings are general guidance about Duchenne. Everything else was entered by the family.',
     setUp: 'Set up the card',
-    notSetUp: 'Allergies and contacts are missing until you set it up.',
     edit: 'Edit the card',
     share: 'Share as PDF',
-    steroidsChanged: 'Steroids have changed since you last confirmed them.',
-    review: 'Check the card',
-    printed: 'True as of {{time}}. Medicines and doses may have changed since.',
+    notSetUp: 'Not set up yet',
+    steroidsChanged: 'Steroids have changed. Edit the card to confirm.',
+    printed: 'As of {{time}}',
+    mayBeOutdated: 'Medicines may have changed since this was made. Times are in {{timeZone}}.',
+    startsOn: 'Starts on {{date}}',
+    lastDay: 'Last day {{date}}',
+    plan: 'The family’s sick-day plan',
+    support: 'Also good to know',
   },
   // Medical text. docs/emergency-card.md lists it for a clinician's review.
   emergencyWarnings: {
@@ -47,8 +51,8 @@ export const emergency = {
       },
     },
     oxygen: {
-      title: 'Give oxygen with CO₂ monitoring',
-      text: 'Watch carbon dioxide whenever oxygen is given. Breathing support may be needed.',
+      title: 'Oxygen only with CO₂ monitoring',
+      text: 'If oxygen is needed, give it and watch carbon dioxide. Breathing support may be needed.',
     },
     anaesthesia: {
       title: 'No succinylcholine (suxamethonium)',
@@ -60,13 +64,13 @@ export const emergency = {
     },
     bloodTests: {
       title: 'ALT and AST are usually high',
-      text: 'Raised levels are the baseline in Duchenne.',
+      text: 'That is the baseline in Duchenne.',
     },
   },
   steroidStatus: {
-    lastDose: 'Last recorded dose',
+    lastDose: 'Last recorded steroid dose',
     noDose: '{{name}}: no dose recorded',
-    dose: '{{name}} {{amount}}',
+    dose: '{{name}}: {{amount}}',
     hoursAgo_zero: 'under an hour ago',
     hoursAgo_one: '{{count}} hour ago',
     hoursAgo_other: '{{count}} hours ago',
@@ -74,14 +78,12 @@ export const emergency = {
     cycleToday: 'Cycle today: {{cycleDay}}',
     vomited: 'This dose was vomited',
     notVomited: 'No vomiting recorded',
-    stopped: '{{name}} stopped on {{date}}',
+    stopped: 'Stopped on {{date}}',
     confirmedCurrent: 'The family confirmed steroid use on {{date}}.',
     confirmedStopped: 'The family says that steroids stopped on {{date}}.',
-    confirmedNone: 'None in the past year, confirmed on {{date}}',
     none: 'None in the past year',
     label: 'Steroids',
-    lastSynced:
-      'This phone last synced: {{time}}. A dose recorded on another phone since then is not shown.',
+    lastSynced: 'This phone last synced: {{time}}. Another phone may have a later dose.',
   },
   cardForm: {
     title: 'Edit emergency card',
@@ -105,10 +107,12 @@ export const emergency = {
       none: 'No, not in the past year',
       stopDate: 'Last day of steroids',
       required: 'Please confirm this. It decides the most important warning.',
-      listedCurrent:
-        'The medicine list has {{names}}, so the card shows the steroid warning. If that is wrong, change the medicine list.',
-      listedRecent:
-        'The medicine list had {{names}} in the past year, so the card still shows a steroid warning.',
+      listed: {
+        current:
+          'The medicine list has {{names}}, so the card shows the steroid warning. If that is wrong, change the medicine list.',
+        stopped:
+          'The medicine list had {{names}} in the past year, so the card still shows a steroid warning.',
+      },
       notListed: 'Add the steroid to Medications too, so that the card can show the last dose.',
     },
     needs: {
@@ -125,6 +129,12 @@ export const emergency = {
       title: 'Contacts and sick-day plan',
       message: 'Who should be called for {{name}}? You can add these later too.',
     },
+  },
+  patientChoice: {
+    question: 'For whom?',
+    emptyTitle: 'No patient profile yet',
+    emptyMessage: 'This is made for someone with Duchenne. Add a profile with the role Patient.',
+    openProfiles: 'Go to profiles',
   },
   contacts: {
     title: 'Contacts',

@@ -9,40 +9,14 @@ import {
   type ContactDetails,
 } from '@/domain/emergency/records';
 import { compareByCreation } from '@/domain/medications/history';
-import type { RecordKind, Stored } from '@/domain/records';
 import type { RecordReader } from '@/storage/recordReader';
-import { buildDeletion, buildSave } from '@/storage/recordStore';
+import { buildSave, type RecordStore } from '@/storage/recordStore';
 
 import type { AccountCore } from '../session/accountCore';
 
-interface Singleton {
-  savedAt: number;
-}
-
-/** Newest first. A profile has one version, unless an import added another under a new id. */
-async function listVersions<Data extends Singleton>(
-  records: RecordReader,
-  kind: RecordKind<Data>,
-  profileId: string,
-): Promise<Stored<Data>[]> {
-  const versions = await records.listRecords(kind, { profileId });
-  return versions.sort((a, b) => b.savedAt - a.savedAt || a.id.localeCompare(b.id));
-}
-
-/** Writes under a derived id, so that two offline phones write one record. */
-async function saveSingleton<Data extends Singleton>(
-  { records, adapters }: AccountCore,
-  kind: RecordKind<Data>,
-  profileId: string,
-  data: Omit<Data, 'savedAt'>,
-): Promise<void> {
-  const id = records.deriveId(`${kind.name}/${profileId}`);
-  const versions = await listVersions(records, kind, profileId);
-  const savedAt = Math.max(adapters.clock.getNow(), (versions[0]?.savedAt ?? 0) + 1);
-  await records.commitWrites([
-    buildSave(kind, { ...data, id, profileId, savedAt } as Stored<Data>),
-    ...versions.filter((version) => version.id !== id).map((old) => buildDeletion(kind, old)),
-  ]);
+/** A profile has one card and one plan. Their ids are derived, so two offline phones write one. */
+function getSingletonId(records: RecordStore, kind: { name: string }, profileId: string): string {
+  return records.deriveId(`${kind.name}/${profileId}`);
 }
 
 /** Returns `null` until the card is set up. */
@@ -50,28 +24,30 @@ export async function findCardDetails(
   records: RecordReader,
   profileId: string,
 ): Promise<CardDetails | null> {
-  return (await listVersions(records, emergencyCardKind, profileId))[0] ?? null;
+  return (await records.listRecords(emergencyCardKind, { profileId }))[0] ?? null;
 }
 
 export function saveCardDetails(
-  account: AccountCore,
+  { records }: AccountCore,
   profileId: string,
   details: CardDetails,
 ): Promise<void> {
-  return saveSingleton(account, emergencyCardKind, profileId, details);
+  const id = getSingletonId(records, emergencyCardKind, profileId);
+  return records.commitWrites([buildSave(emergencyCardKind, { ...details, id, profileId })]);
 }
 
 /** Returns an empty string if the family has written none. */
 export async function loadSickDayPlan(records: RecordReader, profileId: string): Promise<string> {
-  return (await listVersions(records, sickDayPlanKind, profileId))[0]?.text ?? '';
+  return (await records.listRecords(sickDayPlanKind, { profileId }))[0]?.text ?? '';
 }
 
 export function saveSickDayPlan(
-  account: AccountCore,
+  { records }: AccountCore,
   profileId: string,
   text: string,
 ): Promise<void> {
-  return saveSingleton(account, sickDayPlanKind, profileId, { text });
+  const id = getSingletonId(records, sickDayPlanKind, profileId);
+  return records.commitWrites([buildSave(sickDayPlanKind, { id, profileId, text })]);
 }
 
 export async function listContacts(records: RecordReader, profileId: string): Promise<Contact[]> {

@@ -1,11 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SickDayPlanScreen } from '@/components/emergency/SickDayPlanScreen';
-import { MissingScreen } from '@/components/navigation/SubScreen';
-import { useProfile } from '@/hooks/useProfileQueries';
+import { ProfileRoute } from '@/components/profiles/ProfileRoute';
 
 export default function SickDayPlanRoute(): ReactNode {
-  const profile = useProfile(useLocalSearchParams<{ profileId: string }>().profileId);
-  return profile ? <SickDayPlanScreen profile={profile} /> : <MissingScreen />;
+  return <ProfileRoute Screen={SickDayPlanScreen} />;
 }

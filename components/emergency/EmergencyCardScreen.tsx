@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/context/SessionContext';
+import type { Profile } from '@/domain/profiles';
+import { useAction } from '@/hooks/useAction';
+import { useDocumentLabels, useShareDocument } from '@/hooks/useDocuments';
+import { useEmergencyCard } from '@/hooks/useEmergencyCard';
+import { useNow } from '@/hooks/useNow';
+import { useSyncSelector } from '@/hooks/useSession';
+import { buildCardContent } from '@/services/emergency/cardContent';
+import { buildCardDocument } from '@/services/emergency/cardDocument';
+import type { EmergencyCard } from '@/services/emergency/loadCard';
+
+import { SubScreen } from '../navigation/SubScreen';
+import { Button, IconButton } from '../ui/Button';
+import { ErrorText } from '../ui/Field';
+import { QueryView } from '../ui/States';
+import { CallList } from './CallList';
+import { CardCare, CardIdentity, CardMedicines, CardSources } from './CardSections';
+import { CardWarnings } from './CardWarnings';
+import { getCardEditorHref } from './emergencyRoutes';
+
+export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useAccount();
+  const labels = useDocumentLabels();
+  const shareDocument = useShareDocument();
+  const query = useEmergencyCard(profile);
+  const moment = { now: useNow(), lastSyncedAt: useSyncSelector((status) => status.lastSyncedAt) };
+  const sharing = useAction((card: EmergencyCard) =>
+    shareDocument(buildCardDocument(card, moment, labels)),
+  );
+  const openEditor = (): void => router.push(getCardEditorHref(profile.id));
+
+  // The card never waits for this, but a dose that the other parent just recorded then appears.
+  useEffect(() => void sync.synchronize(), [sync]);
+
+  const card = query.data;
+  const footer = card?.details ? (
+    <>
+      <ErrorText message={sharing.errorMessage} />
+      <Button
+        variant="secondary"
+        icon="share-outline"
+        label={t('emergencyCard.share')}
+        isLoading={sharing.isRunning}
+        onPress={() => sharing.run(card)}
+      />
+    </>
+  ) : (
+    card && <Button icon="create-outline" label={t('emergencyCard.setUp')} onPress={openEditor} />
+  );
+  return (
+    <SubScreen
+      title={t('emergencyCard.title')}
+      action={
+        card?.details && (
+          <IconButton icon="create-outline" label={t('emergencyCard.edit')} onPress={openEditor} />
+        )
+      }
+      footer={footer}
+    >
+      <QueryView query={query}>
+        {(loadedCard) => {
+          const content = buildCardContent(loadedCard, moment, labels);
+          return (
+            <>
+              <CardIdentity content={content} />
+              <CardWarnings content={content} now={moment.now} />
+              <CallList contacts={content.contacts} />
+              <CardMedicines content={content} />
+              <CardCare content={content} />
+              <CardSources />
+            </>
+          );
+        }}
+      </QueryView>
+    </SubScreen>
+  );
+}
