@@ -11,6 +11,7 @@ import { expoLifecycle, type Lifecycle } from './lifecycle';
 import { expoLocale, type Locale } from './locale';
 import { createExpoNetwork, type Network } from './network';
 import { createExpoNotifications, type Notifications } from './notifications';
+import { expoPdf, type Pdf } from './pdf';
 import { expoPrinter, type Printer } from './printer';
 import { expoScreenCapture, type ScreenCapture } from './screenCapture';
 import { expoSecureStorage, type SecureStorage } from './secureStorage';
@@ -38,6 +39,7 @@ export interface Adapters extends ServiceAdapters {
   dateTimePicker: DateTimePicker;
   dialer: Dialer;
   haptics: Haptics;
+  pdf: Pdf;
   printer: Printer;
   screenCapture: ScreenCapture;
   webBrowser: WebBrowser;
@@ -61,6 +63,7 @@ export function createExpoAdapters(): Adapters {
     dateTimePicker: expoDateTimePicker,
     dialer: expoDialer,
     haptics: expoHaptics,
+    pdf: expoPdf,
     printer: expoPrinter,
     screenCapture: expoScreenCapture,
     webBrowser: expoWebBrowser,

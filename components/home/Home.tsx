@@ -6,6 +6,7 @@ import { useActiveProfile } from '@/context/ProfilesContext';
 import { useLocalNow } from '@/hooks/useNow';
 
 import { HomeDoses } from '../doses/HomeDoses';
+import { EmergencyShortcuts } from '../emergency/EmergencyShortcuts';
 import { TabScreen } from '../navigation/TabScreen';
 import { LatestArticles } from '../news/LatestArticles';
 import { TimeZoneNotice } from '../profiles/TimeZoneNotice';
@@ -21,6 +22,7 @@ export function Home(): ReactNode {
   const today = useLocalNow(firstSubject.timeZone).date;
   return (
     <TabScreen title={t('tabs.home')} subtitle={formatDate(today, 'long')}>
+      <EmergencyShortcuts />
       <SyncNotices />
       {subjects.map((subject) => (
         <TimeZoneNotice key={subject.id} profile={subject} />

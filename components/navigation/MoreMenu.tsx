@@ -19,6 +19,8 @@ const FADE_DURATION_MS = 150;
 
 const MENU_ITEMS: { labelKey: ParseKeys; icon: IconName; href: Href }[] = [
   { labelKey: 'menu.switchProfile', icon: 'people-outline', href: '/profiles' },
+  { labelKey: 'emergencyCard.title', icon: 'medical-outline', href: '/emergency-card' },
+  { labelKey: 'visitReport.title', icon: 'document-text-outline', href: '/visit-report' },
   { labelKey: 'news.title', icon: 'newspaper-outline', href: '/news' },
   { labelKey: 'getInvolved.title', icon: 'bulb-outline', href: '/get-involved' },
   { labelKey: 'clinic.title', icon: 'business-outline', href: '/clinic' },

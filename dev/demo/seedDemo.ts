@@ -2,11 +2,16 @@ import { toLocalDateTime } from '@/domain/time';
 import { listProfiles } from '@/services/profiles';
 
 import { HeadlessPhone, type Login } from '../headlessPhone';
+import { seedCare } from './care';
 import type { DemoFamily } from './demoFamily';
 import { seedMedications } from './medications';
 import { seedTrackers } from './trackers';
 
-const SEEDERS: ((family: DemoFamily) => Promise<void>)[] = [seedTrackers, seedMedications];
+const SEEDERS: ((family: DemoFamily) => Promise<void>)[] = [
+  seedTrackers,
+  seedMedications,
+  seedCare,
+];
 
 /** Fills the account of `login` through the app's own services, unless it has profiles. */
 export async function seedDemo(apiUrl: string, login: Login, timeZone: string): Promise<void> {

@@ -6,6 +6,7 @@ import type { SecureStorage } from '@/adapters/secureStorage';
 import { browserDialer } from './browserDialer';
 import { browserFiles } from './browserFiles';
 import { createBrowserNotifications } from './browserNotifications';
+import { browserPdf } from './browserPdf';
 import { BrowserPicker } from './BrowserPicker';
 
 const secureStorage: SecureStorage = {
@@ -42,6 +43,7 @@ export function createBrowserAdapters(): Adapters {
     network,
     notifications: createBrowserNotifications(),
     backgroundTask: { registerTask: () => undefined },
+    pdf: browserPdf,
     printer,
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
     screenCapture: { blockCapture: () => () => undefined },

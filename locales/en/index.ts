@@ -10,6 +10,7 @@ import { profiles } from './profiles';
 import { reminders } from './reminders';
 import { settings } from './settings';
 import { trackers } from './trackers';
+import { visitReport, visitReportErrors } from './visitReport';
 
 export const english = {
   ...common,
@@ -24,11 +25,13 @@ export const english = {
   ...reminders,
   ...settings,
   ...trackers,
+  ...visitReport,
   errors: {
     ...commonErrors,
     ...communityErrors,
     ...medicationErrors,
     ...emergencyErrors,
+    ...visitReportErrors,
     ...chatErrors,
   },
 };
