@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import { signInWithTestCode } from '@/dev/testLogin';
 
+import { addDailyMedication } from '../support/exports';
 import {
   createFamily,
   createPhone,
@@ -44,6 +45,18 @@ test('deleting the account erases this phone at once', async () => {
   await phoneA.session.deleteAccount();
 
   expect(describeStorage(phoneA)).toEqual(NOTHING_STORED);
+});
+
+test("deleting the account cancels this phone's reminders", async () => {
+  const { phoneA, patient } = await createFamily();
+  const { notifications } = phoneA.adapters;
+  notifications.updatePermissions({ status: 'granted' });
+  await addDailyMedication(phoneA, patient);
+  await waitUntil(async () => (await notifications.listPendingIds()).length > 0);
+
+  await phoneA.session.deleteAccount();
+
+  expect(await notifications.listPendingIds()).toEqual([]);
 });
 
 test('a phone that was offline during the deletion erases itself on its next contact', async () => {

@@ -9,8 +9,10 @@ import { useSessionService } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 import { codeFormSchema } from '@/domain/signIn';
 import { useAction } from '@/hooks/useAction';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { SubScreen } from '../navigation/SubScreen';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/Field';
 import { Text } from '../ui/Text';
@@ -19,12 +21,15 @@ import { FormTextField } from '../ui/TextField';
 interface Props {
   email: string;
   submitLabel: string;
+  /** For an action that cannot be undone. Only the button submits it, not the keyboard. */
+  finalWarning?: string;
   onSubmit(code: string): Promise<void>;
   onBack(): void;
 }
 
 /** Takes the code that has just been sent to `email`. */
-export function CodeScreen({ email, submitLabel, onSubmit, onBack }: Props): ReactNode {
+export function CodeScreen(props: Props): ReactNode {
+  const { email, submitLabel, finalWarning, onSubmit, onBack } = props;
   const { t } = useTranslation();
   const session = useSessionService();
   const { showToast } = useToast();
@@ -34,13 +39,19 @@ export function CodeScreen({ email, submitLabel, onSubmit, onBack }: Props): Rea
     await session.requestCode(email);
     showToast({ message: t('signIn.codeSent') });
   });
+  useHardwareBack(onBack);
 
   return (
     <SubScreen
       title={t('signIn.codeTitle')}
       onBack={onBack}
       footer={
-        <Button label={submitLabel} isLoading={submission.isRunning} onPress={submission.run} />
+        <Button
+          variant={finalWarning ? 'danger' : 'primary'}
+          label={submitLabel}
+          isLoading={submission.isRunning}
+          onPress={submission.run}
+        />
       }
     >
       <Text color="secondaryText">{t('signIn.codeMessage', { email })}</Text>
@@ -52,9 +63,10 @@ export function CodeScreen({ email, submitLabel, onSubmit, onBack }: Props): Rea
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
-        onSubmitEditing={() => submission.run()}
+        onSubmitEditing={finalWarning ? undefined : () => submission.run()}
         style={styles.code}
       />
+      {finalWarning && <Banner tone="danger" message={finalWarning} />}
       <Button
         variant="plain"
         label={t('signIn.resend')}

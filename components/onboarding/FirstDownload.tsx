@@ -12,6 +12,7 @@ import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
 import { EmptyState, ErrorState } from '../ui/States';
 import { Text } from '../ui/Text';
+import { KeyConflict } from './KeyConflict';
 
 /** Shown until this phone holds the account's whole history, so no screen shows a part of it. */
 export function FirstDownload(): ReactNode {
@@ -23,6 +24,7 @@ export function FirstDownload(): ReactNode {
   const { downloadProgress, errorCode, isSyncing } = useSyncStatus();
   const isExpired = useIsSessionExpired();
 
+  if (errorCode === 'key_version_mismatch') return <KeyConflict onClose={null} />;
   if (errorCode && !isSyncing) {
     return (
       <Screen

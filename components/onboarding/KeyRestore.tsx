@@ -9,26 +9,39 @@ import { useSessionService } from '@/context/SessionContext';
 import { extractWords, PHRASE_WORD_COUNT, suggestWords } from '@/crypto/recoveryPhrase';
 import { useAction } from '@/hooks/useAction';
 import { useBlockScreenCapture } from '@/hooks/useBlockScreenCapture';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { SubScreen } from '../navigation/SubScreen';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Choices';
+import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { LostPhrase } from './LostPhrase';
 
 const MAX_SUGGESTION_COUNT = 6;
 const UNFINISHED_WORD = /[a-z]+$/i;
 
-export function KeyRestore({ email }: { email: string }): ReactNode {
+interface Props {
+  email: string;
+  /** Set on a phone that still holds an earlier key, and can return to that key's data. */
+  onBack?(): void;
+}
+
+export function KeyRestore({ email, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSessionService();
   const { clipboard } = useAdapters();
   const [phrase, setPhrase] = useState('');
+  const [isPhraseLost, setIsPhraseLost] = useState(false);
   const restoration = useAction(() => session.restoreKey(phrase));
   const pasting = useAction(async () => setPhrase((await clipboard.readText()) || phrase), {
     showsErrorToast: true,
   });
   useBlockScreenCapture();
+  useHardwareBack(isPhraseLost ? null : onBack);
+
+  if (isPhraseLost) return <LostPhrase email={email} onBack={() => setIsPhraseLost(false)} />;
 
   const [prefix] = UNFINISHED_WORD.exec(phrase) ?? [];
   const suggestions = prefix ? suggestWords(prefix, MAX_SUGGESTION_COUNT) : [];
@@ -58,8 +71,15 @@ export function KeyRestore({ email }: { email: string }): ReactNode {
   );
 
   return (
-    <SubScreen title={t('keyRestore.title')} subtitle={email} onBack={null} footer={footer}>
-      <Text color="secondaryText">{t('keyRestore.message')}</Text>
+    <SubScreen
+      title={t(onBack ? 'keyRestore.newTitle' : 'keyRestore.title')}
+      subtitle={email}
+      onBack={onBack ?? null}
+      footer={footer}
+    >
+      <Text color="secondaryText">
+        {t(onBack ? 'keyRestore.newMessage' : 'keyRestore.message')}
+      </Text>
       <TextField
         {...PHRASE_INPUT_PROPS}
         multiline
@@ -76,7 +96,16 @@ export function KeyRestore({ email }: { email: string }): ReactNode {
         label={t('keyRestore.paste')}
         onPress={pasting.run}
       />
-      <Button variant="plain" label={t('keyRestore.otherAccount')} onPress={session.signOut} />
+      <Column gap="none">
+        <Button
+          variant="plain"
+          label={t('keyRestore.lost')}
+          onPress={() => setIsPhraseLost(true)}
+        />
+        {!onBack && (
+          <Button variant="plain" label={t('keyRestore.otherAccount')} onPress={session.signOut} />
+        )}
+      </Column>
     </SubScreen>
   );
 }

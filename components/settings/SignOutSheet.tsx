@@ -7,10 +7,18 @@ import { useSyncStatus } from '@/hooks/useSession';
 import { Banner } from '../ui/Banner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
-export function SignOutSheet({ onClose }: { onClose(): void }): ReactNode {
+interface Props {
+  /** Replaces the warning about pending changes. */
+  warning?: string;
+  onClose(): void;
+}
+
+export function SignOutSheet({ warning, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSessionService();
   const { pendingCount } = useSyncStatus();
+  const shownWarning =
+    warning ?? (pendingCount > 0 ? t('signOut.pendingWarning', { count: pendingCount }) : null);
   return (
     <ConfirmSheet
       title={t('signOut.title')}
@@ -19,9 +27,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactNode {
       onConfirm={session.signOut}
       onClose={onClose}
     >
-      {pendingCount > 0 && (
-        <Banner tone="danger" message={t('signOut.pendingWarning', { count: pendingCount })} />
-      )}
+      {shownWarning && <Banner tone="danger" message={shownWarning} />}
     </ConfirmSheet>
   );
 }

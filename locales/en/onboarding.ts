@@ -2,6 +2,7 @@ export const onboarding = {
   welcome: {
     tagline: 'Duchenne care, together',
     continue: 'Continue with email',
+    revoked: 'This phone was signed out from elsewhere, and its data has been removed.',
     track: {
       title: 'Keep track of each day',
       message: 'Symptoms and health, even without a signal.',
@@ -79,6 +80,86 @@ export const onboarding = {
     paste: 'Paste',
     submit: 'Open my data',
     otherAccount: 'Use another account',
+    lost: 'I have lost the phrase',
+    newTitle: 'New recovery phrase',
+    newMessage:
+      'Type or paste the new 24 words. The account’s new data then replaces what is on this phone.',
+  },
+  lostPhrase: {
+    title: 'Lost your phrase?',
+    message: 'We do not have a copy, so we cannot open your data for you. You may still find it.',
+    suggestionsCaption: 'Try this first',
+    suggestions: {
+      otherPhone: {
+        title: 'Is another phone signed in?',
+        message: 'On that phone, open More, then Settings, then Recovery phrase.',
+      },
+      sheet: {
+        title: 'Did you print it?',
+        message: 'Look for a page called “Alongside recovery sheet”, or ask your family.',
+      },
+    },
+    lastResortCaption: 'If it is gone',
+    resetHint: 'Erases your data and keeps the account',
+    deleteHint: 'Erases your data and the account',
+  },
+  keyReset: {
+    title: 'Start again',
+    facts: {
+      health: {
+        title: 'All profiles are erased',
+        message:
+          'With their trackers, medicines and history. Finding the old phrase later will not bring them back.',
+      },
+      community: {
+        title: 'Posts and chats are erased',
+        message: 'Your profiles leave the community.',
+      },
+      phones: {
+        title: 'Other phones stop syncing',
+        message: 'Each offers to export its own copy, then asks for the new phrase.',
+      },
+      afterwards: {
+        title: 'You get a new phrase',
+        message: 'The account starts empty. If you have an export, you can import it in Settings.',
+      },
+    },
+    finalWarning: 'This erases your whole family’s data. It cannot be undone.',
+    confirm: 'Erase and start again',
+  },
+  keyConflict: {
+    title: 'Syncing has stopped',
+    notice: 'This phone has stopped syncing. Changes are saved only here.',
+    noticeAction: 'See what to do',
+    newKey: {
+      title: 'Your account has a new phrase',
+      message: 'It was started again from empty on another phone, with a new recovery phrase.',
+      action: 'Enter the new phrase',
+    },
+    awaitingNewKey: {
+      title: 'Your account is being reset',
+      message:
+        'It was started again from empty on another phone. Finish setting up the new phrase there, or do it here.',
+      action: 'Set up the new phrase here',
+    },
+    serverBehind: {
+      title: 'This phone has the latest copy',
+      message:
+        'Alongside does not have this phone’s data, for example after going back to a backup. Nothing on this phone is lost.',
+      action: 'Restore from this phone',
+    },
+    export: 'Export this phone’s data',
+    exportAdvice:
+      'This phone may have the only copy of your earlier data. Export it first, and import it in Settings afterwards.',
+    onlyCopy:
+      'This erases the earlier data on this phone. Unless you exported it, it may be gone for good.',
+    setUpTitle: 'Start from empty on this phone?',
+    setUpConfirm: 'Erase and continue',
+    reinstate: {
+      title: 'This phone’s data goes back to your account',
+      message:
+        'It replaces anything stored under an earlier phrase. Your current phrase keeps working. Posts and chats do not come back.',
+    },
   },
   firstDownload: {
     title: 'Getting your data ready',

@@ -1,0 +1,1 @@
+export { ExportData as default } from '@/components/settings/data/ExportData';

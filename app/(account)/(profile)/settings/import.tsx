@@ -1,0 +1,1 @@
+export { ImportData as default } from '@/components/settings/data/ImportData';

@@ -1,0 +1,1 @@
+export { ViewPhrase as default } from '@/components/settings/ViewPhrase';

@@ -1,0 +1,1 @@
+export { PrivacyOverview as default } from '@/components/settings/PrivacyOverview';

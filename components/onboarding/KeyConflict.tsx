@@ -1,0 +1,146 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount, useSessionService } from '@/context/SessionContext';
+import { useDataExport } from '@/hooks/useDataExport';
+import { useMessages } from '@/hooks/useMessages';
+import { useSyncSelector } from '@/hooks/useSession';
+
+import { SubScreen } from '../navigation/SubScreen';
+import { ProgressCard } from '../settings/data/ProgressCard';
+import { FactList } from '../settings/FactList';
+import { Reauthentication } from '../settings/Reauthentication';
+import { SignOutSheet } from '../settings/SignOutSheet';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ErrorText } from '../ui/Field';
+import { EmptyState, ErrorState, LoadingState } from '../ui/States';
+import { KeyRestore } from './KeyRestore';
+
+/** While the new phrase is being set up on another phone, this screen watches for it. */
+const POLL_INTERVAL_MS = 10_000;
+
+const ICONS = {
+  newKey: 'key-outline',
+  awaitingNewKey: 'hourglass-outline',
+  serverBehind: 'cloud-upload-outline',
+} as const;
+
+function KeyReinstatement(props: { onDone(): Promise<unknown>; onBack(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  const session = useSessionService();
+  return (
+    <Reauthentication
+      email={email}
+      title={t('keyConflict.serverBehind.action')}
+      confirmLabel={t('keyConflict.serverBehind.action')}
+      onConfirmed={async () => {
+        await session.reinstateKey();
+        await props.onDone();
+      }}
+      onBack={props.onBack}
+    >
+      <FactList
+        facts={[{ icon: 'cloud-upload', ...t('keyConflict.reinstate', { returnObjects: true }) }]}
+      />
+    </Reauthentication>
+  );
+}
+
+/**
+ * For a phone whose key the server refuses. It offers an export before anything is erased.
+ * `onClose` is `null` before the first download, when there is no data and no other screen.
+ */
+export function KeyConflict({ onClose }: { onClose: (() => void) | null }): ReactNode {
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  const session = useSessionService();
+  const { describeError } = useMessages();
+  const dataExport = useDataExport();
+  const hasData = useSyncSelector((status) => status.lastSyncedAt !== null);
+  const [step, setStep] = useState<'overview' | 'resolve' | 'signOut'>('overview');
+  const showOverview = (): void => setStep('overview');
+  const query = useQuery({
+    queryKey: ['keyConflict'],
+    queryFn: session.checkKeyConflict,
+    gcTime: 0,
+    refetchInterval: ({ state }) => state.data === 'awaitingNewKey' && POLL_INTERVAL_MS,
+  });
+  const conflict = query.data;
+
+  useEffect(() => {
+    if (conflict === null) onClose?.();
+  }, [conflict, onClose]);
+
+  if (step === 'resolve' && conflict === 'newKey') {
+    return <KeyRestore email={email} onBack={showOverview} />;
+  }
+  if (step === 'resolve' && conflict === 'serverBehind') {
+    return <KeyReinstatement onDone={query.refetch} onBack={showOverview} />;
+  }
+
+  const isExportAdvised = hasData && conflict !== 'serverBehind' && dataExport.outcome === null;
+  const footer = dataExport.isRunning ? (
+    <ProgressCard label={t('dataExport.progress')} progress={dataExport.progress} />
+  ) : (
+    <>
+      <ErrorText message={dataExport.errorMessage} />
+      {hasData && (
+        <Button
+          variant={isExportAdvised ? 'primary' : 'secondary'}
+          icon="share-outline"
+          label={t('keyConflict.export')}
+          onPress={() => dataExport.run('everything')}
+        />
+      )}
+      {conflict && (
+        <Button
+          variant={isExportAdvised ? 'secondary' : 'primary'}
+          label={t(`keyConflict.${conflict}.action`)}
+          onPress={() => setStep('resolve')}
+        />
+      )}
+    </>
+  );
+  const placeholder =
+    query.error && !query.isFetching ? (
+      <ErrorState message={describeError(query.error)} onRetry={query.refetch} />
+    ) : (
+      <LoadingState />
+    );
+  return (
+    <SubScreen title={t('keyConflict.title')} subtitle={email} onBack={onClose} footer={footer}>
+      {conflict ? (
+        <EmptyState
+          icon={ICONS[conflict]}
+          title={t(`keyConflict.${conflict}.title`)}
+          message={t(`keyConflict.${conflict}.message`)}
+        />
+      ) : (
+        placeholder
+      )}
+      {hasData && conflict && conflict !== 'serverBehind' && (
+        <Banner tone="warning" message={t('keyConflict.exportAdvice')} />
+      )}
+      <Button variant="plain" label={t('signOut.action')} onPress={() => setStep('signOut')} />
+      {step === 'signOut' && (
+        <SignOutSheet
+          warning={hasData ? t('keyConflict.onlyCopy') : undefined}
+          onClose={showOverview}
+        />
+      )}
+      {step === 'resolve' && conflict === 'awaitingNewKey' && (
+        <ConfirmSheet
+          title={t('keyConflict.setUpTitle')}
+          message={t('keyConflict.onlyCopy')}
+          confirmLabel={t('keyConflict.setUpConfirm')}
+          onConfirm={session.startKeySetup}
+          onClose={showOverview}
+        />
+      )}
+    </SubScreen>
+  );
+}

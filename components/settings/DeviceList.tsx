@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveFeedback } from '@/hooks/useAction';
+import { useDateLabels } from '@/hooks/useDateLabels';
+import { useDevices, type SignedInDevice } from '@/hooks/useDevices';
+import { useMessages } from '@/hooks/useMessages';
+
+import { SubScreen } from '../navigation/SubScreen';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { IconBadge } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { EmptyState, ErrorState, LoadingState } from '../ui/States';
+import { Text } from '../ui/Text';
+
+export function DeviceList(): ReactNode {
+  const { t } = useTranslation();
+  const { describeError } = useMessages();
+  const { describeInstant } = useDateLabels();
+  const confirmSave = useSaveFeedback();
+  const { query, revokeDevice } = useDevices();
+  const [selected, setSelected] = useState<SignedInDevice | null>(null);
+  const getName = (device: SignedInDevice): string => device.name ?? t('devices.unnamed');
+  const describeSignIn = (device: SignedInDevice): string =>
+    t('devices.signedIn', { time: describeInstant(Date.parse(device.signedInAt)) });
+
+  async function signOutDevice(device: SignedInDevice): Promise<void> {
+    await revokeDevice(device.id);
+    setSelected(null);
+    confirmSave(t('devices.signedOut', { name: getName(device) }));
+  }
+
+  if (!query.data) {
+    return (
+      <SubScreen title={t('devices.title')} layout="centered">
+        {query.error && !query.isFetching ? (
+          <ErrorState message={describeError(query.error)} onRetry={query.refetch} />
+        ) : (
+          <LoadingState />
+        )}
+      </SubScreen>
+    );
+  }
+  const current = query.data.find((device) => device.isCurrent);
+  const others = query.data.filter((device) => !device.isCurrent);
+  return (
+    <SubScreen title={t('devices.title')}>
+      {current && (
+        <ListCard caption={t('devices.thisPhone')}>
+          <ListRow
+            leading={<IconBadge icon="phone-portrait" />}
+            title={getName(current)}
+            subtitle={describeSignIn(current)}
+          />
+        </ListCard>
+      )}
+      {others.length === 0 ? (
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title={t('devices.emptyTitle')}
+          message={t('devices.emptyMessage')}
+        />
+      ) : (
+        <>
+          <ListCard caption={t('devices.otherPhones')}>
+            {others.map((device) => (
+              <ListRow
+                key={device.id}
+                leading={<IconBadge icon="phone-portrait-outline" color="blue" />}
+                title={getName(device)}
+                subtitle={t('devices.lastActive', {
+                  time: describeInstant(Date.parse(device.lastActiveAt)),
+                })}
+                accessory={
+                  <Button
+                    variant="plainDanger"
+                    label={t('signOut.action')}
+                    aria-label={t('devices.signOutNamed', { name: getName(device) })}
+                    onPress={() => setSelected(device)}
+                  />
+                }
+              />
+            ))}
+          </ListCard>
+          <Text variant="small">{t('devices.hint')}</Text>
+        </>
+      )}
+      {selected && (
+        <ConfirmSheet
+          title={t('devices.confirmTitle', { name: getName(selected) })}
+          message={t('devices.confirmMessage')}
+          confirmLabel={t('devices.confirm')}
+          onConfirm={() => signOutDevice(selected)}
+          onClose={() => setSelected(null)}
+        >
+          <Text variant="small">{describeSignIn(selected)}</Text>
+        </ConfirmSheet>
+      )}
+    </SubScreen>
+  );
+}
