@@ -7,11 +7,13 @@ import { QueryView } from '@/components/ui/States';
 import { ProfilesProvider, useProfiles } from '@/context/ProfilesContext';
 import { ServerDataProvider } from '@/context/ServerDataContext';
 import { AccountContext } from '@/context/SessionContext';
+import { useKeyConflictPrompt } from '@/hooks/useKeyConflict';
 import { useStoredProfiles } from '@/hooks/useProfileQueries';
 import { useSessionState, useSyncSelector } from '@/hooks/useSession';
 
 function AccountStack(): ReactNode {
   const { profiles, activeProfile } = useProfiles();
+  useKeyConflictPrompt();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useSessionState } from '@/hooks/useSession';
 import { createStyleHook } from '@/hooks/useStyles';
 
 import { Screen } from '../navigation/Screen';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/Icon';
@@ -23,6 +25,7 @@ const BENEFITS = [
 export function Welcome(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const session = useSessionState();
   return (
     <Screen
       layout="centered"
@@ -37,6 +40,9 @@ export function Welcome(): ReactNode {
         </Text>
         <Text color="secondaryText">{t('welcome.tagline')}</Text>
       </Column>
+      {session.status === 'signedOut' && session.wasRevoked && (
+        <Banner tone="warning" message={t('welcome.revoked')} />
+      )}
       <ListCard>
         {BENEFITS.map(({ key, icon, color }) => (
           <ListRow

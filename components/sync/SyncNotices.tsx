@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { KEY_CONFLICT_PATH } from '@/hooks/useKeyConflict';
 import { useIsSessionExpired, useSyncStatus } from '@/hooks/useSession';
 
 import { Banner } from '../ui/Banner';
@@ -18,6 +19,16 @@ export function SyncNotices(): ReactNode {
           tone="warning"
           message={t('sync.sessionExpired')}
           action={{ label: t('signIn.submit'), onPress: () => router.push('/sign-in-again') }}
+        />
+      )}
+      {errorCode === 'key_version_mismatch' && (
+        <Banner
+          tone="warning"
+          message={t('keyConflict.notice')}
+          action={{
+            label: t('keyConflict.noticeAction'),
+            onPress: () => router.push(KEY_CONFLICT_PATH),
+          }}
         />
       )}
       {errorCode === 'storage_limit_reached' && (

@@ -8,7 +8,7 @@ import { news } from './news';
 import { onboarding } from './onboarding';
 import { profiles } from './profiles';
 import { reminders } from './reminders';
-import { settings } from './settings';
+import { settings, settingsErrors } from './settings';
 import { trackers } from './trackers';
 import { visitReport, visitReportErrors } from './visitReport';
 
@@ -33,5 +33,6 @@ export const english = {
     ...emergencyErrors,
     ...visitReportErrors,
     ...chatErrors,
+    ...settingsErrors,
   },
 };
