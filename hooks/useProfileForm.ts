@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocales } from 'expo-localization';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { decodePostcodeRegion, findCountry } from '@/domain/community/regions';
 import {
   buildProfileFormSchema,
   type ProfileDetails,
@@ -15,6 +17,8 @@ type InitialDetails = Pick<ProfileDetails, 'role' | 'avatarColor'> & Partial<Pro
 
 export function useProfileForm(initial: InitialDetails): ProfileForm {
   const currentYear = Number(useLocalNow('UTC').date.slice(0, 4));
+  const [{ regionCode }] = useLocales();
+  const postcodeRegion = decodePostcodeRegion(initial.postcodeRegion);
   return useForm({
     resolver: zodResolver(buildProfileFormSchema(currentYear)),
     defaultValues: {
@@ -22,6 +26,10 @@ export function useProfileForm(initial: InitialDetails): ProfileForm {
       role: initial.role,
       birthYear: String(initial.birthYear ?? ''),
       avatarColor: initial.avatarColor,
+      nearbyOptIn: initial.nearbyOptIn ?? false,
+      country: postcodeRegion?.country ?? findCountry(regionCode),
+      postcode: postcodeRegion?.prefix ?? '',
+      gridRegion: initial.gridRegion ?? null,
     },
   });
 }

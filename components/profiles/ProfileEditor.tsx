@@ -12,6 +12,8 @@ import { useProfileForm } from '@/hooks/useProfileForm';
 import { createProfile } from '@/services/profiles';
 import { buildDeletion, buildUpdate } from '@/storage/recordStore';
 
+import { LeaveButton } from '../community/LeaveButton';
+import { RegionFields } from '../community/RegionFields';
 import { navigateBack, SubScreen } from '../navigation/SubScreen';
 import { Button } from '../ui/Button';
 import { DiscardSheet } from '../ui/ConfirmSheet';
@@ -57,7 +59,9 @@ export function ProfileEditor({ profile }: { profile?: Profile }): ReactNode {
   return (
     <SubScreen title={t(profile ? 'profiles.editTitle' : 'profiles.newTitle')} footer={footer}>
       <ProfileFields form={form} />
+      <RegionFields form={form} />
       {profile && <TimeZoneNotice profile={profile} />}
+      {profile && <LeaveButton profile={profile} />}
       {profile && (
         <Button
           variant="plainDanger"
