@@ -20,6 +20,7 @@ module.exports = {
   android: {
     package: 'org.alongside.app',
     allowBackup: false,
+    blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon.png'),
@@ -40,6 +41,26 @@ module.exports = {
       },
     ],
     'expo-sqlite',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Alongside uses the photos that you choose for a post.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Alongside rounds your location to about 10 km to find members nearby.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+        isIosReducedAccuracyByDefault: true,
+      },
+    ],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     [

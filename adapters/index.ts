@@ -9,9 +9,11 @@ import { expoHaptics, type Haptics } from './haptics';
 import { expoKeyValueStorage, type KeyValueStorage } from './keyValueStorage';
 import { expoLifecycle, type Lifecycle } from './lifecycle';
 import { expoLocale, type Locale } from './locale';
+import { expoLocation, type Location } from './location';
 import { createExpoNetwork, type Network } from './network';
 import { createExpoNotifications, type Notifications } from './notifications';
 import { expoPdf, type Pdf } from './pdf';
+import { expoPhotos, type Photos } from './photos';
 import { expoPrinter, type Printer } from './printer';
 import { expoScreenCapture, type ScreenCapture } from './screenCapture';
 import { expoSecureStorage, type SecureStorage } from './secureStorage';
@@ -28,6 +30,7 @@ export interface ServiceAdapters {
   locale: Locale;
   network: Network;
   notifications: Notifications;
+  photos: Photos;
   secureStorage: SecureStorage;
   sqlite: Sqlite;
 }
@@ -40,6 +43,7 @@ export interface Adapters extends ServiceAdapters {
   dialer: Dialer;
   haptics: Haptics;
   pdf: Pdf;
+  location: Location;
   printer: Printer;
   screenCapture: ScreenCapture;
   webBrowser: WebBrowser;
@@ -55,6 +59,7 @@ export function createExpoAdapters(): Adapters {
     locale: expoLocale,
     network: createExpoNetwork(),
     notifications: createExpoNotifications(),
+    photos: expoPhotos,
     secureStorage: expoSecureStorage,
     sqlite: expoSqlite,
 
@@ -64,6 +69,7 @@ export function createExpoAdapters(): Adapters {
     dialer: expoDialer,
     haptics: expoHaptics,
     pdf: expoPdf,
+    location: expoLocation,
     printer: expoPrinter,
     screenCapture: expoScreenCapture,
     webBrowser: expoWebBrowser,

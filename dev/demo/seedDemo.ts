@@ -3,6 +3,7 @@ import { listProfiles } from '@/services/profiles';
 
 import { HeadlessPhone, type Login } from '../headlessPhone';
 import { seedCare } from './care';
+import { seedCommunity } from './community';
 import type { DemoFamily } from './demoFamily';
 import { seedMedications } from './medications';
 import { seedTrackers } from './trackers';
@@ -11,6 +12,7 @@ const SEEDERS: ((family: DemoFamily) => Promise<void>)[] = [
   seedTrackers,
   seedMedications,
   seedCare,
+  seedCommunity,
 ];
 
 /** Fills the account of `login` through the app's own services, unless it has profiles. */

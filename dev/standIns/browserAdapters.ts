@@ -7,6 +7,7 @@ import { browserDialer } from './browserDialer';
 import { browserFiles } from './browserFiles';
 import { createBrowserNotifications } from './browserNotifications';
 import { browserPdf } from './browserPdf';
+import { browserPhotos } from './browserPhotos';
 import { BrowserPicker } from './BrowserPicker';
 
 const secureStorage: SecureStorage = {
@@ -44,6 +45,7 @@ export function createBrowserAdapters(): Adapters {
     notifications: createBrowserNotifications(),
     backgroundTask: { registerTask: () => undefined },
     pdf: browserPdf,
+    photos: browserPhotos,
     printer,
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
     screenCapture: { blockCapture: () => () => undefined },

@@ -10,6 +10,7 @@ import { createFormatter } from '@/utils/format';
 import { createEmitter, createObservable } from '@/utils/observable';
 
 import { FakeFiles } from './fakeFiles';
+import { FakePhotos } from './fakePhotos';
 import { createMemoryKeyValueStorage } from './memoryKeyValueStorage';
 import { FakeNotifications } from './FakeNotifications';
 
@@ -45,6 +46,7 @@ function createNodeSqlite(directory: string): Sqlite {
 export interface NodeAdapters extends ServiceAdapters {
   clock: FakeClock;
   files: FakeFiles;
+  photos: FakePhotos;
   notifications: FakeNotifications;
   /** Holds the SQLite files. The caller removes it. */
   directory: string;
@@ -78,6 +80,7 @@ export function createNodeAdapters(timeZone: string): NodeAdapters {
         return isConnected.subscribe(listener);
       },
     },
+    photos: new FakePhotos(),
     secureStorage: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => void secureItems.set(key, value),

@@ -3,6 +3,7 @@ import type { Unsubscribe } from '@/utils/observable';
 import { startReminderService, type ReminderService } from '../reminders/reminderService';
 import { startChatService, type ChatService } from '../chat/chatService';
 import { startMembershipService, type MembershipService } from '../community/membership';
+import { startPostQueue, type PostQueue } from '../community/postQueue';
 import { createNewsService, type NewsService } from '../news';
 import { startPushAlerts, type PushAlerts } from '../pushAlerts';
 import { createAccountCore, type AccountCore, type AccountOptions } from './accountCore';
@@ -13,6 +14,7 @@ export interface Account extends AccountCore {
   chat: ChatService;
   membership: MembershipService;
   news: NewsService;
+  postQueue: PostQueue;
   pushAlerts: PushAlerts;
   /** Reconnects and synchronizes, as after a new sign-in. */
   resume(): void;
@@ -55,8 +57,9 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const chat = startChatService(core);
   const pushAlerts = startPushAlerts(core);
   const membership = await startMembershipService(core);
+  const postQueue = await startPostQueue(core, membership);
   const news = createNewsService(core);
-  const services: AccountService[] = [core.sync, news, reminders, chat, membership];
+  const services: AccountService[] = [core.sync, news, reminders, chat, membership, postQueue];
   const subscriptions = startSyncTriggers(core, resume);
   resume();
 
@@ -65,6 +68,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     reminders,
     chat,
     membership,
+    postQueue,
     news,
     pushAlerts,
     resume,
