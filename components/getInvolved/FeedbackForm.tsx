@@ -21,6 +21,14 @@ import { DiscardSheet } from '../ui/ConfirmSheet';
 import { ErrorText, Field } from '../ui/Field';
 import { FormTextField } from '../ui/TextField';
 
+const TOPIC_ICONS = {
+  idea: 'bulb-outline',
+  problem: 'construct-outline',
+  accessibility: 'hand-left-outline',
+  articles: 'newspaper-outline',
+  other: 'chatbubble-outline',
+} as const;
+
 export function FeedbackForm(): ReactNode {
   const { t } = useTranslation();
   const { activeProfile } = useActiveProfile();
@@ -64,6 +72,7 @@ export function FeedbackForm(): ReactNode {
           label={t('feedback.topicLabel')}
           options={FEEDBACK_TOPICS.map((value) => ({
             value,
+            icon: TOPIC_ICONS[value],
             label: t(`feedback.topics.${value}`),
           }))}
           value={topic.field.value}

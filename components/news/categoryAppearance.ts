@@ -6,6 +6,6 @@ export const CATEGORY_APPEARANCE: Record<ArticleCategory, { icon: IconName; colo
   care: { icon: 'medkit', color: 'teal' },
   dailyLife: { icon: 'sunny', color: 'orange' },
   community: { icon: 'people', color: 'purple' },
-  app: { icon: 'phone-portrait', color: 'green' },
+  app: { icon: 'apps', color: 'green' },
   other: { icon: 'newspaper', color: 'blue' },
 };

@@ -23,7 +23,7 @@ export const news = {
     offlineTitle: 'You are offline',
     offlineMessage: 'Connect once, and the latest articles stay on this phone to read anywhere.',
     articleOfflineMessage: 'This article is not saved on this phone yet. Connect to read it.',
-    unavailable: 'News could not be loaded. It will appear here once you are connected.',
+    unavailable: 'News could not be loaded just now. Choose See all to try again.',
     removedTitle: 'This article is no longer available',
     removedMessage: 'Our editors have taken it down.',
     disclaimer:
@@ -51,7 +51,7 @@ export const news = {
     characterCount: '{{used, number}} of {{max, number}} characters',
     privacyTitle: 'Our staff will read this',
     privacyMessage:
-      'Please leave out health details. They do not see your name, so they cannot reply.',
+      'They do not see your name, so they cannot reply. Please leave out health details.',
     send: 'Send feedback',
     sent: 'Thank you. Your feedback was sent.',
     history: 'Your feedback',
@@ -98,8 +98,8 @@ export const news = {
         description: 'Answer your clinic’s questions at home, before the appointment.',
       },
       sharing: {
-        title: 'Share your key',
-        description: 'Let your treatment team, or someone else you trust, open your data.',
+        title: 'Give someone access',
+        description: 'Choose to share a key with your treatment team, or someone you trust.',
       },
     },
     privacy: 'Alongside shares nothing with a clinic today, and will only do so if you choose to.',

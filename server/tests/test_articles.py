@@ -92,6 +92,7 @@ async def test_a_preview_renders_markdown_and_saves_nothing(editor):
     response = await editor.submit_form("/admin/articles/new", **form)
 
     assert "<strong>Bold</strong>" in response.text
+    assert "not saved yet" in response.text
     assert "No articles yet" in await editor.read_page("/admin/articles")
 
 

@@ -41,8 +41,10 @@ def render_editor(
     article: Article | None,
     form: ArticleForm,
     errors: dict[str, str] | None = None,
+    *,
+    is_unsaved: bool = False,
 ) -> Response:
-    values = {"article": article, "form": form, "errors": errors or {}}
+    values = {"article": article, "form": form, "errors": errors or {}, "is_unsaved": is_unsaved}
     return view.render_page("article_editor.html", values, 422 if errors else 200)
 
 
@@ -92,7 +94,7 @@ async def submit_new_article(
     context: Context,
 ) -> Response:
     if form.intent == "preview":
-        return render_editor(view, None, form)
+        return render_editor(view, None, form, is_unsaved=True)
     try:
         return await save_article(session, context, log, None, form)
     except ValidationError as error:
@@ -116,7 +118,7 @@ async def submit_article(
 ) -> Response:
     article = await service.get_article(session, article_id)
     if form.intent == "preview":
-        return render_editor(view, article, form)
+        return render_editor(view, article, form, is_unsaved=True)
     try:
         return await save_article(session, context, log, article, form)
     except ValidationError as error:

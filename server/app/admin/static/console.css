@@ -227,6 +227,16 @@ a.list-row:hover {
   gap: 16px;
 }
 
+.action-bar {
+  position: sticky;
+  bottom: 0;
+  margin: 0 -24px -24px;
+  padding: 16px 24px;
+  border-top: 1px solid var(--border);
+  border-radius: 0 0 16px 16px;
+  background: var(--card);
+}
+
 .preview {
   font-size: 1.0625rem;
   line-height: 1.6;

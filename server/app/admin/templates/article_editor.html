@@ -12,6 +12,9 @@
   {{ errors.revision }} <a href="{{ path }}" target="_blank">Open their version in a new tab</a>
 </p>
 {% endif %}
+{% if is_unsaved and not errors %}
+<p class="banner warning" role="status">This is a preview. Your changes are not saved yet.</p>
+{% endif %}
 <div class="columns">
   <form class="card stack" method="post" action="{{ path }}">
     {{ csrf_field() }}
@@ -31,7 +34,7 @@
       "Markdown: ## heading, **bold**, - list, > quote, [link](https://…). No images or HTML.",
       rows=12
     ) }}
-    <div class="row">
+    <div class="row action-bar">
       {# The first button is the one that Enter presses. #}
       <button class="button secondary" name="intent" value="preview">Preview</button>
       <button class="button secondary" name="intent" value="draft">{{ "Unpublish" if is_published else "Save draft" }}</button>
