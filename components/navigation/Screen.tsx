@@ -29,6 +29,8 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
         <View style={styles.list}>{children}</View>
       ) : (
         <ScrollView
+          // A hardware keyboard must be able to scroll a screen that holds only text.
+          focusable
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             contentStyle,
