@@ -51,7 +51,7 @@ export function DayDoses({ log, now, startsWithDivider }: Props): ReactNode {
           <ListRow
             leading={<IconBadge icon="moon-outline" size={36} />}
             title={medication.name}
-            subtitle={describeCycleDay(cycleDay)}
+            subtitle={`${t('medicationForm.previewNoDose')} · ${describeCycleDay(cycleDay)}`}
           />
         </View>
       ))}

@@ -12,6 +12,7 @@ import { useSnooze } from '@/hooks/useReminderResponses';
 import { useReminderSettings } from '@/hooks/useReminderSettings';
 import { useSyncSelector } from '@/hooks/useSession';
 
+import { MedicationNotices } from '../medications/MedicationNotices';
 import { navigateBack, SubScreen } from '../navigation/SubScreen';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { Banner } from '../ui/Banner';
@@ -45,11 +46,17 @@ function ProfileDoses({ log, now }: { log: ProfileDoseLog; now: number }): React
   const [draft, setDraft] = useState<MarkDraft | null>(null);
   const { profile, doses, histories } = log;
   const date = toLocalDateTime(now, profile.timeZone).date;
+  const dueHistories = histories.filter(({ medication }) =>
+    doses.some((dose) => dose.medication.id === medication.id),
+  );
   return (
-    <Card isFlush caption={t('doses.ofProfile', { name: profile.displayName })}>
-      <DoseGroups {...{ profile, doses, date, now }} onOpenDraft={setDraft} />
-      {draft && <MarkSheet {...{ profile, draft, histories }} onClose={() => setDraft(null)} />}
-    </Card>
+    <>
+      <MedicationNotices profile={profile} histories={dueHistories} />
+      <Card isFlush caption={t('doses.ofProfile', { name: profile.displayName })}>
+        <DoseGroups {...{ profile, doses, date, now }} onOpenDraft={setDraft} />
+        {draft && <MarkSheet {...{ profile, draft, histories }} onClose={() => setDraft(null)} />}
+      </Card>
+    </>
   );
 }
 

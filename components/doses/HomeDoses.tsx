@@ -26,12 +26,18 @@ import { QueryView } from '../ui/States';
 import { Text } from '../ui/Text';
 import { DayDoses } from './DayDoses';
 
-function DaySummary({ doses, now }: { doses: Dose[]; now: number }): ReactNode {
+interface SummaryProps {
+  doses: Dose[];
+  /** The first dose that is still due, which may be last night's. */
+  nextDose: Dose | undefined;
+  now: number;
+}
+
+function DaySummary({ doses, nextDose, now }: SummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { taken, missed } = calculateAdherence(doses, now);
   const total = doses.length;
-  const nextDose = doses.find((dose) => getDoseState(dose, now) === 'due');
   const missedLabel = t('doses.summary.missed', { count: missed });
 
   function getHeadline(): string {
@@ -64,11 +70,12 @@ function DoseCard({ log, now }: { log: ProfileDoseLog; now: number }): ReactNode
   const { profile } = log;
   const name = profile.displayName;
   const doses = log.doses.filter(({ date }) => date === log.range.endDate);
+  const nextDose = log.doses.find((dose) => getDoseState(dose, now) === 'due');
   return (
     <>
       <MedicationNotices profile={profile} histories={log.histories} />
       <Card isFlush caption={t('doses.ofProfile', { name })}>
-        {doses.length > 0 && <DaySummary doses={doses} now={now} />}
+        {doses.length > 0 && <DaySummary doses={doses} nextDose={nextDose} now={now} />}
         <DayDoses log={log} now={now} startsWithDivider={doses.length > 0} />
         <Divider />
         <ListRow

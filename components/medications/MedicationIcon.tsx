@@ -24,15 +24,14 @@ const APPEARANCES: Record<
   other: { icon: 'medkit', color: 'green' },
 };
 
-/** Ionicons has no tablet and no capsule. */
+/** Ionicons has no pill. Tablets get this shape too: a scored circle reads as a prohibition sign. */
 function PillBadge({ form }: { form: PillForm }): ReactNode {
   const { color, tint } = useTheme().accents[form === 'tablet' ? 'blue' : 'purple'];
-  const [width, height] = form === 'tablet' ? [21, 21] : [12, 26];
   return (
     <Svg aria-hidden width={SIZE} height={SIZE}>
       <Circle cx={CENTER} cy={CENTER} r={CENTER} fill={tint} />
       <G transform={`translate(${CENTER} ${CENTER}) rotate(45)`}>
-        <Rect x={-width / 2} y={-height / 2} {...{ width, height }} rx={width / 2} fill={color} />
+        <Rect x={-6} y={-13} width={12} height={26} rx={6} fill={color} />
         <Line x1={-7} x2={7} stroke={tint} strokeWidth={2} strokeLinecap="round" />
       </G>
     </Svg>

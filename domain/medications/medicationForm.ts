@@ -33,7 +33,7 @@ export interface MedicationFormInput {
   nextDoseDate: LocalDate;
   onDayCount: string;
   offDayCount: string;
-  /** The day that `cyclePhase` and `cycleDay` describe. It stays if midnight passes meanwhile. */
+  /** The day that `cyclePhase` and `cycleDay` describe: usually the day the form opened. */
   cycleDate: LocalDate;
   cyclePhase: 'on' | 'off';
   cycleDay: string;

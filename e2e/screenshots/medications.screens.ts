@@ -11,6 +11,7 @@ import { saveSupplyCount } from '@/services/supply';
 import { fillField, getButton, getText, openTab, pressButton } from '../support/actions';
 import { expect, test, type Family } from '../support/fixtures';
 import {
+  addConflictingEdits,
   advanceClock,
   allowNotifications,
   chooseRadio,
@@ -97,6 +98,54 @@ test('medications: adding the first one', async ({ family, openPhone }) => {
   await restartWith(page, { permissions: { status: 'denied', allowsExactAlarms: true } });
   await expect(getText(page, 'Reminders cannot reach you')).toBeVisible();
   await captureScreen(page, 'medications-18-denied');
+});
+
+test('medications: a conflict, a limit and a day off', async ({ family, openPhone }) => {
+  const { phone, patient } = family;
+  setBerlinTime('2027-03-15 06:00', phone);
+  const cycle = {
+    type: 'cycle',
+    onDayCount: 10,
+    offDayCount: 10,
+    anchorDate: '2027-03-01',
+  } as const;
+  const asNeeded = { type: 'asNeeded', amount: 250, maxPerDay: 1 } as const;
+  await addConflictingEdits(family, await addTestMedication(phone, patient));
+  await addTestMedication(
+    phone,
+    patient,
+    { regimen: buildRegimen(undefined, cycle) },
+    { name: 'Prednisone' },
+  );
+  await addTestMedication(
+    phone,
+    patient,
+    { regimen: asNeeded },
+    { name: 'Ibuprofen', isSteroid: false },
+  );
+  const page = await openPhone(family, {
+    profileName: 'Maya',
+    time: toIsoText('2027-03-15 08:30'),
+    locale: 'en-US',
+  });
+  await pressButton(page, /^Log dose/);
+  await expect(getText(page, /^Last: Today/)).toBeVisible();
+  await captureScreen(page, 'medications-21-as-needed');
+  await pressButton(page, /^Log dose/);
+  await captureScreen(page, 'medications-22-limit');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Review Deflazacort');
+  await expect(getButton(page, /^20 mg at/)).toBeVisible();
+  await captureScreen(page, 'medications-23-conflict');
+  await pressButton(page, /^Count your supply/);
+  await captureScreen(page, 'medications-24-supply');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^20 mg at/);
+  await pressButton(page, 'Add another time');
+  await captureScreen(page, 'medications-25-resolve');
+  await selectOption(page, 'Which days', 'Some weekdays');
+  await page.getByRole('checkbox', { name: 'Saturday' }).click();
+  await captureScreen(page, 'medications-26-weekdays');
 });
 
 for (const width of [390, 320]) {

@@ -1,9 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { parseBerlinTime } from '@/__tests__/support/medications';
+import { buildRegimen, editSchedule, parseBerlinTime } from '@/__tests__/support/medications';
+import { HeadlessPhone } from '@/dev/headlessPhone';
 import type { FakeNotificationState } from '@/dev/standIns/FakeNotifications';
+import type { MedicationHistory } from '@/domain/medications/history';
 
 import { pressButton } from './actions';
+import { API_URL } from './environment';
+import type { Family } from './fixtures';
 
 export function toIsoText(berlinTime: string): string {
   return new Date(parseBerlinTime(berlinTime)).toISOString();
@@ -49,4 +53,20 @@ export async function selectOption(page: Page, label: string, option: string): P
 
 export function chooseRadio(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).last().click();
+}
+
+/** One phone changes the dose to 20 mg, while an offline one moves it to 10:00. */
+export async function addConflictingEdits(
+  { phone, patient, login }: Family,
+  history: MedicationHistory,
+): Promise<void> {
+  await phone.synchronize();
+  const otherPhone = await new HeadlessPhone(API_URL).signIn(login);
+  otherPhone.adapters.clock.setTime(new Date(phone.adapters.clock.getNow()).toISOString());
+  otherPhone.account.sync.stop();
+  await editSchedule(phone, patient, history, { regimen: buildRegimen({ '08:00': 20 }) });
+  await editSchedule(otherPhone, patient, history, { regimen: buildRegimen({ '10:00': 15 }) });
+  await otherPhone.restartApp();
+  await otherPhone.synchronize();
+  await otherPhone.dispose();
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatter } from '@/context/FormatContext';
 import { FREQUENCIES } from '@/domain/medications/medicationForm';
 import { ISO_WEEKDAYS } from '@/domain/medications/recurrence';
 import type { LocalDate } from '@/domain/time';
@@ -9,6 +10,7 @@ import type { MedicationFormControl } from '@/hooks/useMedicationForm';
 import { useMedicationLabels } from '@/hooks/useMedicationLabels';
 import { useMessages } from '@/hooks/useMessages';
 
+import { Button } from '../../ui/Button';
 import { Chip, SegmentedControl } from '../../ui/Choices';
 import { Field } from '../../ui/Field';
 import { Column, Row } from '../../ui/Layout';
@@ -72,9 +74,24 @@ function IntervalFields({ control, today }: Props): ReactNode {
   );
 }
 
-function CycleFields({ control }: Props): ReactNode {
+function CycleFields({ control, today }: Props): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
   const phase = useController({ control, name: 'cyclePhase' }).field;
+  const day = useController({ control, name: 'cycleDay' }).field;
+  const date = useController({ control, name: 'cycleDate' }).field;
+  const startDate = useWatch({ control, name: 'startDate' });
+  const question =
+    date.value === today
+      ? t('medicationForm.cyclePhase')
+      : t('medicationForm.cyclePhaseOn', { date: formatDate(date.value, 'long') });
+
+  function startCycleOnStartDate(): void {
+    date.onChange(startDate);
+    phase.onChange('on');
+    day.onChange('1');
+  }
+
   return (
     <>
       <Row align="flex-start">
@@ -89,9 +106,9 @@ function CycleFields({ control }: Props): ReactNode {
           </Column>
         ))}
       </Row>
-      <Field label={t('medicationForm.cyclePhase')}>
+      <Field label={question}>
         <SegmentedControl
-          label={t('medicationForm.cyclePhase')}
+          label={question}
           options={(['on', 'off'] as const).map((value) => ({
             value,
             label: t(`medicationForm.cyclePhases.${value}`),
@@ -107,6 +124,13 @@ function CycleFields({ control }: Props): ReactNode {
         hint={t(`medicationForm.cycleDayHints.${phase.value}`)}
         inputMode="numeric"
       />
+      {startDate > today && startDate !== date.value && (
+        <Button
+          variant="secondary"
+          label={t('medicationForm.startCycle', { date: formatDate(startDate, 'short') })}
+          onPress={startCycleOnStartDate}
+        />
+      )}
     </>
   );
 }
