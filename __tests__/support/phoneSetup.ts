@@ -4,3 +4,5 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// Screen tests hand in a fake scheduler, and the real module warns about Expo Go on import.
+jest.mock('expo-notifications', () => ({}));
