@@ -4,9 +4,11 @@ import { MAX_MESSAGE_LENGTH } from '@/domain/chat/conversations';
 import { CONNECT_TIMEOUT_MS } from '@/services/chat/sendQueue';
 import type { PushPayload } from '@/services/pushAlerts';
 import { findNextQueuedMessage } from '@/storage/chat/messageTable';
+import { createCredentials } from '@/storage/credentials';
 
 import {
   createChat,
+  createMember,
   deliverTexts,
   listTexts,
   readThread,
@@ -53,6 +55,23 @@ test('a message is sent, and delivered only once the contact is back online', as
 
   await waitForState(sender.phone, conversation, 'delivered');
   expect(await listTexts(recipient.phone, conversation)).toEqual(['Missed']);
+});
+
+test('a phone whose token expired during a long outage reconnects without its backoff', async () => {
+  const { phone } = await createMember('Maya');
+  const { api, connection } = phone.account;
+  const { tokens } = (await createCredentials(phone.adapters.secureStorage).session.read())!;
+  phone.setOnline(false);
+  await waitUntil(() => !connection.socket.connected);
+  for (let failureCount = 0; failureCount < 8; failureCount++) {
+    connection.connect();
+    await new Promise((resolve) => connection.socket.once('connect_error', resolve));
+  }
+  api.setTokens({ ...tokens!, accessToken: 'expired' });
+
+  phone.setOnline(true);
+
+  await expect(waitUntil(() => connection.socket.connected)).resolves.toBeUndefined();
 });
 
 test('messages written offline survive a restart and are sent in order', async () => {

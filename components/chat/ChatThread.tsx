@@ -3,10 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import type { Thread } from '@/domain/chat/conversations';
 import { useMarkThreadRead, useThread } from '@/hooks/useChat';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { createStyleHook } from '@/hooks/useStyles';
 
 import { Screen } from '../navigation/Screen';
 import { navigateBack, QueryScreen, SubScreen } from '../navigation/SubScreen';
@@ -34,6 +36,7 @@ function EndedChat(): ReactNode {
 function OpenThread(props: { thread: Thread; onLoadEarlier(): void }): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
+  const styles = useStyles();
   const { conversation } = props.thread;
   const [isOptionsOpen, setIsOptionsOpen] = useState(false);
   useMarkThreadRead(props.thread);
@@ -51,9 +54,10 @@ function OpenThread(props: { thread: Thread; onLoadEarlier(): void }): ReactNode
       }
       footer={<ThreadFooter thread={props.thread} />}
     >
-      <View style={contentStyle}>
+      <View style={[contentStyle, styles.notice]}>
         <ConnectionNotice />
       </View>
+      <View style={styles.rule} />
       <MessageList {...props} />
       {isOptionsOpen && (
         <ChatOptionsSheet thread={props.thread} onClose={() => setIsOptionsOpen(false)} />
@@ -74,3 +78,8 @@ export function ChatThread({ conversationId }: { conversationId: string }): Reac
     </QueryScreen>
   );
 }
+
+const useStyles = createStyleHook(({ colors }) => ({
+  notice: { paddingBottom: SPACING.xs },
+  rule: { height: 1, backgroundColor: colors.border },
+}));

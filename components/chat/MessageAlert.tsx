@@ -32,6 +32,9 @@ export function MessageAlert(): ReactNode {
 
   if (!title || !profile) return null;
   const isForActiveProfile = profile.id === activeProfile?.id;
+  const hint = isForActiveProfile
+    ? t('chat.alertHint')
+    : t('chat.alertForProfile', { name: profile.displayName });
 
   const openAlert = (): void => {
     dismissAlert();
@@ -45,12 +48,9 @@ export function MessageAlert(): ReactNode {
     >
       <Card isFlush>
         <ListRow
-          title={title}
-          subtitle={
-            isForActiveProfile
-              ? t('chat.alertHint')
-              : t('chat.alertForProfile', { name: profile.displayName })
-          }
+          aria-label={isForActiveProfile ? title : `${title}. ${hint}`}
+          title={conversation.contact.displayName}
+          subtitle={hint}
           leading={<Avatar profile={conversation.contact} />}
           accessory={<IconButton icon="close" label={t('common.dismiss')} onPress={dismissAlert} />}
           onPress={openAlert}

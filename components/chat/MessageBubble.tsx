@@ -41,12 +41,14 @@ function FailureActions({ conversation, message }: FailureProps): ReactNode {
       </Text>
       <Row wraps justify="flex-end">
         <Button variant="neutral" label={t('common.discard')} onPress={discard.run} />
-        <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('common.tryAgain')}
-          onPress={retry.run}
-        />
+        {conversation.blockedBy === null && (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('common.tryAgain')}
+            onPress={retry.run}
+          />
+        )}
       </Row>
     </Column>
   );

@@ -49,9 +49,11 @@ function ThreadIntroduction({
   return (
     <Column gap="sm" align="center" style={styles.introduction}>
       <Avatar profile={contact} size={72} />
-      <Text variant="heading" isCentered>
-        {isEmpty ? t('chat.sayHello', { name }) : name}
-      </Text>
+      {isEmpty && (
+        <Text variant="heading" isCentered>
+          {t('chat.sayHello', { name })}
+        </Text>
+      )}
       <Text variant="small" isCentered style={styles.privacy}>
         <Icon name="lock-closed" size={13} /> {t('chat.privacy', { name })}
       </Text>

@@ -4,7 +4,7 @@ export const chat = {
     emptyTitle: 'No chats yet',
     emptyMessage:
       'To start one, choose a member on the Wall or in Nearby. Only the two of you can read it.',
-    offline: 'You are offline. What you write is sent when you are back online.',
+    offline: 'You are offline. Messages will be sent later.',
     unreachable: 'We cannot reach Alongside right now, so new messages may be missing.',
     reconnect: 'Reconnect',
     sessionExpired: 'Sign in again to send and receive messages.',
@@ -60,8 +60,8 @@ export const chat = {
     endedTitle: 'This chat has ended',
     endedMessage: 'One of you has left the community, so its messages have been deleted.',
     alertTitle: 'New message from {{name}}',
-    alertForProfile: 'For {{name}}. Tap to switch profile.',
-    alertHint: 'Tap to read it.',
+    alertForProfile: 'New message for {{name}}',
+    alertHint: 'New message',
   },
 };
 

@@ -15,11 +15,11 @@ import { createEmitter, type Unsubscribe } from '@/utils/observable';
 
 import type { AccountCore } from '../session/accountCore';
 import { createChatReader, type ChatReader } from './chatReader';
-import { startChatSync } from './chatSync';
+import { startChatSync, type ChatSync } from './chatSync';
 import { createMessageCipher } from './messageCipher';
 import { startSendQueue } from './sendQueue';
 
-export interface ChatService extends ChatReader {
+export interface ChatService extends ChatReader, Pick<ChatSync, 'reportReceipts'> {
   /** Calls `listener` after each change to a conversation or a message. */
   subscribe(listener: () => void): Unsubscribe;
   /** Drafts change during typing, so they are reported apart from other changes. */
@@ -28,6 +28,8 @@ export interface ChatService extends ChatReader {
   openConversation(profileId: string, contactId: string): Promise<Conversation>;
   /** Resolves once the message is queued on this phone. */
   sendMessage(conversation: Conversation, text: string): Promise<void>;
+  /** Resolves when the queue is empty, or is waiting for a connection or a retry. */
+  flushQueue(): Promise<void>;
   retryMessage(conversation: Conversation, message: Message): Promise<void>;
   discardMessage(conversation: Conversation, message: Message): Promise<void>;
   saveDraft(conversationId: string, draft: string): Promise<void>;
@@ -72,6 +74,7 @@ export function startChatService(core: AccountCore): ChatService {
     ...createChatReader(core, cipher),
     subscribe: changes.subscribe,
     subscribeToDrafts: draftChanges.subscribe,
+    reportReceipts: chatSync.reportReceipts,
     async openConversation(profileId, contactId) {
       const existing = await findConversation(profileId, contactId);
       if (existing) return existing;
@@ -85,6 +88,7 @@ export function startChatService(core: AccountCore): ChatService {
       return created;
     },
     sendMessage: (conversation, text) => queueText(conversation, generateId(), text),
+    flushQueue: sendQueue.flush,
     async retryMessage(conversation, { clientId, text }) {
       // The text is encrypted again, since the contact's key may have changed.
       if (text !== null) await queueText(conversation, clientId, text);
