@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useProfiles } from '@/context/ProfilesContext';
+import { useTheme } from '@/context/ThemeContext';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useMessageAlert } from '@/hooks/useMessageAlert';
 import { useProfile } from '@/hooks/useProfileQueries';
@@ -19,6 +20,7 @@ import { ListRow } from '../ui/ListRow';
 /** Announces a new message over any screen. It shows no message text, since phones are shared. */
 export function MessageAlert(): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
   const { activeProfile } = useProfiles();
@@ -46,7 +48,7 @@ export function MessageAlert(): ReactNode {
       pointerEvents="box-none"
       style={[contentStyle, styles.host, { top: insets.top + SPACING.sm }]}
     >
-      <Card isFlush>
+      <Card isFlush style={{ borderColor: colors.accent }}>
         <ListRow
           aria-label={isForActiveProfile ? title : `${title}. ${hint}`}
           title={conversation.contact.displayName}

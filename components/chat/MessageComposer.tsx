@@ -103,7 +103,7 @@ export function MessageComposer({ conversation, senderName, isAwaitingReply }: P
 }
 
 const styles = StyleSheet.create({
-  quickReplies: { paddingBottom: SPACING.xs },
+  quickReplies: { justifyContent: 'flex-end', paddingBottom: SPACING.xs },
   input: {
     flex: 1,
     minHeight: CONTROL_SIZE,
