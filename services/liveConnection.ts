@@ -46,7 +46,9 @@ export function createLiveConnection(api: AuthorizedClient): LiveConnection {
   socket.on('connect_error', async (error) => {
     if (error.message === 'invalid_token' && handshakeToken) {
       // A failed refresh is retried with the next handshake, or has ended the session.
-      await api.refreshAccessToken(handshakeToken).catch(() => undefined);
+      const freshToken = await api.refreshAccessToken(handshakeToken).catch(() => null);
+      // The outage during which the token expired is over, so its backoff no longer applies.
+      if (freshToken) failureCount = 0;
     }
     scheduleReconnect();
   });

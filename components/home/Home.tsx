@@ -5,6 +5,7 @@ import { useFormatter } from '@/context/FormatContext';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useLocalNow } from '@/hooks/useNow';
 
+import { UnreadChatsCard } from '../chat/UnreadChatsCard';
 import { HomeDoses } from '../doses/HomeDoses';
 import { EmergencyShortcuts } from '../emergency/EmergencyShortcuts';
 import { TabScreen } from '../navigation/TabScreen';
@@ -35,6 +36,7 @@ export function Home(): ReactNode {
           isHiddenWhenEmpty={subject.role !== 'patient' && subjects.length > 1}
         />
       ))}
+      <UnreadChatsCard />
       <LatestArticles />
       <SyncIndicator />
     </TabScreen>

@@ -3,6 +3,7 @@ import { listProfiles } from '@/services/profiles';
 
 import { HeadlessPhone, type Login } from '../headlessPhone';
 import { seedCare } from './care';
+import { seedChats } from './chat';
 import { seedCommunity } from './community';
 import type { DemoFamily } from './demoFamily';
 import { seedMedications } from './medications';
@@ -13,6 +14,7 @@ const SEEDERS: ((family: DemoFamily) => Promise<void>)[] = [
   seedMedications,
   seedCare,
   seedCommunity,
+  seedChats,
 ];
 
 /** Fills the account of `login` through the app's own services, unless it has profiles. */
