@@ -1,10 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+const LOAD_TIMEOUT_MS = 5000;
 const SETTLE_DELAY_MS = 400;
 
 /** Writes screenshots/NAME-light.png and NAME-dark.png, and reports axe-core's violations. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  // A screen that is captured in its loading state keeps its spinner, so a timeout is no failure.
+  const spinner = page.getByRole('progressbar', { name: 'Loading' }).first();
+  await spinner.waitFor({ state: 'hidden', timeout: LOAD_TIMEOUT_MS }).catch(() => undefined);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_DELAY_MS);
