@@ -68,16 +68,17 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 export function Chip({ label, icon, leading, isSelected, style, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const iconName = icon ?? (isSelected && !leading ? 'checkmark' : undefined);
+  // A selectable chip keeps its width in both states, so a tap never moves its neighbours.
+  const isSelectable = isSelected !== undefined;
+  const stateIcon = isSelected ? 'checkmark-circle' : 'ellipse-outline';
+  const iconName = icon ?? (isSelectable && !leading ? stateIcon : undefined);
   return (
     <Touchable style={[styles.chip, isSelected && styles.selectedChip, style]} {...props}>
       {leading}
       {iconName && (
         <Icon name={iconName} size={18} color={isSelected ? colors.accent : undefined} />
       )}
-      <Text variant={isSelected ? 'bodyStrong' : 'body'} color={isSelected ? 'accent' : 'text'}>
-        {label}
-      </Text>
+      <Text color={isSelected ? 'accent' : 'text'}>{label}</Text>
     </Touchable>
   );
 }
