@@ -18,8 +18,8 @@ from tests.helpers import build_entry, build_revision, upload_records, wait_unti
 from tests.members import create_member, get_error, join_community, record_statements
 
 
-@pytest.fixture
-async def chat(app, connect_socket):
+@pytest.fixture(name="chat")
+async def provide_chat(app, connect_socket):
     return await create_chat(app, connect_socket)
 
 

@@ -11,8 +11,8 @@ from tests.helpers import wait_until
 from tests.members import create_member, join_community
 
 
-@pytest.fixture
-async def chat(app, connect_socket):
+@pytest.fixture(name="chat")
+async def provide_chat(app, connect_socket):
     return await create_chat(app, connect_socket)
 
 

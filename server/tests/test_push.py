@@ -28,8 +28,8 @@ def list_deliveries(connection):
     return connection.execute("SELECT id, attempt_count FROM push_deliveries").fetchall()
 
 
-@pytest.fixture
-async def registered_family(family):
+@pytest.fixture(name="registered_family")
+async def register_family(family):
     await register_token(family)
     return family
 
