@@ -132,7 +132,7 @@ test.describe('the weekly recap', () => {
 
     await pressButton(page, /^Weekly recap for Noah/);
 
-    await expect(getText(page, '2 of 7 taken')).toBeVisible();
+    await expect(page.getByRole('img', { name: '2 of 7 taken' })).toBeVisible();
     await expect(getText(page, 'Skipped').locator('..')).toHaveText('Skipped1');
     await expect(getText(page, 'Not recorded').locator('..')).toHaveText('Not recorded4');
   });

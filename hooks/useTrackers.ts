@@ -1,13 +1,12 @@
 import { useCallback, useMemo } from 'react';
 
 import { listDoseChanges, type DoseChange } from '@/domain/medications/doseChanges';
-import { DOSE_KINDS, MEDICATION_KINDS } from '@/domain/medications/records';
+import { DOSE_KINDS } from '@/domain/medications/records';
 import type { Profile } from '@/domain/profiles';
 import type { DateRange, LocalDate } from '@/domain/time';
 import { compareTrackers } from '@/domain/trackers/catalogue';
 import { entryKind, trackerKind, type Entry, type Tracker } from '@/domain/trackers/records';
 import { buildTrackerSeries, getAllTimeRange, type TrackerSeries } from '@/domain/trackers/series';
-import { loadMedicationHistories } from '@/services/medications';
 import { loadRecap, type Recap } from '@/services/recap';
 import {
   listEntries,
@@ -17,6 +16,7 @@ import {
 } from '@/services/trackers';
 import type { RecordReader } from '@/storage/recordReader';
 
+import { useMedicationHistories } from './useMedications';
 import { useRecordQuery, type Query } from './useRecordQuery';
 
 export interface TrackerHistory {
@@ -109,11 +109,7 @@ export function useFirstEntryDate(trackerId: string): LocalDate | undefined {
 
 /** Returns the dose changes in `range`: none until the medications have loaded. */
 export function useDoseChanges(profileId: string, range: DateRange | undefined): DoseChange[] {
-  const load = useCallback(
-    (records: RecordReader) => loadMedicationHistories(records, profileId),
-    [profileId],
-  );
-  const histories = useRecordQuery(load, MEDICATION_KINDS).data;
+  const histories = useMedicationHistories(profileId).data;
   return useMemo(
     () => (histories && range ? listDoseChanges(histories, range) : []),
     [histories, range],

@@ -65,7 +65,8 @@ test("the recap shows last week's average", async () => {
   const { phone, patient } = await createOfflinePhone();
   const { date } = toLocalDateTime(phone.adapters.clock.getNow(), patient.timeZone);
   const recordedAt = toInstant({ date: addDays(date, -7), time: '12:00' }, patient.timeZone);
-  await addEntry(phone, await addTracker(phone, patient), 4, { recordedAt });
+  const tracker = await addTracker(phone, patient);
+  for (const value of [3, 5]) await addEntry(phone, tracker, value, { recordedAt });
 
   await renderApp(phone, `/recap/${patient.id}`);
 
@@ -77,7 +78,7 @@ test('the check-in says when its reminder cannot arrive', async () => {
   phone.adapters.notifications.updateState({ promptAnswer: 'denied' });
   await renderApp(phone, `/check-in/${patient.id}`);
 
-  await fireEvent.press(await screen.findByRole('switch', { name: /^Daily reminder/ }));
+  await fireEvent.press(await screen.findByRole('switch', { name: /Daily reminder/ }));
 
   expect(await screen.findByText(/^Notifications are turned off for Alongside, so/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SPACING } from '@/constants/theme';
@@ -29,7 +29,7 @@ interface Props {
 }
 
 /** One day of the chart as text: its plotted value and its entries. */
-export function DayEntries(props: Props): ReactNode {
+export const DayEntries = memo(function DayEntries(props: Props): ReactNode {
   const { tracker, date, point, entries, today, overlayText } = props;
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
@@ -71,4 +71,4 @@ export function DayEntries(props: Props): ReactNode {
       </ListCard>
     </Column>
   );
-}
+});

@@ -31,7 +31,7 @@ export function DoseChangeMarkers({ dayIndexes, layout }: Props): ReactNode {
       <Path
         d={apexes.map(({ x, y }) => `M${x} ${y}V${padding.top}`).join('')}
         stroke={colors.secondaryText}
-        strokeOpacity={0.6}
+        strokeOpacity={0.4}
       />
       <Path d={buildTrianglePath(apexes, 7)} fill={colors.text} />
     </Svg>

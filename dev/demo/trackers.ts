@@ -10,7 +10,6 @@ import { createRandom, type DemoFamily } from './demoFamily';
 
 const DAY_COUNT = 365;
 const TIRED_NOTES = ['Long school day', 'Swimming in the afternoon', 'Birthday party', 'Physio'];
-const SWIMMING_NOTES = ['With his sister', 'The pool was warm', 'Busy at the pool'];
 /** How many days ago each clinic visit was, and the results of those visits. */
 const VISIT_DAYS_AGO = [1130, 945, 765, 580, 395, 215, 33];
 const VISIT_RESULTS: [CatalogueKind, EntryValue[]][] = [
@@ -84,11 +83,12 @@ export async function seedTrackers({ phone, patient, today }: DemoFamily): Promi
         '07:30',
         Number((27.4 + dayIndex / 110 + getNoise() * 0.3).toFixed(1)),
       );
+      const hasSwum = getRandom() < 0.8;
       addEntry(
         trackerIds.swimming,
         '16:30',
-        getRandom() < 0.8,
-        SWIMMING_NOTES[dayIndex % SWIMMING_NOTES.length],
+        hasSwum,
+        hasSwum ? 'With his sister' : 'The pool was closed',
       );
     }
     // Today stays open, so that the demo has a check-in to do.

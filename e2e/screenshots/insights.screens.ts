@@ -1,6 +1,6 @@
 import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
 
-import { fillField, openTab, pressButton } from '../support/actions';
+import { fillField, getText, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import {
   addChangedMedication,
@@ -15,6 +15,7 @@ import { captureScreen, scrollDown } from './captureScreen';
 test('measurements, connections and the recap', async ({ openPhone }) => {
   const page = await openPhone({ login: DEMO_LOGIN }, { profileName: 'Maya' });
   await openHistory(page, 'Rise from floor');
+  await expect(getChart(page)).toHaveAccessibleName(/dose change/);
   await captureScreen(page, 'insights-01-all-time');
   await pressButton(page, /^Edit entry: Unable/);
   await captureScreen(page, 'insights-02-unable');
@@ -24,12 +25,16 @@ test('measurements, connections and the recap', async ({ openPhone }) => {
   await chooseOption(page, '1 year');
   await pressButton(page, 'Compare');
   await chooseOption(page, 'Sleep quality');
+  await expect(getText(page, /^Over \d+ shared days/)).toBeVisible();
   await captureScreen(page, 'insights-03-connection');
   await pressButton(page, 'Back');
   await pressButton(page, /^Weekly recap for Noah/);
-  await captureScreen(page, 'insights-04-recap-1');
+  await expect(page.getByRole('heading', { name: 'Doses', exact: true })).toBeVisible();
+  await captureScreen(page, 'insights-04-recap-doses');
   await pressButton(page, 'Next');
-  await captureScreen(page, 'insights-05-recap-2');
+  await captureScreen(page, 'insights-05-recap-trackers');
+  await pressButton(page, 'Next');
+  await captureScreen(page, 'insights-06-recap-notes');
 });
 
 test('the check-in', async ({ family, openPhone }) => {
@@ -86,9 +91,9 @@ test('a small phone with a long name', async ({ createFamily, openPhone }) => {
   await pressButton(page, 'Done');
   await openHistory(page);
   await expect(getChart(page)).toHaveAccessibleName(/dose change/);
-  await getChart(page).click();
   await captureScreen(page, 'insights-24-small-dose-change');
   await pressButton(page, 'Back');
   await openHistory(page, 'North Star (NSAA)');
+  await expect(getChart(page)).toHaveAccessibleName(/dose change/);
   await captureScreen(page, 'insights-25-small-all-time');
 });

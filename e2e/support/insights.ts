@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { buildMark, buildRegimen, buildTestHistory } from '@/__tests__/support/medications';
 import { addEntry, addTracker } from '@/__tests__/support/trackers';
 import { generateId } from '@/crypto/random';
 import {
@@ -8,7 +9,6 @@ import {
   scheduleKind,
   type DoseEventData,
 } from '@/domain/medications/records';
-import { EVERY_DAY } from '@/domain/medications/recurrence';
 import { addDays, toInstant, type LocalDate } from '@/domain/time';
 import type { CatalogueKind } from '@/domain/trackers/catalogue';
 import type { EntryValue, Tracker } from '@/domain/trackers/records';
@@ -59,45 +59,20 @@ export async function addChangedMedication(
   { phone, patient }: Family,
   marks: Record<LocalDate, DoseEventData['status']> = {},
 ): Promise<void> {
-  const medicationId = generateId();
-  const shared = { profileId: patient.id, medicationId, unit: 'mg', createdAt: 0 };
-  const buildSchedule = (startDate: LocalDate, amount: number) =>
-    buildSave(scheduleKind, {
-      ...shared,
-      startDate,
-      endDate: null,
-      regimen: { type: 'scheduled', times: [{ time: '08:00', amount }], recurrence: EVERY_DAY },
-      editedFromIds: [],
-      replacedIds: [],
-    });
+  const history = buildTestHistory('2027-01-01 00:00', {}, patient);
+  const [first] = history.timeline;
+  const change = {
+    id: generateId(),
+    startDate: '2027-03-12',
+    regimen: buildRegimen({ '08:00': 18 }),
+    editedFromIds: [first.id],
+  };
   await phone.account.records.commitWrites([
-    buildSave(medicationKind, {
-      ...shared,
-      id: medicationId,
-      name: 'Deflazacort',
-      form: 'tablet',
-      instructions: '',
-      isSteroid: true,
-      addedDate: '2027-01-01',
-      addedTime: '00:00',
-    }),
-    buildSchedule('2027-01-01', 15),
-    buildSchedule('2027-03-12', 18),
+    buildSave(medicationKind, history.medication),
+    buildSave(scheduleKind, first),
+    buildSave(scheduleKind, { ...first, ...change }),
     ...Object.entries(marks).map(([date, status]) =>
-      buildSave(doseEventKind, {
-        ...shared,
-        localDate: date,
-        scheduledTime: '08:00',
-        status,
-        amount: 15,
-        actedAt: getMorningOf(date),
-        actedDate: date,
-        actedTime: '08:00',
-        markedBy: 'Maya',
-        givenBy: '',
-        note: '',
-        isVomited: false,
-      }),
+      buildSave(doseEventKind, buildMark(history, `${date} 08:00`, { status })),
     ),
   ]);
 }

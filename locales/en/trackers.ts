@@ -276,8 +276,10 @@ export const trackers = {
     emptyMessage: 'Doses and tracker entries appear here once they are logged.',
     nothingRecorded: 'Nothing recorded',
     dosesTitle: 'Doses',
+    ofTotal: 'of {{total}}',
     dosesTaken: '{{taken}} of {{total}} taken',
     doseCounts: {
+      taken: 'Taken',
       skipped: 'Skipped',
       missed: 'Not recorded',
       vomited: 'Vomited',

@@ -91,7 +91,7 @@ export function CheckInQuestionPage(props: Props): ReactNode {
         label={getPrompt(tracker)}
         options={quickAnswers.map((value) => ({ value, label: formatBareValue(value) }))}
         value={saving.isRunning ? tappedValue : answer?.value}
-        onChange={saving.run}
+        onChange={(value) => void saving.run(value)}
       />
       {tracker.valueType === 'count' && (
         <Button

@@ -10,12 +10,15 @@ import { groupBy } from '@/utils/collections';
 
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
+import { Ring } from '../../ui/Ring';
 import { Text } from '../../ui/Text';
 import { DoseChangeList } from '../DoseChangeList';
 import { PageHeading } from '../PageHeading';
 import { WeekStrip, type StripDay } from './WeekStrip';
 
-const OTHER_COUNT_NAMES = ['skipped', 'missed', 'vomited', 'due'] as const;
+const COUNT_NAMES = ['taken', 'skipped', 'missed'] as const;
+const OPTIONAL_COUNT_NAMES = ['vomited', 'due'] as const;
+const MIN_COUNTS_WIDTH = 140;
 
 function CountRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
@@ -40,7 +43,10 @@ export function RecapDoses({ recap, now, today }: Props): ReactNode {
   const { formatNumber } = useFormatter();
   const { doses, unscheduledDoses } = recap.doseLog;
   const adherence = calculateAdherence(doses, now);
-  const otherCountNames = OTHER_COUNT_NAMES.filter((name) => adherence[name] > 0);
+  const countNames = [
+    ...COUNT_NAMES,
+    ...OPTIONAL_COUNT_NAMES.filter((name) => adherence[name] > 0),
+  ];
   const unscheduledGroups = groupBy(unscheduledDoses, ({ medication }) => medication);
 
   function getDay(date: LocalDate): StripDay | null {
@@ -60,13 +66,15 @@ export function RecapDoses({ recap, now, today }: Props): ReactNode {
       <PageHeading icon="medkit" title={t('recap.dosesTitle')} />
       {doses.length > 0 && (
         <Card>
-          <Text variant="title" isCentered>
-            {t('recap.dosesTaken', { taken: adherence.taken, total: doses.length })}
-          </Text>
-          <WeekStrip week={recap.week} color={colors.accent} getDay={getDay} />
-          {otherCountNames.length > 0 && (
-            <Column gap="sm">
-              {otherCountNames.map((name) => (
+          <Row gap="md" justify="center" wraps>
+            <Ring
+              progress={adherence.taken / doses.length}
+              value={formatNumber(adherence.taken)}
+              caption={t('recap.ofTotal', { total: doses.length })}
+              label={t('recap.dosesTaken', { taken: adherence.taken, total: doses.length })}
+            />
+            <Column gap="sm" style={{ flexGrow: 1, flexBasis: MIN_COUNTS_WIDTH }}>
+              {countNames.map((name) => (
                 <CountRow
                   key={name}
                   label={t(`recap.doseCounts.${name}`)}
@@ -74,7 +82,8 @@ export function RecapDoses({ recap, now, today }: Props): ReactNode {
                 />
               ))}
             </Column>
-          )}
+          </Row>
+          <WeekStrip week={recap.week} color={colors.accent} getDay={getDay} />
         </Card>
       )}
       {unscheduledDoses.length > 0 && (
