@@ -28,7 +28,7 @@ export function UnreadChatsCard(): ReactNode {
             <Icon name="chevron-forward" size={20} />
           </Row>
         }
-        onPress={() => router.navigate('/community?segment=chats')}
+        onPress={() => router.navigate('/community?section=chats')}
       />
     </ListCard>
   );
