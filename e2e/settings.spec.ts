@@ -41,6 +41,29 @@ test("the operator's contact stays when the server is unreachable", async ({
   await expect(getText(page, 'help@example.org')).toBeVisible();
 });
 
+test('Settings leads to the blocked members', async ({ family, openPhone }) => {
+  const page = await openPhone(family, { profileName: 'Maya' });
+
+  await openSetting(page, 'Blocked members');
+
+  await expect(page.getByRole('heading', { name: 'Blocked members', exact: true })).toBeVisible();
+});
+
+test('signing out warns about changes that have not been synced', async ({ family, openPhone }) => {
+  await addTracker(family.phone, family.patient);
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await page.context().setOffline(true);
+  await pressButton(page, /^Log Fatigue for Noah/);
+  await fillField(page, 'Value', '7');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('radio', { name: '7 days' })).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await openSetting(page, 'Sign out');
+
+  await expect(getText(page, /^1 change has not been synced/)).toBeVisible();
+});
+
 test('the phrase is shown only after the emailed code', async ({ family, openPhone }) => {
   const page = await openPhone(family, { profileName: 'Maya' });
   await openSetting(page, 'Recovery phrase');

@@ -1,7 +1,7 @@
 import type { HeadlessPhone } from '@/dev/headlessPhone';
 
 /** Redeems a code from the development server's test route. */
-export async function reauthenticate(phone: HeadlessPhone, email: string) {
+export async function redeemFreshCode(phone: HeadlessPhone, email: string) {
   const response = await fetch(`${phone.apiUrl}/dev/sign-in-code`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },

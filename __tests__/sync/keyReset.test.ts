@@ -129,6 +129,22 @@ describe('after a database restore', () => {
     expect(await listEntries(await openPhone(login))).toHaveLength(1);
   });
 
+  test('a second phone resumes once the first has given the key back', async () => {
+    const { login, phoneA, phoneB, patient } = await createFamily();
+    runSql(`DELETE FROM accounts WHERE id = '${phoneA.account.id}'`);
+    for (const phone of [phoneA, phoneB]) {
+      await signInWithTestCode(phone.session, phone.apiUrl, login.email);
+    }
+    await addEntry(phoneB, await addTracker(phoneB, patient), 7);
+    expect(await getSyncError(phoneB)).toBe('key_version_mismatch');
+    await phoneA.session.reinstateKey();
+
+    expect(await phoneB.session.checkKeyConflict()).toBeNull();
+
+    await phoneA.synchronize();
+    expect(await listEntries(phoneA)).toHaveLength(1);
+  });
+
   test('a phone uploads nothing to another key of the same version, even after a restart', async () => {
     const { login, phone } = await createPhoneWhoseAccountIsLost();
     const newPhone = await openPhone({ ...generateLogin(), email: login.email });

@@ -10,7 +10,7 @@ import {
   waitUntil,
   type TestPhone,
 } from '../support/liveServer';
-import { reauthenticate } from '../support/reauthentication';
+import { redeemFreshCode } from '../support/reauthentication';
 
 const NOTHING_STORED = { fileNames: [], secureItemCount: 0 };
 
@@ -103,7 +103,7 @@ test('re-authentication renews an expired session', async () => {
   const { login, phoneA } = await createFamily();
   runSql(`DELETE FROM device_sessions WHERE account_id = '${phoneA.account.id}'`);
 
-  await reauthenticate(phoneA, login.email);
+  await redeemFreshCode(phoneA, login.email);
 
   expect(getState(phoneA)).toMatchObject({ status: 'ready', isExpired: false });
 });

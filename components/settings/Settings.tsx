@@ -36,6 +36,7 @@ export function Settings(): ReactNode {
         <LinkRow page="privacy" icon="eye" color="blue" title={t('privacy.title')} />
         <LinkRow page="phrase" icon="key" color="blue" title={t('viewPhrase.title')} />
         <LinkRow page="devices" icon="phone-portrait" color="blue" title={t('devices.title')} />
+        <LinkRow page="blocked" icon="ban" color="blue" title={t('settings.blocked')} />
       </ListCard>
       <ListCard caption={t('settings.data')}>
         <LinkRow

@@ -8,6 +8,7 @@ import {
 } from '../medications/records';
 import type { RecordKind } from '../records';
 import { CUSTOM_TRACKER_KIND, entryKind, trackerKind } from '../trackers/records';
+import { questionKind } from '../visitReport/questions';
 
 type RecordData = Record<string, unknown>;
 
@@ -23,6 +24,7 @@ const KNOWN_KINDS = [
   emergencyCardKind,
   sickDayPlanKind,
   contactKind,
+  questionKind,
 ] as unknown as RecordKind<object>[];
 
 const KINDS_BY_NAME = new Map(KNOWN_KINDS.map((kind) => [kind.name, kind]));

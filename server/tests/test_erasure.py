@@ -121,8 +121,8 @@ class Scenario:
     files_before: set[Path]
 
 
-@pytest.fixture
-async def scenario(app, context, connection, connect_socket):
+@pytest.fixture(name="scenario")
+async def create_scenario(app, context, connection, connect_socket):
     other = await create_member(app)
     other_post = await create_post(other, imageIds=[await upload_image(other)])
     counts_before, files_before = count_rows(connection), list_files(context)

@@ -61,6 +61,7 @@ async function createMissingProfiles(account: AccountCore, choices: ImportChoice
 async function assignIds(
   { records }: AccountCore,
   transfers: Transfer[],
+  onAssigned: (idCount: number) => void,
 ): Promise<Map<string, string>> {
   const newIds = new Map(transfers.map(({ source, profileId }) => [source.id, profileId]));
   for (const { source, profileId, storedIds } of transfers) {
@@ -72,6 +73,7 @@ async function assignIds(
           ? record.id
           : records.deriveId(`import/${profileId}/${getOriginId(record)}`);
       newIds.set(record.id, findStoredId(record) ?? copyId());
+      if (newIds.size % BATCH_SIZE === 0) onAssigned(newIds.size - transfers.length);
     });
     // A label can hold another record's id, so these follow once the others have theirs.
     for (const record of source.records) {
@@ -127,7 +129,11 @@ export async function importProfiles(
       storedIds: await listStoredIds(account.database, profileId),
     });
   }
-  const newIds = await assignIds(account, transfers);
+  const recordCount = transfers.flatMap(({ source }) => source.records).length;
+  // Deriving the ids is slow on a phone, so it counts as the first half of the progress.
+  const newIds = await assignIds(account, transfers, (idCount) =>
+    onProgress(idCount / recordCount / 2),
+  );
 
   // Parents go last, so that no medicine shows or reminds before its pauses and marks are there.
   const writes = transfers.flatMap(({ source: { records }, profileId, storedIds }) =>
@@ -137,8 +143,7 @@ export async function importProfiles(
   );
   for (let offset = 0; offset < writes.length; offset += BATCH_SIZE) {
     await account.records.commitWrites(writes.slice(offset, offset + BATCH_SIZE));
-    onProgress(Math.min(1, (offset + BATCH_SIZE) / writes.length));
+    onProgress(0.5 + Math.min(1, (offset + BATCH_SIZE) / writes.length) / 2);
   }
-  const recordCount = transfers.flatMap(({ source }) => source.records).length;
   return { addedCount: writes.length, skippedCount: recordCount - writes.length };
 }

@@ -68,7 +68,7 @@ export function createKeyService(store: SessionStore): KeyService {
       await store.getAccount()?.syncStore.markAllPending();
       await getKeyItem().write({ ...storedKey, isRejected: false });
     });
-    store.getAccount()?.resume();
+    await store.getAccount()?.sync.synchronize();
   }
 
   return {
@@ -103,7 +103,9 @@ export function createKeyService(store: SessionStore): KeyService {
     async checkKeyConflict() {
       const storedKey = await requireStoredKey();
       const conflict = await fetchKeyConflict(api, storedKey);
-      if (conflict === null) await resumeWithKey(storedKey);
+      const hasStopped =
+        store.getAccount()?.sync.status.getValue().errorCode === 'key_version_mismatch';
+      if (conflict === null && hasStopped) await resumeWithKey(storedKey);
       return conflict;
     },
     startKeySetup,

@@ -60,8 +60,8 @@ export function createSessionService(adapters: ServiceAdapters, apiUrl: string):
       await reconcileKey(id, keyCheck);
       await credentials.session.write({ id, email, tokens });
       await store.loadSession();
-      store.getAccount()?.resume();
     });
+    store.getAccount()?.resume();
   }
 
   return {
