@@ -7,6 +7,7 @@ import {
   buildMorningRegimen,
 } from '@/__tests__/support/care';
 import { addEntry, addTracker } from '@/__tests__/support/trackers';
+import { UNABLE } from '@/domain/trackers/records';
 import { addQuestion } from '@/services/visitReport/questions';
 
 import {
@@ -129,6 +130,19 @@ test('chosen dates leave out the entries outside them', async ({
   const text = await shareReportText(page);
 
   expect(text).toMatch(/1 Feb – 28 Feb 2026.* Average 2 .*Days logged 1 /i);
+});
+
+test('a clinic measurement is listed beside its result from before the period', async ({
+  family: { phone, patient },
+  openReportScreen,
+}) => {
+  const rise = await addTracker(phone, patient, 'riseFromFloor');
+  await addEntry(phone, rise, 9.5, { recordedAt: Date.parse('2025-06-02T12:00Z') });
+  await addEntry(phone, rise, UNABLE, ON_MARCH_10);
+
+  const text = await shareReportText(await openReportScreen());
+
+  expect(text).toContain('2 Jun 2025 9.5 s 10 Mar 2026 Unable');
 });
 
 test('a note with markup is shown as typed', async ({

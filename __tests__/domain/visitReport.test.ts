@@ -123,7 +123,7 @@ describe('a chart', () => {
       { localDate: '2027-05-01', value: UNABLE, note: '' } as Entry,
     ]);
 
-    const [row] = renderTrackers('Noah', [series], {
+    const [row] = renderTrackers('Noah', [{ ...series, earlierResults: [] }], {
       range: year,
       changeDates: [],
       labels: LABELS,

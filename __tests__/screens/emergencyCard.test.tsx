@@ -20,6 +20,16 @@ test('an expired session opens the card with one tap from Home', async () => {
   expect(screen.getByText('Allergies: Penicillin')).toBeVisible();
 });
 
+test('the general warnings show even if the records cannot be read', async () => {
+  const { phone, patient } = await createOfflinePhone();
+  jest.spyOn(phone.account.records, 'listLatestRecords').mockRejectedValue(new Error('I/O error'));
+
+  await renderApp(phone, `/emergency-card/${patient.id}`);
+
+  expect(await screen.findByText('This could not be loaded')).toBeVisible();
+  expect(screen.getByText('No succinylcholine (suxamethonium)')).toBeVisible();
+});
+
 test('a report that cannot be printed shows an error', async () => {
   jest.mocked(printToFileAsync).mockRejectedValue(new Error('disk full'));
   const { phone } = await createOfflinePhone();

@@ -32,23 +32,29 @@ function FactLine({ label, value, isCritical }: Fact): ReactNode {
   );
 }
 
-export function CardIdentity({ content }: Props): ReactNode {
+export function CardIdentity({
+  name,
+  keyFacts,
+}: Pick<CardContent, 'name' | 'keyFacts'>): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.identity}>
       <View style={styles.nameBand}>
         <Text role="heading" variant="display" color="onAccent">
-          {content.name}
+          {name}
         </Text>
         <Text variant="heading" color="onAccent">
-          {content.diagnosis}
+          {t('emergencyCard.diagnosis')}
         </Text>
       </View>
-      <View style={styles.facts}>
-        {content.keyFacts.map((fact) => (
-          <FactLine key={fact.label} {...fact} />
-        ))}
-      </View>
+      {keyFacts.length > 0 && (
+        <View style={styles.facts}>
+          {keyFacts.map((fact) => (
+            <FactLine key={fact.label} {...fact} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -64,6 +70,7 @@ export function CardMedicines({ content }: Props): ReactNode {
           <Text>
             {amounts} · {frequency}
           </Text>
+          {medication.instructions ? <Text>{medication.instructions}</Text> : null}
           {cycleDay ? <Text>{t('steroidStatus.cycleToday', { cycleDay })}</Text> : null}
           {notices.map((notice) => (
             <Text key={notice} variant="bodyStrong" color="warning">

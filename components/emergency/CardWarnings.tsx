@@ -6,7 +6,7 @@ import { FONTS, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { HOUR_MS } from '@/domain/time';
 import { createStyleHook } from '@/hooks/useStyles';
-import type { CardContent, SteroidDose } from '@/services/emergency/cardContent';
+import type { CardContent, SteroidDose, Warning } from '@/services/emergency/cardContent';
 
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
@@ -50,7 +50,7 @@ interface Props {
   now: number;
 }
 
-function SteroidRecord({ content, now }: Props): ReactNode {
+export function SteroidRecord({ content, now }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { steroidDoses, steroidNote } = content;
@@ -72,18 +72,24 @@ function SteroidRecord({ content, now }: Props): ReactNode {
   );
 }
 
-export function CardWarnings({ content, now }: Props): ReactNode {
+interface WarningsProps {
+  warnings: Warning[];
+  /** Shown inside the steroid warning. */
+  steroidRecord?: ReactNode;
+}
+
+export function CardWarnings({ warnings, steroidRecord }: WarningsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View role="list" aria-label={t('emergencyCard.forStaff')} style={styles.panel}>
-      {content.warnings.map(({ topic, title, text }, index) => (
+      {warnings.map(({ topic, title, text }, index) => (
         <View key={topic} role="listitem" style={[styles.warning, index > 0 && styles.divided]}>
           <Text role="heading" color="danger" style={styles.title}>
             {title}
           </Text>
           <Text style={styles.text}>{text}</Text>
-          {topic === 'steroids' && <SteroidRecord content={content} now={now} />}
+          {topic === 'steroids' && steroidRecord}
         </View>
       ))}
     </View>

@@ -9,7 +9,7 @@ import { useDocumentLabels, useShareDocument } from '@/hooks/useDocuments';
 import { useEmergencyCard } from '@/hooks/useEmergencyCard';
 import { useNow } from '@/hooks/useNow';
 import { useSyncSelector } from '@/hooks/useSession';
-import { buildCardContent } from '@/services/emergency/cardContent';
+import { buildCardContent, listGeneralWarnings } from '@/services/emergency/cardContent';
 import { buildCardDocument } from '@/services/emergency/cardDocument';
 import type { EmergencyCard } from '@/services/emergency/loadCard';
 
@@ -19,7 +19,7 @@ import { ErrorText } from '../ui/Field';
 import { QueryView } from '../ui/States';
 import { CallList } from './CallList';
 import { CardCare, CardIdentity, CardMedicines, CardSources } from './CardSections';
-import { CardWarnings } from './CardWarnings';
+import { CardWarnings, SteroidRecord } from './CardWarnings';
 import { getCardEditorHref } from './emergencyRoutes';
 
 export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNode {
@@ -38,6 +38,7 @@ export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNod
   useEffect(() => void sync.synchronize(), [sync]);
 
   const card = query.data;
+  const content = card && buildCardContent(card, moment, labels);
   const footer = card?.details ? (
     <>
       <ErrorText message={sharing.errorMessage} />
@@ -62,21 +63,25 @@ export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNod
       }
       footer={footer}
     >
-      <QueryView query={query}>
-        {(loadedCard) => {
-          const content = buildCardContent(loadedCard, moment, labels);
-          return (
-            <>
-              <CardIdentity content={content} />
-              <CardWarnings content={content} now={moment.now} />
-              <CallList contacts={content.contacts} />
-              <CardMedicines content={content} />
-              <CardCare content={content} />
-              <CardSources />
-            </>
-          );
-        }}
-      </QueryView>
+      {content ? (
+        <>
+          <CardIdentity name={content.name} keyFacts={content.keyFacts} />
+          <CardWarnings
+            warnings={content.warnings}
+            steroidRecord={<SteroidRecord content={content} now={moment.now} />}
+          />
+          <CallList contacts={content.contacts} />
+          <CardMedicines content={content} />
+          <CardCare content={content} />
+          <CardSources />
+        </>
+      ) : (
+        <>
+          <CardIdentity name={profile.displayName} keyFacts={[]} />
+          <QueryView query={query}>{() => null}</QueryView>
+          <CardWarnings warnings={listGeneralWarnings(labels)} />
+        </>
+      )}
     </SubScreen>
   );
 }

@@ -15,7 +15,7 @@ import { saveCardDetails, saveContact, saveSickDayPlan } from '@/services/emerge
 import { buildCardDocument } from '@/services/emergency/cardDocument';
 import { loadEmergencyCard } from '@/services/emergency/loadCard';
 import { listTrackers, saveCustomTracker } from '@/services/trackers';
-import { loadVisitReport } from '@/services/visitReport/loadReport';
+import { loadMedicinesPage, loadVisitReport } from '@/services/visitReport/loadReport';
 import { addQuestion } from '@/services/visitReport/questions';
 import { buildMedicinesDocument, buildReportDocument } from '@/services/visitReport/reportDocument';
 import { buildSave, type RecordWrite } from '@/storage/recordStore';
@@ -122,6 +122,9 @@ async function addTrackers({ phone, patient }: Family) {
   const catalogue: [CatalogueKind, number, (index: number) => EntryValue][] = [
     ['fatigue', 1, (index) => Math.round(2 + index / 120 + 3 * getRandom())],
     ['pain', 1, () => Math.round(4 * getRandom() ** 2)],
+    ['mood', 1, () => Math.round(5 + 4 * getRandom())],
+    ['nightVentilation', 1, () => Math.round(12 + 6 * getRandom()) / 2],
+    ['vitalCapacity', 120, (index) => Math.round(160 - index / 20) / 100],
     ['falls', 1, () => Math.floor(3 * getRandom() ** 5)],
     ['steps', 1, (index) => Math.round(6000 - 8 * index + 2500 * getRandom())],
     ['weight', 14, (index) => Math.round(270 + index / 9 + 5 * getRandom()) / 10],
@@ -179,6 +182,6 @@ export async function buildCrowdedDocuments(family: Family) {
   return {
     card: buildCardDocument(card, { now: NOW, lastSyncedAt: NOW }, LABELS),
     report: buildReportDocument(report, NOW, LABELS),
-    medicines: buildMedicinesDocument(report, NOW, LABELS),
+    medicines: buildMedicinesDocument(await loadMedicinesPage(records, patient), NOW, LABELS),
   };
 }

@@ -31,7 +31,8 @@ const BASE_STYLE = `
   body { margin: 0 auto; color: ${colors.text}; line-height: 1.3; overflow-wrap: break-word;
     font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif; }
   h1, h2, h3 { break-after: avoid; page-break-after: avoid; }
-  a { color: inherit; }
+  a { color: inherit; white-space: nowrap; }
+  .item { margin-bottom: 0.35em; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: inherit; }
   th, td { text-align: left; vertical-align: top; }
   tr, li, .unbroken { break-inside: avoid; page-break-inside: avoid; }

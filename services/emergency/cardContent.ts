@@ -37,7 +37,6 @@ export interface SteroidDose {
 /** The card in words, which the screen and the PDF both show. */
 export interface CardContent {
   name: string;
-  diagnosis: string;
   /** What is read first: allergies, weight, birth year and other conditions. */
   keyFacts: Fact[];
   supportFacts: Fact[];
@@ -112,11 +111,17 @@ function describeSteroidSource(
   return sentences.filter(Boolean).join(' ');
 }
 
-function listWarnings({ answer }: SteroidStatus, { t }: DocumentLabels): Warning[] {
-  const general = GENERAL_WARNINGS.map((topic) => ({
+/** These hold for everyone with Duchenne, so they need no stored data. */
+export function listGeneralWarnings({ t }: DocumentLabels): Warning[] {
+  return GENERAL_WARNINGS.map((topic) => ({
     topic,
     ...t(`emergencyWarnings.${topic}`, { returnObjects: true }),
   }));
+}
+
+function listWarnings({ answer }: SteroidStatus, labels: DocumentLabels): Warning[] {
+  const { t } = labels;
+  const general = listGeneralWarnings(labels);
   if (answer === 'none') return general;
   const level = answer ? STEROID_WARNINGS[answer] : 'unconfirmed';
   const wording = t(`emergencyWarnings.steroids.${level}`, { returnObjects: true });
@@ -152,7 +157,6 @@ export function buildCardContent(
   ];
   return {
     name: details?.fullName ?? profile.displayName,
-    diagnosis: t('emergencyCard.diagnosis'),
     keyFacts: keyFacts.filter(({ value }) => value),
     supportFacts: supportFacts.filter(({ value }) => value),
     warnings: listWarnings(status, labels),

@@ -1,9 +1,8 @@
-import { toDialString } from '@/domain/emergency/forms';
-import type { Contact } from '@/domain/emergency/records';
 import { WARNING_SOURCES } from '@/domain/emergency/sources';
 import { toLocalDateTime } from '@/domain/time';
 import { buildMarkup, type Markup } from '@/utils/markup';
 
+import { renderContact } from '../documents/contactMarkup';
 import type { DocumentLabels } from '../documents/documentLabels';
 import type { MedicineLine } from '../documents/medicineLines';
 import { PRINT_THEME, type PdfDocument } from '../documents/pdfDocument';
@@ -18,29 +17,27 @@ import type { EmergencyCard } from './loadCard';
 
 const { colors } = PRINT_THEME;
 
-// The name, allergies and warning titles have fixed sizes: they stay large when the rest shrinks to fit.
+// The name, allergies and warning titles have minimum sizes, so they stay large on a full page.
 const STYLE = `
   header { border-top: 8px solid ${colors.danger}; padding-top: 0.6em; }
   .kicker { color: ${colors.danger}; font-weight: 700; letter-spacing: 0.08em; text-transform: uppercase; }
-  h1 { font-size: 26px; line-height: 1.15; }
-  .diagnosis { font-size: 19px; font-weight: 700; margin-bottom: 0.3em; }
+  h1 { font-size: max(26px, 2em); line-height: 1.15; }
+  .diagnosis { font-size: max(19px, 1.4em); font-weight: 700; margin-bottom: 0.3em; }
   h2 { margin: 0.9em 0 0.3em; padding-bottom: 0.15em; font-size: 0.9em; letter-spacing: 0.06em;
     text-transform: uppercase; border-bottom: 1.5px solid ${colors.text}; }
-  h3 { font-size: 16px; color: ${colors.danger}; }
+  h3 { font-size: max(16px, 1.1em); color: ${colors.danger}; }
   .critical { color: ${colors.danger}; font-weight: 700; }
   .warnings { margin-top: 0.7em; border: 2.5px solid ${colors.danger}; }
   .warnings td { padding: 0.45em 0.7em; border: 1px solid ${colors.danger}; }
-  .steroids h3 { font-size: 20px; }
+  .steroids h3 { font-size: max(20px, 1.5em); }
   .columns > tbody > tr { break-inside: auto; page-break-inside: auto; }
   .columns > tbody > tr > td:first-child { padding-right: 1.4em; }
-  header .critical { font-size: 15px; }
-  .item { margin-bottom: 0.35em; }
-  a { white-space: nowrap; }
+  header .critical { font-size: max(15px, 1.1em); }
   footer { margin-top: 1em; padding-top: 0.4em; border-top: 1px solid ${colors.controlBorder}; font-size: 9px; }`;
 
 const LAYOUTS: PdfDocument['layouts'] = [
-  { fontSize: 15, maxPageCount: 1 },
-  ...[13.5, 12, 11, 10, 9, 8].map((fontSize) => ({ fontSize, maxPageCount: 1 })),
+  { fontSize: 16, maxPageCount: 1 },
+  ...[14, 12.5, 11, 10, 9, 8].map((fontSize) => ({ fontSize, maxPageCount: 1 })),
 ];
 
 function renderFact({ label, value, isCritical }: Fact): Markup {
@@ -75,11 +72,6 @@ function renderMedicine({ medication, amounts, frequency, notices }: MedicineLin
     <span class="critical">${notices.join(' · ')}</span></p>`;
 }
 
-function renderContact({ name, relationship, phoneNumber }: Contact): Markup {
-  return buildMarkup`<p class="item">${[name, relationship].filter(Boolean).join(', ')}
-    <a href="tel:${toDialString(phoneNumber)}"><b>${phoneNumber}</b></a></p>`;
-}
-
 export function buildCardDocument(
   card: EmergencyCard,
   moment: CardMoment,
@@ -97,7 +89,7 @@ export function buildCardDocument(
     <header>
       <p class="kicker">${t('emergencyCard.title')} · ${t('emergencyCard.printed', { time })}</p>
       <h1>${content.name}</h1>
-      <p class="diagnosis">${content.diagnosis}</p>
+      <p class="diagnosis">${t('emergencyCard.diagnosis')}</p>
       ${content.keyFacts.map(renderFact)}
     </header>
     ${renderWarnings(content, labels)}

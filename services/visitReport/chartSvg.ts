@@ -132,7 +132,8 @@ export function renderChart(series: TrackerSeries, context: ChartContext): Marku
   const { tracker, points, unableDates } = series;
   const { labels, range } = context;
   const means = points.map(({ mean }) => mean);
-  const axis = calculateValueAxis(tracker.valueType, means, false);
+  // One or two results would otherwise span the whole axis, however small their difference.
+  const axis = calculateValueAxis(tracker.valueType, means, means.length <= 2);
   const hasUnable = unableDates.length > 0;
   const scale = createScale(range, axis, PLOT.top + (hasUnable ? UNABLE_ROW_HEIGHT : 0));
   const gridValues = points.length > 0 ? [axis.min, (axis.min + axis.max) / 2, axis.max] : [];

@@ -1,14 +1,15 @@
-import type { CardDetails } from '@/domain/emergency/records';
+import type { CardDetails, Contact } from '@/domain/emergency/records';
 import type { DoseLog } from '@/domain/medications/doses';
 import type { MedicationHistory } from '@/domain/medications/history';
 import type { Profile } from '@/domain/profiles';
-import type { DateRange } from '@/domain/time';
-import { entryKind, type Tracker } from '@/domain/trackers/records';
+import { addDays, type DateRange } from '@/domain/time';
+import { isClinicMeasurement } from '@/domain/trackers/catalogue';
+import { entryKind, type Entry, type Tracker } from '@/domain/trackers/records';
 import { buildTrackerSeries, type TrackerSeries } from '@/domain/trackers/series';
 import type { Question } from '@/domain/visitReport/questions';
 import type { RecordReader } from '@/storage/recordReader';
 
-import { findCardDetails } from '../emergency/cardRecords';
+import { findCardDetails, listContacts } from '../emergency/cardRecords';
 import { findLatestWeight, type Weight } from '../emergency/loadCard';
 import { loadDoseLog, loadMedicationHistories } from '../medications';
 import { listEntries, listTrackers } from '../trackers';
@@ -17,17 +18,26 @@ import { listQuestions } from './questions';
 /** As many charts as leave the report at three pages. */
 export const MAX_REPORT_TRACKER_COUNT = 12;
 
-export interface MedicinesPage {
+export interface ReportSubject {
   profile: Profile;
   /** The emergency card's details, for the full name and the allergies. */
   details: CardDetails | null;
   histories: MedicationHistory[];
 }
 
-export interface VisitReport extends MedicinesPage {
+export interface MedicinesPage extends ReportSubject {
+  contacts: Contact[];
+}
+
+export interface ReportSeries extends TrackerSeries {
+  /** A clinic measurement's results from before the period, newest first, to compare with. */
+  earlierResults: Entry[];
+}
+
+export interface VisitReport extends ReportSubject {
   weight: Weight | null;
   doseLog: DoseLog;
-  series: TrackerSeries[];
+  series: ReportSeries[];
   questions: Question[];
 }
 
@@ -61,7 +71,20 @@ export async function loadMedicinesPage(
     profile,
     details: await findCardDetails(records, profile.id),
     histories: await loadMedicationHistories(records, profile.id),
+    contacts: await listContacts(records, profile.id),
   };
+}
+
+async function loadSeries(
+  records: RecordReader,
+  tracker: Tracker,
+  range: DateRange,
+): Promise<ReportSeries> {
+  const entries = await listEntries(records, tracker.id, range);
+  const earlierResults = isClinicMeasurement(tracker)
+    ? await listEntries(records, tracker.id, { endDate: addDays(range.startDate, -1) })
+    : [];
+  return { ...buildTrackerSeries(tracker, entries), earlierResults };
 }
 
 export async function loadVisitReport(
@@ -71,10 +94,8 @@ export async function loadVisitReport(
   trackers: readonly Tracker[],
 ): Promise<VisitReport> {
   const doseLog = await loadDoseLog(records, profile, range);
-  const series: TrackerSeries[] = [];
-  for (const tracker of trackers) {
-    series.push(buildTrackerSeries(tracker, await listEntries(records, tracker.id, range)));
-  }
+  const series: ReportSeries[] = [];
+  for (const tracker of trackers) series.push(await loadSeries(records, tracker, range));
   return {
     profile,
     details: await findCardDetails(records, profile.id),

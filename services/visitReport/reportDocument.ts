@@ -5,9 +5,10 @@ import { formatDateRange } from '@/domain/trackers/labels';
 import type { Question } from '@/domain/visitReport/questions';
 import { buildMarkup, type Markup } from '@/utils/markup';
 
+import { renderContact } from '../documents/contactMarkup';
 import type { DocumentLabels } from '../documents/documentLabels';
 import { PRINT_THEME, type PdfDocument } from '../documents/pdfDocument';
-import type { MedicinesPage, VisitReport } from './loadReport';
+import type { MedicinesPage, ReportSubject, VisitReport } from './loadReport';
 import {
   listChangeDates,
   renderAdherence,
@@ -56,7 +57,7 @@ const MEDICINES_LAYOUTS: PdfDocument['layouts'] = [
 
 function renderHeader(
   kicker: string,
-  { profile, details }: MedicinesPage,
+  { profile, details }: ReportSubject,
   facts: string | Markup,
   labels: DocumentLabels,
 ): Markup {
@@ -67,7 +68,7 @@ function renderHeader(
 }
 
 function renderFooter(
-  { profile }: MedicinesPage,
+  { profile }: ReportSubject,
   today: LocalDate,
   { t, formatFullDate }: DocumentLabels,
 ): Markup {
@@ -117,7 +118,7 @@ export function buildMedicinesDocument(
   labels: DocumentLabels,
 ): PdfDocument {
   const { t } = labels;
-  const { profile, histories } = page;
+  const { profile, histories, contacts } = page;
   const localNow = toLocalDateTime(now, profile.timeZone);
   const takesSteroid = histories.some(
     (history) => history.medication.isSteroid && getStatus(history, localNow) === 'active',
@@ -127,6 +128,7 @@ export function buildMedicinesDocument(
     ${renderMedicines(histories, localNow, labels)}
     ${takesSteroid && buildMarkup`<p class="note notice">${t('reportPdf.steroidNotice')}</p>`}
     ${renderPlannedChanges(histories, localNow, labels)}
+    ${contacts.length > 0 && buildMarkup`<h2>${t('contacts.title')}</h2>${contacts.map(renderContact)}`}
     ${renderFooter(page, localNow.date, labels)}`;
   const title = t('reportPdf.medicinesTitle', { name: profile.displayName, date: localNow.date });
   return { title, style: STYLE, body, layouts: MEDICINES_LAYOUTS };

@@ -1,12 +1,13 @@
 import { isClinicMeasurement } from '@/domain/trackers/catalogue';
 import type { Entry } from '@/domain/trackers/records';
-import { summarizeSeries, type TrackerSeries } from '@/domain/trackers/series';
+import { summarizeSeries } from '@/domain/trackers/series';
 import { countCharacters } from '@/domain/validation';
 import { getBucketDayCount } from '@/domain/visitReport/chartPoints';
 import { buildMarkup, type Markup } from '@/utils/markup';
 
 import type { DocumentLabels } from '../documents/documentLabels';
 import { renderChart, type ChartContext } from './chartSvg';
+import type { ReportSeries } from './loadReport';
 
 const MAX_LISTED_RESULT_COUNT = 4;
 const MAX_NOTE_COUNT = 2;
@@ -15,8 +16,11 @@ const MAX_NOTE_LENGTH = 110;
 type Figure = [label: string, value: string];
 
 /** Clinic measurements are few, and a doctor wants each result rather than an average. */
-function listResults({ tracker, entries }: TrackerSeries, labels: DocumentLabels): Figure[] {
-  return entries
+function listResults(
+  { tracker, entries, earlierResults }: ReportSeries,
+  labels: DocumentLabels,
+): Figure[] {
+  return [...entries, ...earlierResults]
     .slice(0, MAX_LISTED_RESULT_COUNT)
     .reverse()
     .map(({ localDate, value }) => [
@@ -25,7 +29,7 @@ function listResults({ tracker, entries }: TrackerSeries, labels: DocumentLabels
     ]);
 }
 
-function listFigures(series: TrackerSeries, labels: DocumentLabels): Figure[] {
+function listFigures(series: ReportSeries, labels: DocumentLabels): Figure[] {
   const { t, formatNumber } = labels;
   const { tracker, points } = series;
   const summary = summarizeSeries(points);
@@ -66,7 +70,7 @@ function getEntryText({ value, note }: Entry): string {
   return typeof value === 'string' ? value : note;
 }
 
-function renderNotes({ entries }: TrackerSeries, labels: DocumentLabels): Markup[] {
+function renderNotes({ entries }: ReportSeries, labels: DocumentLabels): Markup[] {
   return entries
     .filter(getEntryText)
     .slice(0, MAX_NOTE_COUNT)
@@ -78,10 +82,7 @@ function renderNotes({ entries }: TrackerSeries, labels: DocumentLabels): Markup
     });
 }
 
-function describeChart(
-  { tracker, points }: TrackerSeries,
-  { range, labels }: ChartContext,
-): string {
+function describeChart({ tracker, points }: ReportSeries, { range, labels }: ChartContext): string {
   const { t } = labels;
   if (tracker.valueType === 'text') return t('reportPdf.daysWithEntries');
   if (isClinicMeasurement(tracker)) return t('reportPdf.results', { unit: tracker.unit });
@@ -93,23 +94,24 @@ function describeChart(
   return [t(`reportPdf.averages.${period}`), unit].filter(Boolean).join(' · ');
 }
 
-function renderTracker(series: TrackerSeries, context: ChartContext): Markup {
+function renderTracker(series: ReportSeries, context: ChartContext): Markup {
   const { labels } = context;
   const name = labels.getTrackerName(series.tracker);
-  if (series.entries.length === 0) {
-    return buildMarkup`<td><h3>${name}</h3><p class="muted">${labels.t('reportPdf.noEntries')}</p></td>`;
-  }
   const figures = listFigures(series, labels).map(
     ([label, value]) => buildMarkup`<div><p class="muted small">${label}</p><b>${value}</b></div>`,
   );
-  return buildMarkup`<td><h3>${name}</h3><p class="muted small">${describeChart(series, context)}</p>
-    ${renderChart(series, context)}<div class="figures">${figures}</div>${renderNotes(series, labels)}</td>`;
+  const chart =
+    series.entries.length > 0
+      ? buildMarkup`<p class="muted small">${describeChart(series, context)}</p>${renderChart(series, context)}`
+      : buildMarkup`<p class="muted">${labels.t('reportPdf.noEntries')}</p>`;
+  return buildMarkup`<td><h3>${name}</h3>${chart}
+    <div class="figures">${figures}</div>${renderNotes(series, labels)}</td>`;
 }
 
 /** Two trackers a row. The heading is inside the first row's block, so it never ends a page. */
 export function renderTrackers(
   name: string,
-  allSeries: readonly TrackerSeries[],
+  allSeries: readonly ReportSeries[],
   context: ChartContext,
 ): Markup[] {
   const { t } = context.labels;
