@@ -15,7 +15,7 @@ import { renderTrackers } from '@/services/visitReport/trackerSections';
 import { buildMarkup } from '@/utils/markup';
 
 import { buildMedicine, buildMorningMark, LABELS } from '../support/care';
-import { PATIENT } from '../support/medications';
+import { addStatusChange, PATIENT } from '../support/medications';
 
 const RANGE = { startDate: '2027-03-01', endDate: '2027-03-10' };
 const AFTER_RANGE = Date.parse('2027-03-11T00:00Z');
@@ -93,6 +93,13 @@ test('a planned end date is listed as the last day', () => {
   const section = renderPlannedChanges([history], { date: '2027-03-10', time: '12:00' }, LABELS);
 
   expect(section && section.html).toMatch(/1 Apr 2027[^]*last day/);
+});
+
+test('a paused medicine has no planned changes', () => {
+  const history = buildMedicine(PATIENT, { endDate: '2027-04-01' });
+  const paused = addStatusChange(history, 'paused', '2027-03-05 12:00');
+
+  expect(renderPlannedChanges([paused], { date: '2027-03-10', time: '12:00' }, LABELS)).toBe(false);
 });
 
 describe('a chart', () => {

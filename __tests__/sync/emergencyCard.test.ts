@@ -2,12 +2,18 @@ import { contactKind, emergencyCardKind, sickDayPlanKind } from '@/domain/emerge
 import { profileKind } from '@/domain/profiles';
 import type { RecordKind } from '@/domain/records';
 import { questionKind } from '@/domain/visitReport/questions';
-import { saveCardDetails, saveContact, saveSickDayPlan } from '@/services/emergency/cardRecords';
+import {
+  findCardDetails,
+  saveCardDetails,
+  saveContact,
+  saveSickDayPlan,
+} from '@/services/emergency/cardRecords';
 import { loadEmergencyCard } from '@/services/emergency/loadCard';
-import { addQuestion } from '@/services/visitReport/questions';
+import { addQuestion, listQuestions } from '@/services/visitReport/questions';
 import { buildDeletion } from '@/storage/recordStore';
 
 import { addMedicine, buildMorningMark, CARD_DETAILS } from '../support/care';
+import { exportJson, importJson } from '../support/exports';
 import { createFamily, synchronizeAll, type TestPhone } from '../support/liveServer';
 
 const CONTACT = { name: 'Tom', relationship: '', phoneNumber: '07700 900218' };
@@ -98,4 +104,47 @@ test('deleting a profile removes its card, plan, contacts and questions from the
   await synchronizeAll(phoneA, phoneB);
 
   expect(await countRecords(phoneB)).toEqual([0, 0, 0, 0]);
+});
+
+describe('an import into another account', () => {
+  async function exportFamily() {
+    const { phoneA, patient } = await createFamily();
+    await addOneOfEachKind(phoneA, patient.id);
+    return exportJson(phoneA);
+  }
+
+  test('restores the card, the plan, the contacts and the questions', async () => {
+    const { phoneA, patient } = await createFamily();
+
+    await importJson(phoneA, await exportFamily());
+
+    const { records } = phoneA.account;
+    expect(await loadEmergencyCard(records, patient, Date.now())).toMatchObject({
+      details: CARD_DETAILS,
+      plan: 'Ring the team',
+      contacts: [CONTACT],
+    });
+    expect(await listQuestions(records, patient.id)).toMatchObject([{ text: 'Next scan?' }]);
+  });
+
+  test('keeps the card that the profile already has', async () => {
+    const { phoneA, patient } = await createFamily();
+    await saveCardDetails(phoneA.account, patient.id, { ...CARD_DETAILS, allergies: 'Latex' });
+
+    await importJson(phoneA, await exportFamily());
+
+    expect(await countRecords(phoneA)).toEqual([1, 1, 1, 1]);
+    expect((await findCardDetails(phoneA.account.records, patient.id))?.allergies).toBe('Latex');
+  });
+
+  test('gives a card that a later edit replaces', async () => {
+    const { phoneA, patient } = await createFamily();
+    await importJson(phoneA, await exportFamily());
+
+    await saveCardDetails(phoneA.account, patient.id, { ...CARD_DETAILS, allergies: 'Latex' });
+
+    expect(await phoneA.account.records.listRecords(emergencyCardKind)).toMatchObject([
+      { allergies: 'Latex' },
+    ]);
+  });
 });

@@ -87,13 +87,13 @@ export function renderDoseChanges(changes: readonly DoseChange[], labels: Docume
     ${rows.length > 0 ? buildMarkup`<table class="data">${rows}</table>` : buildMarkup`<p class="muted">${t('reportPdf.noChanges')}</p>`}`;
 }
 
-/** Renders the taper steps and end dates after today, or nothing if there are none. */
+/** Renders the later taper steps and end dates of active medicines. A step does not end a pause. */
 export function renderPlannedChanges(
   histories: readonly MedicationHistory[],
   now: LocalDateTime,
   labels: DocumentLabels,
 ): Markup | false {
-  const current = histories.filter((history) => getStatus(history, now) !== 'ended');
+  const current = histories.filter((history) => getStatus(history, now) === 'active');
   const changes = listDoseChanges(current, { startDate: addDays(now.date, 1), endDate: LAST_DATE });
   const rows = changes.map(
     ({ date, type, medication, schedule }) =>
@@ -143,8 +143,8 @@ export function renderAdherence(doseLog: DoseLog, now: number, labels: DocumentL
   ];
   return buildMarkup`<h2>${t('reportPdf.scheduledDoses')}</h2>
     ${renderTable(columns, rows, t('reportPdf.noScheduledDoses'))}
-    <p class="note muted small">${rows.length > 0 && t('reportPdf.adherenceNote')}
-      </p>${renderVomitedDates(doseLog, labels)}`;
+    <p class="note muted small">${rows.length > 0 && t('reportPdf.adherenceNote')}</p>
+    ${renderVomitedDates(doseLog, labels)}`;
 }
 
 export function renderAsNeededUse(doseLog: DoseLog, labels: DocumentLabels): Markup {
