@@ -19,6 +19,18 @@ async function answerQuestion(page: Page, trackerName: string, answer: string) {
   await chooseOption(page, answer);
 }
 
+/** Skips the only question, since the switch is on the last page. */
+async function turnOnReminder(page: Page) {
+  await openCheckIn(page);
+  await pressButton(page, 'Skip');
+  await page.getByRole('switch', { name: /^Daily reminder/ }).click();
+}
+
+async function waitForPendingReminder(page: Page, isoTime: string) {
+  const readScheduler = () => page.evaluate(() => localStorage.getItem('notifications'));
+  await expect.poll(readScheduler).toContain(String(Date.parse(isoTime)));
+}
+
 test('each daily tracker takes one tap, also offline', async ({ family, openPhone }) => {
   await addTrackers(family, ['fatigue', 'falls', 'weight', 'stretching', 'northStar']);
   const page = await openPhone(family, MONDAY_NOON);
@@ -120,15 +132,26 @@ test('the family chooses which trackers are asked', async ({ family, openPhone }
 });
 
 test('the daily reminder arrives at its chosen time', async ({ family, openPhone }) => {
-  await addSeries(family, 'fatigue', '2027-03-15', [3]);
+  await addTrackers(family, ['fatigue']);
   const page = await openPhone(family, MONDAY_NOON);
-  await openCheckIn(page);
-  await page.getByRole('switch', { name: /^Daily reminder/ }).click();
+  await turnOnReminder(page);
   await pickDateOrTime(page, 'Reminder time', '18:30');
-  const readPendingTimes = () => page.evaluate(() => localStorage.getItem('notifications'));
-  await expect.poll(readPendingTimes).toContain(String(Date.parse('2027-03-16T18:30:00+01:00')));
+  await waitForPendingReminder(page, '2027-03-16T18:30:00+01:00');
 
   await page.clock.fastForward('06:30:00');
 
   await expect(page.getByTestId('notification')).toContainText('Daily check-in');
+});
+
+test('a tap on the daily reminder opens the check-in', async ({ family, openPhone }) => {
+  await addTrackers(family, ['fatigue']);
+  const page = await openPhone(family, MONDAY_NOON);
+  await turnOnReminder(page);
+  await pressButton(page, 'Done');
+  await waitForPendingReminder(page, '2027-03-16T19:00:00+01:00');
+  await page.clock.fastForward('07:00:00');
+
+  await page.getByTestId('notification').getByText('Daily check-in').click();
+
+  await expect(getHeading(page, 'Fatigue')).toBeVisible();
 });
