@@ -116,6 +116,16 @@ test('a post written offline is sent after reconnecting', async ({ family, openW
   await expect(getPost(page, text)).toContainText('Just now');
 });
 
+test('the wall scrolls back to a new post', async ({ family, openWall }) => {
+  const page = await openWall(family);
+  await page.getByRole('article').nth(4).scrollIntoViewIfNeeded();
+  await writePost(page, generateText());
+
+  await pressButton(page, 'Post');
+
+  await expect(page.getByRole('heading', { name: 'Community' })).toBeInViewport();
+});
+
 test('the filter shows only questions', async ({ family, priya, openWall }) => {
   const [statement, question] = [generateText(), generateText()];
   await priya.publishPost(statement);

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Schemas } from '@/api/client';
 import { useActiveProfile } from '@/context/ProfilesContext';
@@ -24,6 +25,21 @@ export function useMembership(): Membership {
   return useProfileMembership(useActiveProfile().activeProfile.id);
 }
 
+export const COMMUNITY_KEY = ['community'] as const;
+
+/** Reloads community data when one of the account's profiles is renamed, leaves or blocks. */
+export function useCommunityReload(): void {
+  const { membership } = useAccount();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      membership.subscribeToChanges(
+        () => void queryClient.invalidateQueries({ queryKey: COMMUNITY_KEY }),
+      ),
+    [membership, queryClient],
+  );
+}
+
 interface CommunityScope {
   /** The acting profile, which every community request names. */
   profileId: string;
@@ -33,7 +49,7 @@ interface CommunityScope {
 
 export function useCommunityScope(): CommunityScope {
   const profileId = useActiveProfile().activeProfile.id;
-  return { profileId, rootKey: ['community', useMembership().memberId] };
+  return { profileId, rootKey: [...COMMUNITY_KEY, useMembership().memberId] };
 }
 
 interface BlockActions {

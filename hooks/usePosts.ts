@@ -26,7 +26,7 @@ import {
 } from '@/services/community/posts';
 import type { QueuedPost } from '@/storage/postQueue';
 
-import { useCommunityScope } from './useMembership';
+import { COMMUNITY_KEY, useCommunityScope } from './useMembership';
 import { useMessages } from './useMessages';
 import { useObservable } from './useObservable';
 
@@ -86,7 +86,7 @@ function usePostList(
 
   useFocusEffect(
     useCallback(() => {
-      const filters = { queryKey: ['community'], type: 'active', stale: true } as const;
+      const filters = { queryKey: COMMUNITY_KEY, type: 'active', stale: true } as const;
       void queryClient.refetchQueries(filters, { cancelRefetch: false });
     }, [queryClient]),
   );
@@ -150,10 +150,18 @@ export function useImageUri(imageId: string, size: ImageSize): UseQueryResult<st
 
 /** The active profile's unsent posts and replies, without those that `sentPosts` already has. */
 export function useQueuedPosts(sentPosts: readonly Post[] = []): QueuedPost[] {
+  const { postQueue } = useAccount();
   const { profileId } = useCommunityScope();
-  return useObservable(useAccount().postQueue.posts).filter(
-    (queued) => queued.profileId === profileId && !sentPosts.some(({ id }) => id === queued.id),
-  );
+  const queuedPosts = useObservable(postQueue.posts);
+  const isSent = (queued: QueuedPost): boolean => sentPosts.some(({ id }) => id === queued.id);
+
+  // A post fails although the server stored it if every response was lost.
+  const arrivedId = queuedPosts.find((queued) => queued.failureCode && isSent(queued))?.id;
+  useEffect(() => {
+    if (arrivedId) postQueue.discardPost(arrivedId).catch(() => undefined);
+  }, [postQueue, arrivedId]);
+
+  return queuedPosts.filter((queued) => queued.profileId === profileId && !isSent(queued));
 }
 
 /** Returns a function that shows the reaction at once, and takes it back if the request fails. */

@@ -61,6 +61,16 @@ describe('membership', () => {
     expect(state.getValue()?.memberIds).toEqual({});
   });
 
+  test('ends when its profile is deleted', async () => {
+    const { phone, profile } = await createMember();
+    const { state } = phone.account.membership;
+
+    await phone.account.records.commitWrites([buildDeletion(profileKind, profile)]);
+
+    await waitUntil(() => state.getValue()?.memberIds[profile.id] === undefined);
+    expect(state.getValue()?.memberIds).toEqual({});
+  });
+
   test('publishes an edit made offline, after a restart', async () => {
     const member = await createMember();
     member.phone.setOnline(false);

@@ -48,7 +48,11 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
 
   return (
     <Card role="article" style={{ gap: 12 }}>
-      <AuthorRow author={activeProfile} detail={t(`postQueue.states.${state}`)}>
+      <AuthorRow
+        author={activeProfile}
+        title={post.parentId ? t('wall.replyLabel') : undefined}
+        detail={t(`postQueue.states.${state}`)}
+      >
         {state === 'sending' && <ActivityIndicator aria-hidden color={colors.accent} />}
         {state === 'offline' && <Icon name="cloud-offline-outline" />}
       </AuthorRow>
@@ -71,7 +75,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
               onPress={() => router.push(getComposerHref({ queuedId: post.id }))}
             />
           )}
-          {state === 'failed' && !canEdit && (
+          {state === 'failed' && (
             <Button
               variant="secondary"
               icon="refresh"

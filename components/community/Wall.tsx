@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeed, useQueuedPosts } from '@/hooks/usePosts';
@@ -30,9 +30,18 @@ export function Wall({ header }: { header: ReactElement }): ReactNode {
     .reverse();
 
   const newestQueuedId = queuedPosts.find((post) => !post.parentId)?.id;
+  const isScrollPendingRef = useRef(false);
   useEffect(() => {
-    if (newestQueuedId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (newestQueuedId) isScrollPendingRef.current = true;
   }, [newestQueuedId]);
+  // The composer covers the wall when a post is queued, and a covered list may not scroll.
+  useFocusEffect(
+    useCallback(() => {
+      if (isScrollPendingRef.current)
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+      isScrollPendingRef.current = false;
+    }, []),
+  );
 
   function openComposer(): void {
     router.push(getComposerHref(questionsOnly ? { kind: 'question' } : {}));

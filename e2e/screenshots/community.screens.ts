@@ -55,6 +55,7 @@ test('community: narrow', async ({ openPhone }) => {
   await captureScreen(page, 'community-22-narrow-thread');
   await pressButton(page, 'Back');
   await openCommunity(page, 'Nearby');
+  await expect(getButton(page, 'Message Leo, Patient')).toBeVisible();
   await captureScreen(page, 'community-23-narrow-nearby');
 });
 

@@ -196,7 +196,7 @@ export const community = {
     title: 'New post',
     editTitle: 'Edit post',
     postingAs: 'Posting as {{name}}',
-    audience: 'All members can read this. It is not private like a chat.',
+    audience: 'All members can read this post.',
     textLabel: 'Your post',
     placeholder: 'Share how things are going, or ask a question',
     counter: '{{count, number}} / {{max, number}}',

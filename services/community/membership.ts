@@ -5,7 +5,12 @@ import { profileKind } from '@/domain/profiles';
 import { findRecordsById } from '@/storage/recordRows';
 import { readSetting, writeSetting, type Setting } from '@/storage/settings';
 import { calculateBackoffMs, coalesceRuns } from '@/utils/async';
-import { createObservable, type Observable } from '@/utils/observable';
+import {
+  createEmitter,
+  createObservable,
+  type Observable,
+  type Unsubscribe,
+} from '@/utils/observable';
 
 import type { AccountCore } from '../session/accountCore';
 
@@ -27,7 +32,9 @@ export interface MembershipService {
   /** The last state that the server reported, kept across restarts. `null` before the first. */
   state: Observable<MembershipState | null>;
   /** Reloads `state`, and publishes the profile edits that the server has yet to receive. */
-  refresh(): Promise<Membership[]>;
+  refresh(): Promise<MembershipState>;
+  /** Calls `listener` when the server's view of this account's members or blocks has changed. */
+  subscribeToChanges(listener: () => void): Unsubscribe;
   /** Publishes the profile and returns its member id. */
   joinCommunity(profileId: string): Promise<string>;
   leaveCommunity(profileId: string): Promise<void>;
@@ -59,6 +66,7 @@ function isOutdated(membership: Membership, details: Schemas['MemberDetails']): 
 export async function startMembershipService(core: AccountCore): Promise<MembershipService> {
   const { api, connection, database, records } = core;
   const state = createObservable(await readSetting(database, MEMBERSHIP_STATE));
+  const changes = createEmitter();
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
@@ -67,15 +75,27 @@ export async function startMembershipService(core: AccountCore): Promise<Members
     if (JSON.stringify(next) === JSON.stringify(state.getValue())) return;
     await writeSetting(database, MEMBERSHIP_STATE, next);
     state.setValue(next);
+    changes.emit();
   }
 
-  async function publishEdits(membership: Membership): Promise<Membership> {
+  async function deleteMembership(profileId: string): Promise<void> {
+    await api.sendRequest((client) =>
+      client.DELETE('/memberships/{profileId}', { params: { path: { profileId } } }),
+    );
+  }
+
+  async function publishEdits(membership: Membership): Promise<void> {
     const { profileId } = membership;
+    // The tombstone's upload removes the member too, but raises no `community:changed`.
+    if ((await findRecordsById(database, [profileId])).get(profileId)?.isDeleted) {
+      return deleteMembership(profileId);
+    }
     const body = await readMemberDetails(core, profileId);
-    if (!body || !isOutdated(membership, body)) return membership;
-    return api.sendRequest((client) =>
+    if (!body || !isOutdated(membership, body)) return;
+    const published = await api.sendRequest((client) =>
       client.PUT('/memberships/{profileId}', { params: { path: { profileId } }, body }),
     );
+    if (published.profileUpdatedAt !== membership.profileUpdatedAt) changes.emit();
   }
 
   const refresh = coalesceRuns(async () => {
@@ -84,7 +104,8 @@ export async function startMembershipService(core: AccountCore): Promise<Members
     );
     const memberIds = Object.fromEntries(memberships.map(({ profileId, id }) => [profileId, id]));
     await saveState({ memberIds, isSuspended });
-    return Promise.all(memberships.map(publishEdits));
+    await Promise.all(memberships.map(publishEdits));
+    return { memberIds, isSuspended };
   });
 
   /** Repeats until it succeeds, because an opt-out must reach the server. */
@@ -100,7 +121,10 @@ export async function startMembershipService(core: AccountCore): Promise<Members
     }
   }
 
-  connection.socket.on('connect', refreshInBackground).on('community:changed', refreshInBackground);
+  connection.socket.on('connect', refreshInBackground).on('community:changed', () => {
+    changes.emit();
+    void refreshInBackground();
+  });
   const unsubscribe = records.subscribe(({ kindNames }) => {
     const hasMembers = Object.keys(state.getValue()?.memberIds ?? {}).length > 0;
     if (hasMembers && kindNames.has(profileKind.name)) void refreshInBackground();
@@ -109,6 +133,7 @@ export async function startMembershipService(core: AccountCore): Promise<Members
   return {
     state,
     refresh,
+    subscribeToChanges: changes.subscribe,
     async joinCommunity(profileId) {
       const details = await readMemberDetails(core, profileId);
       if (!details) throw new AppError('profile_deleted');
@@ -119,9 +144,7 @@ export async function startMembershipService(core: AccountCore): Promise<Members
       return id;
     },
     async leaveCommunity(profileId) {
-      await api.sendRequest((client) =>
-        client.DELETE('/memberships/{profileId}', { params: { path: { profileId } } }),
-      );
+      await deleteMembership(profileId);
       await refresh();
     },
     async blockMember(profileId, memberId) {
