@@ -8,6 +8,7 @@ import { ProfilesProvider, useProfiles } from '@/context/ProfilesContext';
 import { ServerDataProvider } from '@/context/ServerDataContext';
 import { AccountContext } from '@/context/SessionContext';
 import { useKeyConflictPrompt } from '@/hooks/useKeyConflict';
+import { useCommunityReload } from '@/hooks/useMembership';
 import { useStoredProfiles } from '@/hooks/useProfileQueries';
 import { useSessionState, useSyncSelector } from '@/hooks/useSession';
 
@@ -45,6 +46,7 @@ function DownloadedAccount(): ReactNode {
 }
 
 function OpenAccount(): ReactNode {
+  useCommunityReload();
   const hasDownloaded = useSyncSelector((status) => status.lastSyncedAt !== null);
   return hasDownloaded ? <DownloadedAccount /> : <FirstDownload />;
 }
