@@ -6,3 +6,5 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 // Screen tests hand in a fake scheduler, and the real module warns about Expo Go on import.
 jest.mock('expo-notifications', () => ({}));
+// On Android the picker needs its native module as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
