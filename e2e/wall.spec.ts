@@ -116,6 +116,18 @@ test('a post written offline is sent after reconnecting', async ({ family, openW
   await expect(getPost(page, text)).toContainText('Just now');
 });
 
+test('signing out warns about an unsent post', async ({ family, openWall }) => {
+  const page = await openWall(family);
+  await page.context().setOffline(true);
+  await writePost(page, generateText());
+  await pressButton(page, 'Post');
+
+  await openMenuItem(page, 'Settings');
+  await pressButton(page, /^Sign out/);
+
+  await expect(getText(page, /^1 change has not been synced/)).toBeVisible();
+});
+
 test('the wall scrolls back to a new post', async ({ family, openWall }) => {
   const page = await openWall(family);
   await page.getByRole('article').nth(4).scrollIntoViewIfNeeded();

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSessionService } from '@/context/SessionContext';
+import { useAccount, useSessionService } from '@/context/SessionContext';
+import { useUnsentMessageCount } from '@/hooks/useChat';
+import { useObservable } from '@/hooks/useObservable';
 import { useSyncStatus } from '@/hooks/useSession';
 
 import { Banner } from '../ui/Banner';
@@ -16,7 +18,8 @@ interface Props {
 export function SignOutSheet({ warning, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSessionService();
-  const { pendingCount } = useSyncStatus();
+  const queuedPosts = useObservable(useAccount().postQueue.posts);
+  const pendingCount = useSyncStatus().pendingCount + queuedPosts.length + useUnsentMessageCount();
   const shownWarning =
     warning ?? (pendingCount > 0 ? t('signOut.pendingWarning', { count: pendingCount }) : null);
   return (
