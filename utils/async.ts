@@ -1,7 +1,7 @@
 const MAX_BLOCKING_MS = 30;
 const MAX_BACKOFF_MS = 5 * 60_000;
 
-export function sleep(durationMs: number): Promise<void> {
+export function sleepMs(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -15,7 +15,7 @@ export async function mapInTimeSlices<Item, Result>(
   for (const item of items) {
     results.push(transform(item));
     if (performance.now() - sliceStart > MAX_BLOCKING_MS) {
-      await sleep(0);
+      await sleepMs(0);
       sliceStart = performance.now();
     }
   }

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { generateLogin, HeadlessPhone, type Login } from '@/dev/headlessPhone';
-import { sleep } from '@/utils/async';
+import { sleepMs } from '@/utils/async';
 
 import { FaultProxy } from './faultProxy';
 import type { TestServer } from './testServer';
@@ -79,6 +79,6 @@ export async function waitUntil(condition: () => Promise<boolean> | boolean, tim
   const deadline = Date.now() + timeoutMs;
   while (!(await condition())) {
     if (Date.now() > deadline) throw new Error(`condition was still false after ${timeoutMs} ms`);
-    await sleep(20);
+    await sleepMs(20);
   }
 }

@@ -11,6 +11,9 @@ import type { Profile } from '@/domain/profiles';
 
 import { API_URL, APP_URL, TIME_ZONE } from './environment';
 
+/** The picker appears after the whole history has downloaded, which is a year for the demo. */
+const FIRST_DOWNLOAD_TIMEOUT_MS = 90_000;
+
 export interface Family {
   login: Login;
   /** A phone without screens, for arranging data. openPhone synchronizes it first. */
@@ -79,7 +82,9 @@ export const test = base.extend<Fixtures>({
       if (time) await page.clock.install({ time });
       await page.goto('/');
       if (profileName) {
-        await page.getByRole('button', { name: new RegExp(`^${profileName}`) }).click();
+        await page
+          .getByRole('button', { name: new RegExp(`^${profileName}`) })
+          .click({ timeout: FIRST_DOWNLOAD_TIMEOUT_MS });
         await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
       }
       return page;

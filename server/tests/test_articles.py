@@ -7,8 +7,8 @@ from app.admin.pagination import PAGE_SIZE
 from tests.staff import ARTICLE_FORM, create_article, sign_in_staff
 
 
-@pytest.fixture
-async def editor(app):
+@pytest.fixture(name="editor")
+async def provide_editor(app):
     return await sign_in_staff(app, "editor")
 
 

@@ -21,18 +21,18 @@ HTML = "<img src=x>"
 ESCAPED_HTML = "&lt;img src=x&gt;"
 
 
-@pytest.fixture
-async def moderator(app):
+@pytest.fixture(name="moderator")
+async def provide_moderator(app):
     return await sign_in_staff(app, "moderator")
 
 
-@pytest.fixture
-async def author(app):
+@pytest.fixture(name="author")
+async def provide_author(app):
     return await create_member(app, displayName=HTML)
 
 
-@pytest.fixture
-async def reader(app):
+@pytest.fixture(name="reader")
+async def provide_reader(app):
     return await create_member(app)
 
 

@@ -21,8 +21,8 @@ async def list_texts(client):
     return [item["text"] for item in response.json()["feedback"]]
 
 
-@pytest.fixture
-async def profile(family):
+@pytest.fixture(name="profile")
+async def provide_profile(family):
     return await create_profile(family)
 
 

@@ -20,8 +20,8 @@ from tests.posts import (
 )
 
 
-@pytest.fixture
-async def author(app):
+@pytest.fixture(name="author")
+async def provide_author(app):
     return await create_member(app)
 
 

@@ -17,13 +17,13 @@ from tests.posts import (
 )
 
 
-@pytest.fixture
-async def author(app):
+@pytest.fixture(name="author")
+async def provide_author(app):
     return await create_member(app)
 
 
-@pytest.fixture
-async def reader(app):
+@pytest.fixture(name="reader")
+async def provide_reader(app):
     return await create_member(app)
 
 

@@ -15,8 +15,8 @@ from tests.staff import ConsoleClient, add_staff_member, request_staff_code, sig
 EMAIL = "editor@example.org"
 
 
-@pytest.fixture
-async def console(app, context):
+@pytest.fixture(name="console")
+async def provide_console(app, context):
     """A browser that is not signed in. EMAIL is staff."""
     await add_staff_member(context, EMAIL, "editor")
     return ConsoleClient(app)

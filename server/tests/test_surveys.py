@@ -4,8 +4,8 @@ from tests.helpers import create_profile
 from tests.staff import INVITATION_FORM, find_form_action, sign_in_staff
 
 
-@pytest.fixture
-async def editor(app):
+@pytest.fixture(name="editor")
+async def provide_editor(app):
     """An editor who has published one invitation."""
     editor = await sign_in_staff(app, "editor")
     await editor.submit_form("/admin/surveys/new", **INVITATION_FORM)
