@@ -49,8 +49,6 @@ export const chat = {
     disclosedCount_zero: 'No messages will be shared.',
     disclosedCount_one: '{{count}} message will be shared with the moderators.',
     disclosedCount_other: '{{count}} messages will be shared with the moderators.',
-    unsentWarning_one: '{{count}} chat message has not been sent yet and will be lost.',
-    unsentWarning_other: '{{count}} chat messages have not been sent yet and will be lost.',
     blockedBySelf: 'You have blocked {{name}}. Neither of you can send messages here.',
     blockedByContact: 'Messages can no longer be sent in this chat.',
     keyChangedTitle: '{{name}}’s security key has changed',
