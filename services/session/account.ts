@@ -39,6 +39,8 @@ function startSyncTriggers(core: AccountCore, resume: () => void): Unsubscribe[]
     }),
     adapters.lifecycle.subscribeToForeground(resume),
     adapters.network.subscribe((isConnected) => {
+      // A socket or a handshake from before an outage is dead, and would block until its timeout.
+      if (isConnected && !core.isOnline.getValue()) connection.socket.disconnect();
       core.isOnline.setValue(isConnected);
       if (isConnected) resume();
     }),
