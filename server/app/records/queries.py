@@ -1,9 +1,9 @@
 from collections.abc import Collection, Sequence
-from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, Text, cast, func, select, text
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Text, cast, func, literal, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.records.models import Record
@@ -19,6 +19,17 @@ RECORD_COLUMNS = (
     Record.key_version,
     Record.nonce,
     Record.ciphertext,
+)
+
+RECORD_JSON = cast(
+    func.json_build_object(
+        *(
+            part
+            for column in RECORD_COLUMNS
+            for part in (literal(to_camel(str(column.key))), column)
+        )
+    ),
+    Text,
 )
 
 # The outer SELECT sees the table as it was before the INSERT, which gives the replaced size.
@@ -50,8 +61,17 @@ UPSERT_RECORDS = text("""
 """)
 
 
-def select_records(account_id: UUID) -> Select[*tuple[Any, ...]]:
-    return select(*RECORD_COLUMNS).where(Record.account_id == account_id)
+async def list_record_json(
+    session: AsyncSession, account_id: UUID, since: int, until: int, limit: int
+) -> dict[int, str]:
+    """Return the first `limit` records with `since` < revision <= `until`, as JSON by revision."""
+    rows = await session.execute(
+        select(Record.revision, RECORD_JSON)
+        .where(Record.account_id == account_id, Record.revision > since, Record.revision <= until)
+        .order_by(Record.revision)
+        .limit(limit)
+    )
+    return dict(rows.all())
 
 
 async def find_records(
@@ -60,7 +80,9 @@ async def find_records(
     if not record_ids:
         return {}
     rows = await session.execute(
-        select_records(account_id).where(Record.id.in_(map(UUID, record_ids)))
+        select(*RECORD_COLUMNS).where(
+            Record.account_id == account_id, Record.id.in_(map(UUID, record_ids))
+        )
     )
     return {row.id: EncryptedRecord.model_validate(row) for row in rows}
 

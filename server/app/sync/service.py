@@ -7,8 +7,7 @@ from app.accounts.models import Account
 from app.chat.conversations import list_conversations
 from app.chat.messages import list_messages_by_revision
 from app.context import AppContext
-from app.records.models import Record
-from app.records.queries import RECORD_LIST, select_records
+from app.records.queries import list_record_json
 from app.sync.models import SyncEpoch
 from app.sync.schemas import SyncPage
 
@@ -16,9 +15,10 @@ RECORD_PAGE_SIZE = 1000
 MESSAGE_PAGE_SIZE = 500
 
 
-async def read_sync_page(
+async def render_sync_page(
     session: AsyncSession, context: AppContext, account_id: UUID, since: int
-) -> SyncPage:
+) -> str:
+    """Return the JSON of the SyncPage that follows the revision `since`."""
     # The counter is read first: every change up to it has committed, so the page has no gap.
     counters = await session.execute(
         select(
@@ -26,16 +26,8 @@ async def read_sync_page(
         ).where(Account.id == account_id)
     )
     latest_revision, key_version, sync_epoch = counters.one()
-    result = await session.execute(
-        select_records(account_id)
-        .add_columns(Record.revision)
-        .where(Record.revision > since, Record.revision <= latest_revision)
-        .order_by(Record.revision)
-        .limit(RECORD_PAGE_SIZE)
-    )
-    column_names = tuple(result.keys())
-    rows = result.all()
-    page_end = rows[-1].revision if len(rows) == RECORD_PAGE_SIZE else latest_revision
+    records = await list_record_json(session, account_id, since, latest_revision, RECORD_PAGE_SIZE)
+    page_end = max(records) if len(records) == RECORD_PAGE_SIZE else latest_revision
 
     conversations = await list_conversations(session, account_id)
     messages = (
@@ -45,12 +37,9 @@ async def read_sync_page(
     )
     if len(messages) == MESSAGE_PAGE_SIZE:
         page_end = max(messages)
-        rows = [row for row in rows if row.revision <= page_end]
 
-    return SyncPage(
-        records=RECORD_LIST.validate_python(
-            [dict(zip(column_names, row, strict=True)) for row in rows]
-        ),
+    page = SyncPage(
+        records=[],
         conversations=conversations,
         messages=list(messages.values()),
         revision=page_end,
@@ -59,3 +48,7 @@ async def read_sync_page(
         key_version=key_version,
         server_time=round(context.clock().timestamp() * 1000),
     )
+    # PostgreSQL has rendered the records: building a model for each triples the page's cost.
+    records_json = ",".join(text for revision, text in records.items() if revision <= page_end)
+    other_fields_json = page.model_dump_json(by_alias=True, exclude={"records"})
+    return f'{{"records":[{records_json}],{other_fields_json.removeprefix("{")}'
