@@ -69,7 +69,7 @@ export function runSql(sql: string, databaseUrl = sharedServer.databaseUrl) {
 }
 
 export function dumpDatabase(databaseUrl = sharedServer.databaseUrl) {
-  return execFileSync('pg_dump', ['--data-only', databaseUrl], {
+  return execFileSync('pg_dump', [databaseUrl], {
     encoding: 'utf8',
     maxBuffer: 2 ** 29,
   });
