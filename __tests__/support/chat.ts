@@ -18,7 +18,7 @@ export async function createMember(displayName: string, options?: PhoneOptions) 
 export async function createChat(options?: PhoneOptions) {
   const [sender, recipient] = await Promise.all([
     createMember('Maya', options),
-    createMember('Quillon', options),
+    createMember('Oswin', options),
   ]);
   const conversation = await sender.phone.account.chat.openConversation(
     sender.profile.id,
