@@ -57,8 +57,9 @@ export function ProfilesProvider({ profiles, initialProfileId, children }: Props
       profiles,
       activeProfile,
       selectProfile(profileId) {
-        dispatch({ type: 'selectProfile', profileId });
-        void writeSetting(database, ACTIVE_PROFILE_ID, profileId);
+        // Stored first, so that a restart opens the profile on screen. A full disk still switches.
+        const showProfile = (): void => dispatch({ type: 'selectProfile', profileId });
+        writeSetting(database, ACTIVE_PROFILE_ID, profileId).then(showProfile, showProfile);
       },
     }),
     [profiles, activeProfile, database],
