@@ -1,19 +1,5 @@
 /* The app's tokens (constants/theme.ts) and the parts that every page shares. */
 
-@font-face {
-  font-family: Inter;
-  src: url(inter-400.woff2) format('woff2');
-  font-weight: 400;
-  font-display: swap;
-}
-
-@font-face {
-  font-family: Inter;
-  src: url(inter-600.woff2) format('woff2');
-  font-weight: 600 700;
-  font-display: swap;
-}
-
 :root {
   --background: #f7f8fa;
   --card: #ffffff;
