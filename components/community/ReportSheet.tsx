@@ -4,7 +4,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTheme } from '@/context/ThemeContext';
 import { REPORT_REASONS, reportFormSchema, type Report } from '@/domain/community/members';
 import { useAction, useSaveFeedback } from '@/hooks/useAction';
 
@@ -12,8 +11,7 @@ import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ErrorText } from '../ui/Field';
 import { FormSheet } from '../ui/FormSheet';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { RadioRow } from '../ui/RadioRow';
 import { Text } from '../ui/Text';
 import { FormTextField } from '../ui/TextField';
 
@@ -30,7 +28,6 @@ interface Props {
 export function ReportSheet(props: PropsWithChildren<Props>): ReactNode {
   const { title, message, onSubmit, onClose, children } = props;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const confirmSave = useSaveFeedback();
   const { control, handleSubmit, formState } = useForm<Report>({
     resolver: zodResolver(reportFormSchema),
@@ -64,25 +61,14 @@ export function ReportSheet(props: PropsWithChildren<Props>): ReactNode {
       <Text color="secondaryText">{message}</Text>
       <View role="radiogroup" aria-label={t('report.reasonLabel')}>
         <ListCard>
-          {REPORT_REASONS.map((reason) => {
-            const isSelected = reason === reasonField.value;
-            return (
-              <ListRow
-                key={reason}
-                role="radio"
-                aria-checked={isSelected}
-                title={t(`report.reasons.${reason}`)}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={24}
-                    color={isSelected ? colors.accent : undefined}
-                  />
-                }
-                onPress={() => reasonField.onChange(reason)}
-              />
-            );
-          })}
+          {REPORT_REASONS.map((reason) => (
+            <RadioRow
+              key={reason}
+              title={t(`report.reasons.${reason}`)}
+              isSelected={reason === reasonField.value}
+              onPress={() => reasonField.onChange(reason)}
+            />
+          ))}
         </ListCard>
       </View>
       {children}

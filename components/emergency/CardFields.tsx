@@ -3,7 +3,6 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/context/FormatContext';
-import { useTheme } from '@/context/ThemeContext';
 import { STEROID_ANSWERS } from '@/domain/emergency/records';
 import { getEarliestStopDate, type SteroidStatus } from '@/domain/emergency/steroidWarning';
 import type { Profile } from '@/domain/profiles';
@@ -15,9 +14,9 @@ import { Banner } from '../ui/Banner';
 import { ListCard } from '../ui/Card';
 import { PickerButton } from '../ui/DateTimeField';
 import { ErrorText, Field } from '../ui/Field';
-import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
-import { ListRow, SwitchRow } from '../ui/ListRow';
+import { SwitchRow } from '../ui/ListRow';
+import { RadioRow } from '../ui/RadioRow';
 import { Text } from '../ui/Text';
 import { FormTextField } from '../ui/TextField';
 
@@ -51,7 +50,6 @@ export function AboutFields({ control }: CardFieldsProps): ReactNode {
 
 export function SteroidFields({ profile, control, steroidStatus }: CardFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const { describeIssue } = useMessages();
   const today = useLocalNow(profile.timeZone).date;
@@ -68,26 +66,14 @@ export function SteroidFields({ profile, control, steroidStatus }: CardFieldsPro
       )}
       <Column role="radiogroup" aria-label={t('cardForm.steroids.label')}>
         <ListCard>
-          {answers.map((value) => {
-            const isSelected = value === answer.value;
-            return (
-              <ListRow
-                key={value}
-                role="radio"
-                aria-checked={isSelected}
-                title={t(`cardForm.steroids.${value}`)}
-                leading={
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={28}
-                    color={isSelected ? colors.accent : undefined}
-                  />
-                }
-                trailing={null}
-                onPress={() => answer.onChange(value)}
-              />
-            );
-          })}
+          {answers.map((value) => (
+            <RadioRow
+              key={value}
+              title={t(`cardForm.steroids.${value}`)}
+              isSelected={value === answer.value}
+              onPress={() => answer.onChange(value)}
+            />
+          ))}
         </ListCard>
       </Column>
       <ErrorText message={describeIssue(fieldState.error?.message)} />
