@@ -18,6 +18,7 @@ import { expoPrinter, type Printer } from './printer';
 import { expoScreenCapture, type ScreenCapture } from './screenCapture';
 import { expoSecureStorage, type SecureStorage } from './secureStorage';
 import { expoSqlite, type Sqlite } from './sqlite';
+import { expoTextSize, type TextSize } from './textSize';
 import { expoWebBrowser, type WebBrowser } from './webBrowser';
 
 /** The phone capabilities that services use. */
@@ -46,6 +47,7 @@ export interface Adapters extends ServiceAdapters {
   location: Location;
   printer: Printer;
   screenCapture: ScreenCapture;
+  textSize: TextSize;
   webBrowser: WebBrowser;
 }
 
@@ -72,6 +74,7 @@ export function createExpoAdapters(): Adapters {
     location: expoLocation,
     printer: expoPrinter,
     screenCapture: expoScreenCapture,
+    textSize: expoTextSize,
     webBrowser: expoWebBrowser,
   };
 }

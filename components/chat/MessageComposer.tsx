@@ -12,6 +12,7 @@ import {
 } from '@/domain/chat/conversations';
 import { countCharacters } from '@/domain/validation';
 import { useAction } from '@/hooks/useAction';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { useMessages } from '@/hooks/useMessages';
 
@@ -41,7 +42,8 @@ export function MessageComposer({ conversation, senderName, isAwaitingReply }: P
   const { chat } = useAccount();
   const { haptics } = useAdapters();
   const { describeIssue } = useMessages();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [text, setText] = useMessageDraft(conversation);
   const parsed = messageTextSchema.safeParse(text);
   const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(text.trim());

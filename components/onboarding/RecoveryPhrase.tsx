@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useAction } from '@/hooks/useAction';
 import { useBlockScreenCapture } from '@/hooks/useBlockScreenCapture';
+import { useFontScale } from '@/hooks/useFontScale';
 import { buildRecoverySheetHtml } from '@/services/recoverySheet';
 
 import { Button } from '../ui/Button';
@@ -17,7 +18,8 @@ import { Text } from '../ui/Text';
 export function RecoveryPhrase({ email, words }: { email: string; words: string[] }): ReactNode {
   const { t } = useTranslation();
   const { printer } = useAdapters();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const printing = useAction(() => printer.printHtml(buildRecoverySheetHtml(t, email, words)));
   const columnCount = Math.max(1, Math.min(3, Math.floor(width / fontScale / 125)));
   useBlockScreenCapture();

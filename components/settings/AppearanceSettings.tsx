@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppearance } from '@/context/ThemeContext';
 import { useAction } from '@/hooks/useAction';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createStyleHook } from '@/hooks/useStyles';
 import { APPEARANCE_MODES } from '@/storage/appearance';
 
@@ -22,7 +22,7 @@ const MODE_ICONS = { light: 'sunny', dark: 'moon', system: 'phone-portrait' } as
 export function AppearanceSettings(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { theme, appearance, saveAppearance } = useAppearance();
   const saving = useAction(saveAppearance, { showsErrorToast: true });
 

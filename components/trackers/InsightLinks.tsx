@@ -1,12 +1,13 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING, type IconName } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import type { Profile } from '@/domain/profiles';
 import { countAnswers, listCheckInQuestions } from '@/domain/trackers/checkIn';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useLocalNow } from '@/hooks/useNow';
 import type { TrackerOverview } from '@/services/trackers';
 
@@ -37,7 +38,7 @@ function InsightLink({
   href,
 }: LinkProps): ReactNode {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const color = isProminent ? 'onAccent' : 'accent';
   const backgroundColor = isProminent ? colors.accent : colors.accentTint;
   return (

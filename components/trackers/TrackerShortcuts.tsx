@@ -9,6 +9,7 @@ import type { Profile } from '@/domain/profiles';
 import type { LocalDate } from '@/domain/time';
 import { getTrackerAppearance, isClinicMeasurement } from '@/domain/trackers/catalogue';
 import { useDateLabels } from '@/hooks/useDateLabels';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useLocalNow } from '@/hooks/useNow';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 import { useTrackerOverviews } from '@/hooks/useTrackers';
@@ -94,7 +95,8 @@ export function TrackerShortcuts({ profile, isHiddenWhenEmpty }: Props): ReactNo
   const { t } = useTranslation();
   const query = useTrackerOverviews(profile.id);
   const today = useLocalNow(profile.timeZone).date;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
   const enabled = query.data?.filter(({ tracker }) => tracker.enabled) ?? [];
   if (isHiddenWhenEmpty && enabled.length === 0) return null;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { TYPOGRAPHY, type ColorName } from '@/constants/theme';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
 interface Props extends TextProps {
@@ -15,7 +15,7 @@ export function Text({ variant = 'body', color, isCentered, style, ...props }: P
   const defaultColor = variant === 'caption' || variant === 'small' ? 'secondaryText' : 'text';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color ?? defaultColor], flexShrink: 1 },

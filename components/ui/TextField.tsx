@@ -2,7 +2,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput } from 'react-native';
 
-import { FONTS, RADIUS, SPACING } from '@/constants/theme';
+import { FONTS, MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useMessages } from '@/hooks/useMessages';
 import { createStyleHook } from '@/hooks/useStyles';
@@ -19,7 +19,7 @@ export function Input({ label, isInvalid, style, onBlur, ...props }: InputProps)
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
       keyboardAppearance={scheme}

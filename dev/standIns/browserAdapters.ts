@@ -2,6 +2,7 @@ import { createExpoAdapters, type Adapters } from '@/adapters';
 import type { Network } from '@/adapters/network';
 import type { Printer } from '@/adapters/printer';
 import type { SecureStorage } from '@/adapters/secureStorage';
+import type { TextSize } from '@/adapters/textSize';
 
 import { browserDialer } from './browserDialer';
 import { browserFiles } from './browserFiles';
@@ -34,6 +35,15 @@ const printer: Printer = {
   },
 };
 
+/** react-native-web always reports a font scale of 1, so the root font size stands in. */
+const textSize: TextSize = {
+  getFontScale: () => parseFloat(document.documentElement.style.fontSize || '16') / 16,
+  subscribe(listener) {
+    window.addEventListener('resize', listener);
+    return () => window.removeEventListener('resize', listener);
+  },
+};
+
 /** The Expo adapters, with a stand-in for each that a browser cannot run. */
 export function createBrowserAdapters(): Adapters {
   return {
@@ -47,6 +57,7 @@ export function createBrowserAdapters(): Adapters {
     pdf: browserPdf,
     photos: browserPhotos,
     printer,
+    textSize,
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
     screenCapture: { blockCapture: () => () => undefined },
   };

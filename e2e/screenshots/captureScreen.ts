@@ -1,29 +1,47 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+
+import { listAxeViolations, listSmallTargets } from '../support/accessibility';
+import { setFontScale } from '../support/textScale';
 
 const LOAD_TIMEOUT_MS = 5000;
 const SETTLE_DELAY_MS = 400;
+const PORTRAIT = { width: 390, height: 844 };
+const NARROW = { width: 320, height: 568 };
+const LANDSCAPE = { width: 844, height: 390 };
+
+async function writeScreenshot(page: Page, fileName: string): Promise<void> {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({
+    path: `screenshots/${fileName}.png`,
+    style: '[data-testid="demo-login"] { display: none }',
+  });
+}
 
 /** Writes screenshots/NAME-light.png and NAME-dark.png, and reports axe-core's violations. */
+export async function capturePage(page: Page, name: string): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await writeScreenshot(page, `${name}-${colorScheme}`);
+    expect.soft(await listAxeViolations(page), `axe-core on ${name}-${colorScheme}`).toEqual([]);
+  }
+}
+
+/** As capturePage, plus NAME-narrow, -landscape and -large-text, and reports small targets. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   // A screen that is captured in its loading state keeps its spinner, so a timeout is no failure.
   const spinner = page.getByRole('progressbar', { name: 'Loading' }).first();
   await spinner.waitFor({ state: 'hidden', timeout: LOAD_TIMEOUT_MS }).catch(() => undefined);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({
-      path: `screenshots/${name}-${colorScheme}.png`,
-      style: '[data-testid="demo-login"] { display: none }',
-    });
-  }
-  const { violations } = await new AxeBuilder({ page })
-    // react-native-web removes the dialog role of a sheet that another sheet covers.
-    .exclude('[aria-modal]:not([role])')
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-    .analyze();
-  const findings = violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
-  expect.soft(findings, `axe-core on ${name}`).toEqual([]);
+  await capturePage(page, name);
+
+  await page.setViewportSize(NARROW);
+  await writeScreenshot(page, `${name}-narrow`);
+  expect.soft(await listSmallTargets(page), `Small targets on ${name}-narrow`).toEqual([]);
+  await page.setViewportSize(LANDSCAPE);
+  await writeScreenshot(page, `${name}-landscape`);
+  await page.setViewportSize(PORTRAIT);
+  await setFontScale(page, 2);
+  await writeScreenshot(page, `${name}-large-text`);
+  await setFontScale(page, 1);
 }
 
 /** Scrolls whatever is under the middle of the screen. */

@@ -6,6 +6,6 @@ export default defineConfig({
   ...config,
   testDir: '.',
   testMatch: '*.screens.ts',
-  timeout: 300_000,
+  timeout: 900_000,
   outputDir: '../../test-results',
 });

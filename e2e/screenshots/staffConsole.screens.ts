@@ -14,7 +14,7 @@ import {
   reportPost,
   test,
 } from '../support/staffConsole';
-import { captureScreen, scrollDown } from './captureScreen';
+import { capturePage, scrollDown } from './captureScreen';
 
 // Playwright and axe-core inject styles and scripts, which the console's policy forbids.
 const CONTEXT_OPTIONS = { bypassCSP: true };
@@ -52,32 +52,32 @@ test('editor', async ({ openConsole, family }) => {
   } as const;
   await family.phone.account.api.sendRequest((client) => client.POST('/feedback', { body }));
   const page = await openConsole('editor', CONTEXT_OPTIONS);
-  await captureScreen(page, 'console-01-articles');
+  await capturePage(page, 'console-01-articles');
   await followLink(page, /^Sample: Getting ready/);
-  await captureScreen(page, 'console-02-editor');
+  await capturePage(page, 'console-02-editor');
   await page.goto('/admin/articles/new');
   await pressButton(page, 'Publish');
-  await captureScreen(page, 'console-03-editor-errors');
+  await capturePage(page, 'console-03-editor-errors');
   await followLink(page, 'Feedback');
-  await captureScreen(page, 'console-04-feedback');
+  await capturePage(page, 'console-04-feedback');
   await followLink(page, 'Surveys');
   await page.getByText('Close…').first().click();
-  await captureScreen(page, 'console-05-surveys');
+  await capturePage(page, 'console-05-surveys');
   await followLink(page, 'New invitation');
-  await captureScreen(page, 'console-06-invitation');
+  await capturePage(page, 'console-06-invitation');
   await page.setViewportSize({ width: 390, height: 844 });
   await followLink(page, 'Articles');
-  await captureScreen(page, 'console-phone-01-articles');
+  await capturePage(page, 'console-phone-01-articles');
   await page.goto('/admin/reports');
-  await captureScreen(page, 'console-phone-02-wrong-role');
+  await capturePage(page, 'console-phone-02-wrong-role');
   await followLink(page, 'Open the console');
   await pressButton(page, 'Sign out');
-  await captureScreen(page, 'console-phone-03-sign-in');
+  await capturePage(page, 'console-phone-03-sign-in');
   await fillField(page, 'Email address', `${generateId().slice(0, 8)}@example.org`);
   await pressButton(page, 'Send code');
   await fillField(page, 'Code', '123');
   await pressButton(page, 'Sign in');
-  await captureScreen(page, 'console-phone-04-code');
+  await capturePage(page, 'console-phone-04-code');
 });
 
 test('moderator', async ({ openConsole, createFamily }) => {
@@ -87,16 +87,16 @@ test('moderator', async ({ openConsole, createFamily }) => {
   const postId = await publishPost(author, text, [await uploadImage(author)]);
   await reportPost(reporter, postId, { reason: 'spam', note: 'Posted this twice today.' });
   const page = await openConsole('moderator', CONTEXT_OPTIONS);
-  await captureScreen(page, 'console-07-reports');
+  await capturePage(page, 'console-07-reports');
   await getCard(page, text).getByText('Suspend account…').click();
   await scrollDown(page, 400);
-  await captureScreen(page, 'console-08-suspend');
+  await capturePage(page, 'console-08-suspend');
   await getCard(page, text).getByRole('button', { name: 'Suspend from the community' }).click();
   await getCard(page, text).getByRole('button', { name: 'Hide' }).click();
   await followLink(page, 'Hidden posts');
-  await captureScreen(page, 'console-09-hidden');
+  await capturePage(page, 'console-09-hidden');
   await followLink(page, 'Suspensions');
-  await captureScreen(page, 'console-10-suspensions');
+  await capturePage(page, 'console-10-suspensions');
   await followLink(page, 'Action log');
-  await captureScreen(page, 'console-11-log');
+  await capturePage(page, 'console-11-log');
 });

@@ -9,7 +9,7 @@ test('trackers', async ({ openPhone }) => {
   await captureScreen(page, 'trackers-01-home');
   await openTab(page, 'More');
   await captureScreen(page, 'trackers-02-more');
-  await pressButton(page, 'Close');
+  await page.keyboard.press('Escape');
   await openTab(page, 'Trackers');
   await captureScreen(page, 'trackers-03-list');
   await pressButton(page, 'Add tracker');

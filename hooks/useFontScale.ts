@@ -1,0 +1,10 @@
+import { useSyncExternalStore } from 'react';
+
+import { MAX_FONT_SCALE } from '@/constants/theme';
+import { useAdapters } from '@/context/AdaptersContext';
+
+/** Returns the factor by which body text is enlarged, for layouts that must reflow with it. */
+export function useFontScale(): number {
+  const { textSize } = useAdapters();
+  return Math.min(useSyncExternalStore(textSize.subscribe, textSize.getFontScale), MAX_FONT_SCALE);
+}
