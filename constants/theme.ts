@@ -111,6 +111,8 @@ export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const RADIUS = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 export const CARD_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.12)';
 export const MAX_FONT_SCALE = 2;
+/** For text in a bar that does not scroll, which must leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.5;
 export const MIN_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
 export const TAB_BAR_HEIGHT = 56;

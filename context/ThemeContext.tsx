@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
 
 import { buildTheme, type Theme } from '@/constants/theme';
 import {
@@ -14,6 +14,7 @@ import { createRequiredContext } from './createRequiredContext';
 interface ThemeValue {
   theme: Theme;
   appearance: Appearance;
+  isMotionReduced: boolean;
   saveAppearance(appearance: Appearance): Promise<void>;
 }
 
@@ -24,12 +25,26 @@ export function useTheme(): Theme {
   return useAppearance().theme;
 }
 
+export function useReducedMotion(): boolean {
+  return useAppearance().isMotionReduced;
+}
+
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [appearance, setAppearance] = useState<Appearance | null>(null);
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
 
   useEffect(() => {
     readAppearance().then(setAppearance, () => setAppearance(DEFAULT_APPEARANCE));
+  }, []);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
   }, []);
 
   const value = useMemo<ThemeValue | null>(() => {
@@ -38,12 +53,13 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     return {
       theme: buildTheme(scheme, appearance.accent),
       appearance,
+      isMotionReduced,
       saveAppearance(next) {
         setAppearance(next);
         return writeAppearance(next);
       },
     };
-  }, [appearance, systemScheme]);
+  }, [appearance, systemScheme, isMotionReduced]);
 
   return value && <ThemeContext value={value}>{children}</ThemeContext>;
 }

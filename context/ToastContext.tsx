@@ -1,11 +1,4 @@
-import {
-  createContext,
-  use,
-  useMemo,
-  useReducer,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useMemo, useReducer, type PropsWithChildren, type ReactNode } from 'react';
 
 import { createRequiredContext } from './createRequiredContext';
 
@@ -16,38 +9,61 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-type ToastAction = { type: 'show'; toast: Toast } | { type: 'dismiss'; toast: Toast };
+/** The height that a screen's own controls take at the bottom of the window. */
+interface Clearance {
+  height: number;
+}
+
+interface ToastState {
+  toast: Toast | null;
+  clearances: Clearance[];
+}
+
+type ToastAction =
+  | { type: 'show' | 'dismiss'; toast: Toast }
+  | { type: 'addClearance' | 'removeClearance'; clearance: Clearance };
 
 interface ToastControls {
   showToast(toast: Toast): void;
   dismissToast(toast: Toast): void;
+  /** Returns a function that removes the clearance. */
+  addClearance(height: number): () => void;
 }
 
-const CurrentToastContext = createContext<Toast | null>(null);
+const [ToastStateContext, useToastState] = createRequiredContext<ToastState>('ToastStateContext');
 const [ToastContext, useToast] = createRequiredContext<ToastControls>('ToastContext');
-export { useToast };
+export { useToast, useToastState };
 
-export function useCurrentToast(): Toast | null {
-  return use(CurrentToastContext);
-}
-
-function reduceToast(current: Toast | null, action: ToastAction): Toast | null {
-  if (action.type === 'show') return action.toast;
-  return current === action.toast ? null : current;
+function reduceToast(state: ToastState, action: ToastAction): ToastState {
+  switch (action.type) {
+    case 'show':
+      return { ...state, toast: action.toast };
+    case 'dismiss':
+      return state.toast === action.toast ? { ...state, toast: null } : state;
+    case 'addClearance':
+      return { ...state, clearances: [...state.clearances, action.clearance] };
+    case 'removeClearance':
+      return { ...state, clearances: state.clearances.filter((item) => item !== action.clearance) };
+  }
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
-  const [current, dispatch] = useReducer(reduceToast, null);
+  const [state, dispatch] = useReducer(reduceToast, { toast: null, clearances: [] });
   const controls = useMemo<ToastControls>(
     () => ({
       showToast: (toast) => dispatch({ type: 'show', toast }),
       dismissToast: (toast) => dispatch({ type: 'dismiss', toast }),
+      addClearance(height) {
+        const clearance = { height };
+        dispatch({ type: 'addClearance', clearance });
+        return () => dispatch({ type: 'removeClearance', clearance });
+      },
     }),
     [],
   );
   return (
     <ToastContext value={controls}>
-      <CurrentToastContext value={current}>{children}</CurrentToastContext>
+      <ToastStateContext value={state}>{children}</ToastStateContext>
     </ToastContext>
   );
 }

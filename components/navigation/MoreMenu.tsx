@@ -2,20 +2,21 @@ import { router, type Href } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_SHADOW, RADIUS, SPACING, TAB_BAR_HEIGHT, type IconName } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useFontScale } from '@/hooks/useFontScale';
 import { createStyleHook } from '@/hooks/useStyles';
 
 import { Divider } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { Overlay } from '../ui/Overlay';
 
-const FADE_DURATION_MS = 150;
+const MENU_WIDTH = 248;
 
 const MENU_ITEMS: { labelKey: ParseKeys; icon: IconName; href: Href }[] = [
   { labelKey: 'menu.switchProfile', icon: 'people-outline', href: '/profiles' },
@@ -33,19 +34,13 @@ export function MoreMenu({ onClose }: { onClose(): void }): ReactNode {
   const { colors } = useTheme();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
+  const width = MENU_WIDTH * useFontScale();
   const verticalPadding = {
     paddingTop: insets.top + SPACING.md,
     paddingBottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.md,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('tabs.more')}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={t('tabs.more')} onClose={onClose}>
       <Pressable
         role="button"
         aria-label={t('common.close')}
@@ -53,7 +48,7 @@ export function MoreMenu({ onClose }: { onClose(): void }): ReactNode {
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <View pointerEvents="box-none" style={[contentStyle, styles.anchor, verticalPadding]}>
-        <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.menu}>
+        <View style={[styles.menu, { width }]}>
           <ScrollView>
             {MENU_ITEMS.map(({ labelKey, icon, href }, index) => (
               <View key={labelKey}>
@@ -70,9 +65,9 @@ export function MoreMenu({ onClose }: { onClose(): void }): ReactNode {
               </View>
             ))}
           </ScrollView>
-        </Animated.View>
+        </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -80,7 +75,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.12)' },
   anchor: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
   menu: {
-    width: 248,
+    maxWidth: '100%',
     flexShrink: 1,
     borderRadius: RADIUS.lg,
     borderWidth: 1,

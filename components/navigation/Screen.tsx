@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { createStyleHook } from '@/hooks/useStyles';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 import { Column } from '../ui/Layout';
 
@@ -14,6 +15,23 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** `list` leaves scrolling and padding to the child, which applies useContentStyle. */
   layout?: 'scroll' | 'centered' | 'list';
+}
+
+function Footer({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const contentStyle = useContentStyle();
+  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
+  return (
+    <Column
+      gap="sm"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[contentStyle, styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+    >
+      {children}
+    </Column>
+  );
 }
 
 export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
@@ -42,18 +60,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
           {children}
         </ScrollView>
       )}
-      {footer && (
-        <Column
-          gap="sm"
-          style={[
-            contentStyle,
-            styles.footer,
-            { paddingBottom: Math.max(insets.bottom, SPACING.md) },
-          ]}
-        >
-          {footer}
-        </Column>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }

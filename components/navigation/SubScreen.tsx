@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import type { Query } from '@/hooks/useRecordQuery';
 
@@ -42,11 +42,16 @@ export function SubScreen(props: PropsWithChildren<Props>): ReactNode {
         />
       )}
       <Column gap="none" isFlexible>
-        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle && (
-          <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {subtitle}
           </Text>
         )}

@@ -9,6 +9,7 @@ import { useActiveProfile } from '@/context/ProfilesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { createStyleHook } from '@/hooks/useStyles';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -17,7 +18,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { FrostedFill } from './FrostedFill';
 
-const MAIN_ACTION_HEIGHT = 68;
+const MAIN_ACTION_HEIGHT = 64;
 
 interface HeaderProps {
   title: string;
@@ -69,6 +70,7 @@ export function TabFrame({ mainAction, children }: PropsWithChildren<FrameProps>
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
   const actionBottom = insets.bottom + TAB_BAR_HEIGHT + SPACING.sm + 12;
+  useToastClearance(actionBottom + (mainAction ? MAIN_ACTION_HEIGHT : 0));
   return (
     <View style={styles.screen}>
       {children}

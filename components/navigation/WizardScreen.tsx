@@ -1,9 +1,9 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createStyleHook } from '@/hooks/useStyles';
 
 import { Button } from '../ui/Button';
@@ -29,17 +29,7 @@ export function WizardScreen(props: PropsWithChildren<Props>): ReactNode {
   const { stepIndex, stepCount, onBack, onNext } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        const hasPreviousStep = stepIndex > 0 && onBack !== undefined;
-        if (hasPreviousStep) onBack();
-        return hasPreviousStep;
-      });
-      return () => subscription.remove();
-    }, [stepIndex, onBack]),
-  );
+  useHardwareBack(stepIndex > 0 ? onBack : null);
 
   const dots = (
     <Row

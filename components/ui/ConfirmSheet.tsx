@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
 import type { DiscardGuard } from '@/hooks/useDiscardGuard';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { Button, type ButtonVariant } from './Button';
 import { ErrorText } from './Field';
+import { Column } from './Layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -24,21 +26,27 @@ interface Props {
 export function ConfirmSheet(props: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
   const confirmation = useAction(async () => props.onConfirm());
+  const isSideBySide = useIsShortWindow();
+  const buttonStyle = isSideBySide && { flex: 1 };
   const footer = (
     <>
       <ErrorText message={confirmation.errorMessage} />
-      <Button
-        label={props.confirmLabel}
-        variant={props.confirmVariant ?? 'danger'}
-        disabled={props.isConfirmDisabled}
-        isLoading={confirmation.isRunning}
-        onPress={confirmation.run}
-      />
-      <Button
-        label={props.cancelLabel ?? t('common.cancel')}
-        variant="neutral"
-        onPress={props.onClose}
-      />
+      <Column gap="sm" style={isSideBySide && { flexDirection: 'row-reverse' }}>
+        <Button
+          label={props.confirmLabel}
+          variant={props.confirmVariant ?? 'danger'}
+          disabled={props.isConfirmDisabled}
+          isLoading={confirmation.isRunning}
+          onPress={confirmation.run}
+          style={buttonStyle}
+        />
+        <Button
+          label={props.cancelLabel ?? t('common.cancel')}
+          variant="neutral"
+          onPress={props.onClose}
+          style={buttonStyle}
+        />
+      </Column>
     </>
   );
   return (

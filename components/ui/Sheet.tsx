@@ -1,13 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createStyleHook } from '@/hooks/useStyles';
 
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -28,33 +30,38 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxHeight = useIsShortWindow() ? '97%' : '85%';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Column
           gap="none"
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+          style={[styles.sheet, { maxHeight, paddingBottom: insets.bottom }]}
         >
           <Row style={styles.header}>
             <Column gap="none" isFlexible>
-              <Text role="heading" variant="title">
+              <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {title}
               </Text>
-              {subtitle && <Text variant="small">{subtitle}</Text>}
+              {subtitle && (
+                <Text variant="small" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                  {subtitle}
+                </Text>
+              )}
             </Column>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            // A hardware keyboard must be able to scroll a sheet that holds only text.
+            focusable
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && (
@@ -64,7 +71,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
           )}
         </Column>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -73,7 +80,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   sheet: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    maxHeight: '85%',
     alignSelf: 'center',
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,

@@ -3,9 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CARD_SHADOW, MAX_CONTENT_WIDTH, RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/constants/theme';
+import {
+  CARD_SHADOW,
+  MAX_BAR_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  RADIUS,
+  SPACING,
+} from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { useCurrentToast, useToast } from '@/context/ToastContext';
+import { useToast, useToastState } from '@/context/ToastContext';
 import { createStyleHook } from '@/hooks/useStyles';
 
 import { Button, IconButton } from './Button';
@@ -20,7 +26,7 @@ export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const toast = useCurrentToast();
+  const { toast, clearances } = useToastState();
   const { dismissToast } = useToast();
   const isPersistent = Boolean(toast?.action ?? toast?.isError);
 
@@ -34,17 +40,22 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const { message, action, isError } = toast;
+  const clearance = Math.max(insets.bottom, ...clearances.map(({ height }) => height));
   return (
     <View
       pointerEvents={isPersistent ? 'box-none' : 'none'}
-      style={[styles.host, { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.xl }]}
+      style={[styles.host, { bottom: clearance + SPACING.sm }]}
     >
       <Row role="status" style={[styles.toast, isPersistent && styles.persistent]}>
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}
           color={isError ? colors.danger : colors.accent}
         />
-        <Text variant="bodyStrong" style={styles.message}>
+        <Text
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && (
