@@ -2,6 +2,7 @@ import { drawLandscape, LANDSCAPES } from '@/dev/demo/pictures';
 import { HeadlessMember } from '@/dev/headlessMember';
 import { generateLogin } from '@/dev/headlessPhone';
 import { profileKind, type ProfileData, type ProfileDetails } from '@/domain/profiles';
+import { MAX_QUEUED_POST_COUNT } from '@/services/community/postQueue';
 import { buildDeletion, buildUpdate } from '@/storage/recordStore';
 
 import { openPhone, runSql, waitUntil, type TestPhone } from '../support/liveServer';
@@ -206,6 +207,14 @@ describe('the post queue', () => {
     await member.publishPost('Accepted');
 
     expect(listQueue(member)).toMatchObject([{ text: 'Refused', failureCode: 'invalid_image' }]);
+  });
+
+  test('refuses a post when it is full', async () => {
+    const member = await createMember();
+    member.phone.setOnline(false);
+    for (let index = 0; index < MAX_QUEUED_POST_COUNT; index++) await member.enqueuePost('Hello');
+
+    await expect(member.enqueuePost('One more')).rejects.toMatchObject({ code: 'post_queue_full' });
   });
 
   test('drops the posts of a deleted profile', async () => {

@@ -8,11 +8,11 @@ import {
   storeSentMessages,
   type MessageRow,
 } from '@/storage/chat/messageTable';
-import { calculateBackoffMs, coalesceRuns } from '@/utils/async';
+import { calculateBackoffMs } from '@/utils/async';
 
+import { MAX_SEND_ATTEMPT_COUNT, startQueueRunner, type QueueRunner } from '../queueRunner';
 import type { AccountCore } from '../session/accountCore';
 
-const MAX_ATTEMPT_COUNT = 3;
 export const CONNECT_TIMEOUT_MS = 5000;
 const ACK_TIMEOUT_MS = 10_000;
 const MAX_RETRY_AFTER_MS = 60_000;
@@ -20,12 +20,6 @@ const MAX_RETRY_AFTER_MS = 60_000;
 const TRANSIENT_ERROR_CODES = ['unreachable', 'database_unavailable', 'rate_limited'];
 
 type SendAck = { message: Schemas['ChatMessage'] } | { error: Schemas['ErrorResponse'] };
-
-export interface SendQueue {
-  /** Sends the queued messages, oldest first and one at a time. It never rejects. */
-  flush(): Promise<void>;
-  stop(): void;
-}
 
 /** Resolves when `socket` connects, or after CONNECT_TIMEOUT_MS. */
 function waitForConnection(socket: Socket): Promise<void> {
@@ -40,16 +34,11 @@ function waitForConnection(socket: Socket): Promise<void> {
   });
 }
 
-export function startSendQueue(core: AccountCore, onChange: () => void): SendQueue {
-  const { api, connection, database, isOnline, sync } = core;
+/** Sends the queued messages, oldest first, and calls `onChange` after each attempt. */
+export function startSendQueue(core: AccountCore, onChange: () => void): QueueRunner {
+  const { connection, database, sync } = core;
   const { socket } = connection;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let isStopped = false;
-
-  /** A message waits, without using up an attempt, while this is false. */
-  function canSend(): boolean {
-    return !isStopped && isOnline.getValue() && api.getAccessToken() !== null;
-  }
+  const runner = startQueueRunner(core, sendNextMessage);
 
   async function emitMessage(row: MessageRow): Promise<Schemas['ChatMessage']> {
     if (!socket.connected) {
@@ -69,11 +58,10 @@ export function startSendQueue(core: AccountCore, onChange: () => void): SendQue
   async function handleFailure(row: MessageRow, { code, details }: AppError): Promise<void> {
     const attemptCount = row.attemptCount + 1;
     const isTransient = TRANSIENT_ERROR_CODES.includes(code);
-    if (isTransient && attemptCount < MAX_ATTEMPT_COUNT) {
+    if (isTransient && attemptCount < MAX_SEND_ATTEMPT_COUNT) {
       await recordFailedAttempt(database, row, null);
       const retryAfterMs = Math.min((details.retryAfterSeconds ?? 0) * 1000, MAX_RETRY_AFTER_MS);
-      const delayMs = Math.max(calculateBackoffMs(attemptCount), retryAfterMs);
-      if (!isStopped) retryTimer = setTimeout(flushNow, delayMs);
+      runner.scheduleRetry(Math.max(calculateBackoffMs(attemptCount), retryAfterMs));
       return;
     }
     await recordFailedAttempt(database, row, code);
@@ -81,38 +69,18 @@ export function startSendQueue(core: AccountCore, onChange: () => void): SendQue
     if (!isTransient) void sync.synchronize();
   }
 
-  async function sendQueuedMessages(): Promise<void> {
-    while (canSend() && retryTimer === undefined) {
-      const row = await findNextQueuedMessage(database);
-      if (!row) return;
-      try {
-        await storeSentMessages(database, [await emitMessage(row)]);
-      } catch (error) {
-        if (!(error instanceof AppError) || !canSend()) throw error;
-        await handleFailure(row, error);
-      }
-      onChange();
+  async function sendNextMessage(): Promise<boolean> {
+    const row = await findNextQueuedMessage(database);
+    if (!row) return false;
+    try {
+      await storeSentMessages(database, [await emitMessage(row)]);
+    } catch (error) {
+      if (!(error instanceof AppError) || !runner.canSend()) throw error;
+      await handleFailure(row, error);
     }
+    onChange();
+    return true;
   }
 
-  // After an error the message is still queued, and the next connection sends it.
-  const flush = coalesceRuns(() => sendQueuedMessages().catch(() => undefined));
-
-  function flushNow(): void {
-    clearTimeout(retryTimer);
-    retryTimer = undefined;
-    void flush();
-  }
-
-  socket.on('connect', flushNow);
-  const unsubscribe = isOnline.subscribe(flushNow);
-
-  return {
-    flush,
-    stop() {
-      isStopped = true;
-      clearTimeout(retryTimer);
-      unsubscribe();
-    },
-  };
+  return runner;
 }

@@ -5,7 +5,7 @@ import { generateId } from '@/crypto/random';
 import type { PostContent } from '@/domain/community/posts';
 import { profileKind } from '@/domain/profiles';
 import { createPostQueueStore, type QueuedPost } from '@/storage/postQueue';
-import { calculateBackoffMs, coalesceRuns } from '@/utils/async';
+import { calculateBackoffMs } from '@/utils/async';
 import {
   createEmitter,
   createObservable,
@@ -13,12 +13,12 @@ import {
   type Unsubscribe,
 } from '@/utils/observable';
 
+import { MAX_SEND_ATTEMPT_COUNT, startQueueRunner } from '../queueRunner';
 import type { AccountCore } from '../session/accountCore';
 import type { MembershipService } from './membership';
 import { sendQueuedPost, type Post } from './posts';
 
-const MAX_ATTEMPT_COUNT = 3;
-const MAX_QUEUED_POST_COUNT = 100;
+export const MAX_QUEUED_POST_COUNT = 100;
 /** Any other code is a refusal: the server stored nothing, and would refuse a repeat too. */
 const TRANSIENT_ERROR_CODES = ['unreachable', 'server_error', 'database_unavailable'];
 
@@ -71,7 +71,7 @@ function buildQueuedPost(draft: PostDraft): QueuedPost {
 function recordFailure(post: QueuedPost, error: unknown): QueuedPost {
   const code = error instanceof AppError ? error.code : 'unexpected';
   const attemptCount = post.attemptCount + 1;
-  const willRetry = TRANSIENT_ERROR_CODES.includes(code) && attemptCount < MAX_ATTEMPT_COUNT;
+  const willRetry = TRANSIENT_ERROR_CODES.includes(code) && attemptCount < MAX_SEND_ATTEMPT_COUNT;
   return { ...post, attemptCount, failureCode: willRetry ? null : code };
 }
 
@@ -79,12 +79,12 @@ export async function startPostQueue(
   core: AccountCore,
   membership: MembershipService,
 ): Promise<PostQueue> {
-  const { adapters, api, connection, isOnline, records } = core;
+  const { adapters, isOnline, records } = core;
   const store = createPostQueueStore(adapters.keyValueStorage, core.id);
   const posts = createObservable(await store.readPosts());
   const sentPosts = createEmitter<Post>();
   const mutex = new Mutex();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const runner = startQueueRunner(core, sendNextPost);
   let disconnectionCount = 0;
   let isStopped = false;
 
@@ -111,42 +111,25 @@ export async function startPostQueue(
     return updatePosts((current) => current.filter((post) => post.id !== id));
   }
 
-  /** A post waits, without using up an attempt, while this is false. */
-  function canSend(): boolean {
-    return !isStopped && isOnline.getValue() && api.getAccessToken() !== null;
-  }
-
   async function attemptSend(post: QueuedPost): Promise<void> {
     const initialDisconnectionCount = disconnectionCount;
     try {
       sentPosts.emit(await sendQueuedPost(core, post));
     } catch (error) {
-      if (!canSend() || disconnectionCount !== initialDisconnectionCount) return;
+      if (!runner.canSend() || disconnectionCount !== initialDisconnectionCount) return;
       const failed = recordFailure(post, error);
       await updatePost(post.id, () => failed);
-      if (failed.failureCode === null && !isStopped) {
-        retryTimer = setTimeout(flushNow, calculateBackoffMs(failed.attemptCount));
-      }
+      if (failed.failureCode === null)
+        runner.scheduleRetry(calculateBackoffMs(failed.attemptCount));
       return;
     }
     await discardPost(post.id);
   }
 
-  async function sendWaitingPosts(): Promise<void> {
-    while (canSend() && retryTimer === undefined) {
-      const post = posts.getValue().find(({ failureCode }) => failureCode === null);
-      if (!post) return;
-      await attemptSend(post);
-    }
-  }
-
-  // After a storage error the post is still queued, and the next connection sends it.
-  const flush = coalesceRuns(() => sendWaitingPosts().catch(() => undefined));
-
-  function flushNow(): void {
-    clearTimeout(retryTimer);
-    retryTimer = undefined;
-    void flush();
+  async function sendNextPost(): Promise<boolean> {
+    const post = posts.getValue().find(({ failureCode }) => failureCode === null);
+    if (post) await attemptSend(post);
+    return post !== undefined;
   }
 
   /** A profile deleted offline is still a member, but its posts must not go out first. */
@@ -162,15 +145,13 @@ export async function startPostQueue(
   // If this fails, the server refuses those posts or erases them with the profile.
   const handleProfileChange = (): void => void discardOrphanedPosts().catch(() => undefined);
 
-  connection.socket.on('connect', flushNow);
   const subscriptions = [
     membership.state.subscribe(handleProfileChange),
     records.subscribe(({ kindNames }) => {
       if (kindNames.has(profileKind.name)) handleProfileChange();
     }),
     isOnline.subscribe((isConnected) => {
-      if (isConnected) flushNow();
-      else disconnectionCount += 1;
+      if (!isConnected) disconnectionCount += 1;
     }),
   ];
 
@@ -188,21 +169,21 @@ export async function startPostQueue(
         if (others.length >= MAX_QUEUED_POST_COUNT) throw new AppError('post_queue_full');
         return [...others, queued];
       });
-      void flush();
+      void runner.flush();
       return queued.id;
     },
     async retryPost(id) {
       await updatePost(id, (post) => ({ ...post, attemptCount: 0, failureCode: null }));
-      flushNow();
+      runner.flushNow();
     },
     discardPost,
     removeUnusedPhotos: () =>
       mutex.runExclusive(() => removePhotosExcept(listPhotoNames(posts.getValue()))),
     subscribeToSent: sentPosts.subscribe,
-    flush,
+    flush: runner.flush,
     stop() {
       isStopped = true;
-      clearTimeout(retryTimer);
+      runner.stop();
       subscriptions.forEach((unsubscribe) => unsubscribe());
     },
     eraseDeviceData: () =>
