@@ -1,9 +1,8 @@
-import { execFileSync } from 'node:child_process';
-
 import type { Page, WebSocketRoute } from '@playwright/test';
 
 import { generateKeyPair } from '@/crypto/keys';
 import { runDatabaseCommand } from '@/dev/scripts/apiServer';
+import { runPsql } from '@/dev/scripts/psql';
 
 import { fillField, getButton, getText, pressButton } from './support/actions';
 import {
@@ -32,9 +31,8 @@ const test = base.extend<{ chat: Chat; page: Page }>({
   },
 });
 
-function runSql(sql: string): string {
-  const databaseUrl = runDatabaseCommand('address', `alongside_e2e_${APP_PORT}`);
-  return execFileSync('psql', [databaseUrl, '-XAtqc', sql], { encoding: 'utf8' }).trim();
+function getDatabaseUrl(): string {
+  return runDatabaseCommand('address', `alongside_e2e_${APP_PORT}`);
 }
 
 /** Returns a function that cuts or restores the network and the sockets opened from now on. */
@@ -73,7 +71,7 @@ test('acceptance 9: a stored message shows only ciphertext and a nonce', async (
 
   const { memberId } = chat.ownConversation;
   const row = JSON.parse(
-    runSql(`SELECT to_json(m) FROM messages m WHERE sender_id = '${memberId}'`),
+    runPsql(getDatabaseUrl(), `SELECT to_json(m) FROM messages m WHERE sender_id = '${memberId}'`),
   );
   expect(row).toEqual({
     id: expect.any(String),
@@ -140,7 +138,8 @@ test('Home, the tab bar and the list count unread messages until they are read',
 test('the alert for a new message opens its thread', async ({ page, chat }) => {
   const query = `SELECT count(*) FROM push_installations JOIN device_sessions
     ON id = device_session_id WHERE account_id = '${chat.own.phone.account.id}'`;
-  await expect.poll(() => Number(runSql(query))).toBeGreaterThan(1);
+  const databaseUrl = getDatabaseUrl();
+  await expect.poll(() => Number(runPsql(databaseUrl, query))).toBeGreaterThan(1);
 
   await sendTexts(chat.other, chat.otherConversation, 'Are you there');
   await pressButton(page, /^New message from Priya/);
@@ -237,7 +236,8 @@ test('a report discloses only the ticked messages', async ({ page, chat }) => {
 });
 
 test('a changed key shows a notice in place of the composer', async ({ page, chat }) => {
-  runSql(
+  runPsql(
+    getDatabaseUrl(),
     `UPDATE public_profiles SET public_key = '${generateKeyPair().publicKey}'
      WHERE id = '${chat.otherConversation.memberId}'`,
   );

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { generateLogin, HeadlessPhone, type Login } from '@/dev/headlessPhone';
+import { runPsql } from '@/dev/scripts/psql';
 import { sleepMs } from '@/utils/async';
 
 import { FaultProxy } from './faultProxy';
@@ -63,9 +64,7 @@ export async function synchronizeAll(...phones: TestPhone[]) {
 }
 
 export function runSql(sql: string, databaseUrl = sharedServer.databaseUrl) {
-  return execFileSync('psql', [databaseUrl, '-XAtq', '-v', 'ON_ERROR_STOP=1', '-c', sql], {
-    encoding: 'utf8',
-  }).trim();
+  return runPsql(databaseUrl, sql);
 }
 
 export function dumpDatabase(databaseUrl = sharedServer.databaseUrl) {
