@@ -60,6 +60,32 @@ test('with location denied, a typed postcode finds members', async ({
   await expect(getButton(page, `Message ${name}, Parent`)).toBeVisible();
 });
 
+test('with location denied, a country without postcode areas finds members', async ({
+  family,
+  createFamily,
+  openPhone,
+}) => {
+  const name = generateName();
+  await joinWithRegion(await createFamily({ parent: name }), {
+    postcodeRegion: 'post:PE:ALL',
+    nearbyOptIn: true,
+  });
+  await joinAsParent(family);
+  const page = await openPhone(family, { profileName: 'Maya', permissions: [] });
+  await openCommunity(page, 'Nearby');
+  await pressButton(page, 'Turn on in your profile');
+  await page.getByRole('switch', { name: 'Show in Nearby' }).click();
+  await pressButton(page, 'Use my rough location');
+  await expect(getText(page, /^Alongside may not use your location/)).toBeVisible();
+
+  await pressButton(page, /^Country/);
+  await fillField(page, 'Search countries', 'peru');
+  await page.getByRole('radio', { name: 'Peru' }).click();
+  await pressButton(page, 'Save');
+
+  await expect(getButton(page, `Message ${name}, Parent`)).toBeVisible();
+});
+
 test('the rough location finds members in the same cell', async ({
   family,
   createFamily,

@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 
-import { listSharedRegions, needsParentalConsent } from '@/domain/community/members';
-import { postFormSchema, setOwnReaction } from '@/domain/community/posts';
+import {
+  listSharedRegions,
+  needsParentalConsent,
+  reportFormSchema,
+} from '@/domain/community/members';
+import { postFormSchema, replyFormSchema, setOwnReaction } from '@/domain/community/posts';
 import {
   COUNTRIES,
   encodeGridRegion,
@@ -40,6 +44,9 @@ test.each([
   ['GB', 'M1 1AE', 'M'],
   ['GB', 'London', null],
   ['CA', 'm5v 3l9', 'M5'],
+  ['IS', 'ALL', 'ALL'],
+  ['IS', '101', null],
+  ['GB', 'ALL', null],
 ] as const)('the %s postcode "%s" has the prefix %s', (country, text, expected) => {
   expect(parsePostcodePrefix(country, text)).toBe(expected);
 });
@@ -114,8 +121,27 @@ test.each([
   ['2,001 letters', 'a'.repeat(2001), [], false],
   ['only spaces', '  ', [], false],
   ['only a photo', '', ['photo'], true],
+  ['4 photos', '', ['1', '2', '3', '4'], true],
+  ['5 photos', '', ['1', '2', '3', '4', '5'], false],
 ])('a post of %s is valid or not as on the server', (_name, text, photoNames, expected) => {
   expect(postFormSchema.safeParse({ text, photoNames, isQuestion: false }).success).toBe(expected);
+});
+
+test.each([
+  [0, false],
+  [2000, true],
+  [2001, false],
+])('a reply of %i characters is valid: %s', (length, expected) => {
+  expect(replyFormSchema.safeParse({ text: 'a'.repeat(length) }).success).toBe(expected);
+});
+
+test.each([
+  [500, true],
+  [501, false],
+])('a report note of %i characters is valid: %s', (length, expected) => {
+  const report = { reason: 'other', note: 'a'.repeat(length) };
+
+  expect(reportFormSchema.safeParse(report).success).toBe(expected);
 });
 
 test('setting a reaction twice counts it once', () => {

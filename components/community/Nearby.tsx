@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { listSharedRegions } from '@/domain/community/members';
-import { decodePostcodeRegion } from '@/domain/community/regions';
+import { decodePostcodeRegion, hasPostcodeAreas } from '@/domain/community/regions';
 import type { Profile } from '@/domain/profiles';
 import { useMembership, useNearbyMembers } from '@/hooks/useMembership';
 import { useStartChat } from '@/hooks/useStartChat';
@@ -31,7 +31,7 @@ function AreaCard({ profile }: { profile: Profile }): ReactNode {
   const postcode = decodePostcodeRegion(profile.postcodeRegion);
   const areas = [
     postcode &&
-      t('nearby.postcodeArea', {
+      t(hasPostcodeAreas(postcode.country) ? 'nearby.postcodeArea' : 'region.wholeCountry', {
         prefix: postcode.prefix,
         country: t(`region.countries.${postcode.country}`),
       }),

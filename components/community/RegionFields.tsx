@@ -1,70 +1,67 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/AdaptersContext';
-import { COUNTRIES, getPostcodeFormat, type Country } from '@/domain/community/regions';
+import {
+  getPostcodeFormat,
+  hasPostcodeAreas,
+  WHOLE_COUNTRY_PREFIX,
+  type Country,
+} from '@/domain/community/regions';
 import { useAction } from '@/hooks/useAction';
 import { useMessages } from '@/hooks/useMessages';
 import type { ProfileForm } from '@/hooks/useProfileForm';
 
 import { Button, IconButton } from '../ui/Button';
-import { Card, Divider, ListCard } from '../ui/Card';
+import { Card, Divider } from '../ui/Card';
 import { ErrorText } from '../ui/Field';
-import { Icon, IconBadge } from '../ui/Icon';
+import { IconBadge } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ListRow, SwitchRow } from '../ui/ListRow';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { FormTextField, Input } from '../ui/TextField';
+import { FormTextField } from '../ui/TextField';
+import { CountrySheet } from './CountrySheet';
 
 interface Props {
   form: ProfileForm;
 }
 
-interface CountrySheetProps {
-  value: Country | null | undefined;
-  onPick(country: Country): void;
-  onClose(): void;
-}
-
-function CountrySheet({ value, onPick, onClose }: CountrySheetProps): ReactNode {
+/** The postcode, or a switch for the whole of a country that has no postcode areas. */
+function AreaField({ form, country }: Props & { country: Country }): ReactNode {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const matches = COUNTRIES.map((country) => ({ country, name: t(`region.countries.${country}`) }))
-    .filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))
-    .sort((first, second) => first.name.localeCompare(second.name));
-  return (
-    <Sheet title={t('region.chooseCountry')} onClose={onClose}>
-      <Input
-        label={t('region.searchCountries')}
-        placeholder={t('region.searchCountries')}
-        inputMode="search"
+  const { describeIssue } = useMessages();
+  const { field, fieldState } = useController({ control: form.control, name: 'postcode' });
+  const { example } = getPostcodeFormat(country);
+
+  if (hasPostcodeAreas(country)) {
+    return (
+      <FormTextField
+        control={form.control}
+        name="postcode"
+        label={t('region.postcodeLabel')}
+        hint={t('region.postcodeHint', { example })}
+        inputMode={/^\d+$/.test(example) ? 'numeric' : 'text'}
+        autoCapitalize="characters"
+        autoComplete="postal-code"
         autoCorrect={false}
-        value={search}
-        onChangeText={setSearch}
       />
-      {matches.length === 0 ? (
-        <Text color="secondaryText">{t('region.noCountry')}</Text>
-      ) : (
-        <ListCard>
-          {matches.map(({ country, name }) => (
-            <ListRow
-              key={country}
-              role="radio"
-              aria-checked={country === value}
-              title={name}
-              trailing={country === value ? <Icon name="checkmark" /> : null}
-              onPress={() => {
-                onPick(country);
-                onClose();
-              }}
-            />
-          ))}
-        </ListCard>
-      )}
-    </Sheet>
+    );
+  }
+  return (
+    <>
+      <View style={styles.switchRow}>
+        <SwitchRow
+          title={t('region.wholeCountry', { country: t(`region.countries.${country}`) })}
+          subtitle={t('region.wholeCountryHint')}
+          value={field.value === WHOLE_COUNTRY_PREFIX}
+          onChange={(isOn) => field.onChange(isOn ? WHOLE_COUNTRY_PREFIX : '')}
+        />
+      </View>
+      <ErrorText message={describeIssue(fieldState.error?.message)} />
+    </>
   );
 }
 
@@ -129,7 +126,12 @@ export function RegionFields({ form }: Props): ReactNode {
     rules: { deps: 'postcode' },
   });
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
-  const { example } = getPostcodeFormat(country.value ?? 'DE');
+
+  function pickCountry(picked: Country): void {
+    if (!hasPostcodeAreas(picked)) form.setValue('postcode', WHOLE_COUNTRY_PREFIX);
+    else if (form.getValues('postcode') === WHOLE_COUNTRY_PREFIX) form.setValue('postcode', '');
+    country.onChange(picked);
+  }
 
   return (
     <Card isFlush caption={t('region.caption')}>
@@ -146,27 +148,23 @@ export function RegionFields({ form }: Props): ReactNode {
         onPress={() => setIsChoosingCountry(true)}
       />
       <Divider />
-      <Column style={{ padding: SPACING.md }}>
+      <Column style={styles.area}>
         <ErrorText message={describeIssue(countryState.error?.message)} />
-        <FormTextField
-          control={control}
-          name="postcode"
-          label={t('region.postcodeLabel')}
-          hint={t('region.postcodeHint', { example })}
-          inputMode={/^\d+$/.test(example) ? 'numeric' : 'text'}
-          autoCapitalize="characters"
-          autoComplete="postal-code"
-          autoCorrect={false}
-        />
+        <AreaField form={form} country={country.value ?? 'DE'} />
         <LocationField form={form} />
       </Column>
       {isChoosingCountry && (
         <CountrySheet
           value={country.value}
-          onPick={country.onChange}
+          onPick={pickCountry}
           onClose={() => setIsChoosingCountry(false)}
         />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  area: { padding: SPACING.md },
+  switchRow: { marginHorizontal: -SPACING.md, marginTop: -SPACING.md },
+});

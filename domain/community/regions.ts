@@ -1,3 +1,11 @@
+import { countries } from '@/locales/en/countries';
+
+export type Country = keyof typeof countries;
+export const COUNTRIES = Object.keys(countries) as Country[];
+
+/** Takes the place of the postcode prefix in a country that has no postcode format here. */
+export const WHOLE_COUNTRY_PREFIX = 'ALL';
+
 interface PostcodeFormat {
   /** Matches the part of a postcode that names the region. */
   prefixPattern: RegExp;
@@ -6,25 +14,23 @@ interface PostcodeFormat {
 
 const TWO_DIGITS: PostcodeFormat = { prefixPattern: /^\d{2}/, example: '10' };
 const THREE_DIGITS: PostcodeFormat = { prefixPattern: /^\d{3}/, example: '100' };
+const WHOLE_COUNTRY: PostcodeFormat = { prefixPattern: /^ALL$/, example: WHOLE_COUNTRY_PREFIX };
 
 // prettier-ignore
-const TWO_DIGIT_COUNTRIES = [
+const TWO_DIGIT_COUNTRIES: readonly Country[] = [
   'AT', 'AU', 'BE', 'BG', 'BR', 'CH', 'CZ', 'DE', 'DK', 'EE', 'ES', 'FI', 'FR', 'GR', 'HR', 'HU',
   'IL', 'IT', 'JP', 'KR', 'LT', 'LU', 'LV', 'MX', 'NL', 'NO', 'NZ', 'PL', 'PT', 'RO', 'RS', 'SE',
   'SI', 'SK', 'TR', 'UA', 'ZA',
-] as const;
+];
 
-const OTHER_FORMATS = {
+const OTHER_FORMATS: Partial<Record<Country, PostcodeFormat>> = {
   CA: { prefixPattern: /^[A-Z]\d/, example: 'M5' },
   // The postcode area is the one or two letters before the first digit.
   GB: { prefixPattern: /^[A-Z]{1,2}(?![A-Z])/, example: 'SW' },
   IE: { prefixPattern: /^[A-Z]\d/, example: 'D0' },
   IN: THREE_DIGITS,
   US: THREE_DIGITS,
-} satisfies Record<string, PostcodeFormat>;
-
-export type Country = (typeof TWO_DIGIT_COUNTRIES)[number] | keyof typeof OTHER_FORMATS;
-export const COUNTRIES = [...TWO_DIGIT_COUNTRIES, ...Object.keys(OTHER_FORMATS)] as Country[];
+};
 
 const GRID_CELL_KM = 10;
 const KM_PER_DEGREE = 111.2;
@@ -44,8 +50,12 @@ export function findCountry(code: string | null | undefined): Country | null {
 }
 
 export function getPostcodeFormat(country: Country): PostcodeFormat {
-  const formats: Partial<Record<Country, PostcodeFormat>> = OTHER_FORMATS;
-  return formats[country] ?? TWO_DIGITS;
+  if (TWO_DIGIT_COUNTRIES.includes(country)) return TWO_DIGITS;
+  return OTHER_FORMATS[country] ?? WHOLE_COUNTRY;
+}
+
+export function hasPostcodeAreas(country: Country): boolean {
+  return getPostcodeFormat(country) !== WHOLE_COUNTRY;
 }
 
 /** Returns the region's part of a whole or partial postcode, or `null` if it is too short. */

@@ -1,3 +1,5 @@
+import { countries } from './countries';
+
 export const community = {
   community: {
     title: 'Community',
@@ -90,8 +92,8 @@ export const community = {
     emptyMessage:
       'Duchenne is rare, so this is common. New members will appear here, and the wall reaches families everywhere.',
     emptyAction: 'Say hello on the wall',
-    addPostcodeHint: 'Add your postcode area too. It covers more ground than a location does.',
-    addLocationHint: 'Add your rough location too, to find members who did not give a postcode.',
+    addPostcodeHint: 'Add your country and area too, to find members who did not share a location.',
+    addLocationHint: 'Add your rough location too, to find members who only shared theirs.',
   },
   region: {
     caption: 'Nearby',
@@ -101,31 +103,23 @@ export const community = {
     countryLabel: 'Country',
     chooseCountry: 'Choose a country',
     searchCountries: 'Search countries',
-    noCountry: 'That country has no postcode areas here yet. You can use your rough location.',
+    noCountry: 'No country has that name. Check the spelling.',
     postcodeLabel: 'Start of postcode',
     postcodeHint: 'Only the first part is kept, like {{example}}.',
+    wholeCountry: 'Anywhere in {{country}}',
+    wholeCountryHint: 'Nearby has no postcode areas here, so the whole country is one area.',
     useLocation: 'Use my rough location',
     locationHint: 'Rounded to about 10 km on this phone. The exact place is never kept.',
     locationSet: 'Rough location added',
     removeLocation: 'Remove rough location',
     locationErrors: {
-      denied: 'Alongside may not use your location. Enter the start of your postcode instead.',
-      unavailable: 'Your location could not be found. Enter the start of your postcode instead.',
+      denied: 'Alongside may not use your location. Give your country and area above instead.',
+      unavailable: 'Your location could not be found. Give your country and area above instead.',
     },
-    required: 'To show in Nearby, add the start of your postcode or your rough location.',
+    required: 'To show in Nearby, add your area or your rough location.',
     countryRequired: 'Choose the country of this postcode.',
     invalidPostcode: 'Enter the start of the postcode, like {{example}}.',
-    // prettier-ignore
-    countries: {
-      AT: 'Austria', AU: 'Australia', BE: 'Belgium', BG: 'Bulgaria', BR: 'Brazil', CA: 'Canada',
-      CH: 'Switzerland', CZ: 'Czechia', DE: 'Germany', DK: 'Denmark', EE: 'Estonia', ES: 'Spain',
-      FI: 'Finland', FR: 'France', GB: 'United Kingdom', GR: 'Greece', HR: 'Croatia',
-      HU: 'Hungary', IE: 'Ireland', IL: 'Israel', IN: 'India', IT: 'Italy', JP: 'Japan',
-      KR: 'South Korea', LT: 'Lithuania', LU: 'Luxembourg', LV: 'Latvia', MX: 'Mexico',
-      NL: 'Netherlands', NO: 'Norway', NZ: 'New Zealand', PL: 'Poland', PT: 'Portugal',
-      RO: 'Romania', RS: 'Serbia', SE: 'Sweden', SI: 'Slovenia', SK: 'Slovakia', TR: 'Türkiye',
-      UA: 'Ukraine', US: 'United States', ZA: 'South Africa',
-    },
+    countries,
   },
   wall: {
     filterLabel: 'Show',
