@@ -1,7 +1,7 @@
 import { generateId } from '@/crypto/random';
 import { generateLogin } from '@/dev/headlessPhone';
 import type { Article } from '@/domain/news';
-import { CACHED_LATEST_COUNT } from '@/services/news';
+import { CACHED_LATEST_COUNT, CACHED_OPENED_COUNT } from '@/services/news';
 
 import { openPhone, runSql, type TestPhone } from '../support/liveServer';
 
@@ -103,6 +103,18 @@ test('an older article stays cached once it was opened', async () => {
   phone.setOnline(false);
 
   expect(await phone.account.news.openArticle(article)).toBe('Original');
+});
+
+test('an older article leaves the cache after 20 others were opened', async () => {
+  const { phone, article } = await arrangeCachedArticle({ newerCount: CACHED_LATEST_COUNT });
+  const { news } = phone.account;
+  const others = (await news.refreshList()).articles.slice(0, CACHED_OPENED_COUNT);
+  for (const opened of [article, ...others]) await news.openArticle(opened);
+
+  await news.refreshList();
+  phone.setOnline(false);
+
+  await expect(news.openArticle(article)).rejects.toMatchObject({ code: 'unreachable' });
 });
 
 test('a category from a newer server is listed as other', async () => {

@@ -9,7 +9,7 @@ import Markdown, {
 } from 'react-native-markdown-display';
 
 import { isHttpsUrl } from '@/adapters/webBrowser';
-import { FONTS, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { FONTS, MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 import { createStyleHook } from '@/hooks/useStyles';
 
@@ -32,7 +32,7 @@ const RULES: RenderRules = {
   heading6: renderHeading,
   paragraph: (node, children) => <View key={node.key}>{children}</View>,
   textgroup: (node, children) => (
-    <Text key={node.key} maxFontSizeMultiplier={2}>
+    <Text key={node.key} maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {children}
     </Text>
   ),
