@@ -13,6 +13,7 @@ export interface ChosenFile {
   buffer: Buffer;
 }
 
+export const LONG_NAME = 'Maximiliane Featherstonehaugh';
 export const TEXT_FILE = { name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
 
 export function buildPhotoFile(name: keyof typeof LANDSCAPES = 'meadow'): ChosenFile {
