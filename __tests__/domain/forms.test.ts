@@ -15,6 +15,10 @@ test('a code with a space is the same code', () => {
   expect(codeFormSchema.parse({ code: '123 456' })).toEqual({ code: '123456' });
 });
 
+test.each(['12345', '1234567', '12345a'])('the code %j is refused', (code) => {
+  expect(codeFormSchema.safeParse({ code }).success).toBe(false);
+});
+
 test.each([
   [' N ', false],
   ['No', true],
@@ -24,7 +28,7 @@ test.each([
   expect(parseProfile({ displayName }).success).toBe(expected);
 });
 
-test.each(['17', '2028', 'last year'])('the birth year %j is refused', (birthYear) => {
+test.each(['1919', '2028', 'last year'])('the birth year %j is refused', (birthYear) => {
   expect(parseProfile({ birthYear }).success).toBe(false);
 });
 

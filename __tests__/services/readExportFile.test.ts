@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { encodeUtf8 } from '@/crypto/encoding';
+import { generateId } from '@/crypto/random';
 import { FakeFiles } from '@/dev/standIns/fakeFiles';
 import { parseExportFile, pickExportFile } from '@/services/exports/readExportFile';
 
@@ -18,29 +19,36 @@ const ENTRY = {
   },
 };
 
+const PROFILE = {
+  id: '3b241101-e2bb-4255-8caf-4136c566a962',
+  displayName: 'Noah',
+  role: 'patient',
+  birthYear: null,
+  avatarColor: 'blue',
+  timeZone: 'Europe/Berlin',
+};
+
 function buildExport({ records = [ENTRY] as unknown[], profile = {}, header = {} } = {}) {
   return JSON.stringify({
     format: 'alongside-export',
     version: 1,
     exportedAt: '2026-03-15T12:00:00.000Z',
-    profiles: [
-      {
-        id: '3b241101-e2bb-4255-8caf-4136c566a962',
-        displayName: 'Noah',
-        role: 'patient',
-        birthYear: null,
-        avatarColor: 'blue',
-        timeZone: 'Europe/Berlin',
-        records,
-        ...profile,
-      },
-    ],
+    profiles: [{ ...PROFILE, records, ...profile }],
     ...header,
   });
 }
 
 const buildEntryExport = (data: object) =>
   buildExport({ records: [{ ...ENTRY, data: { ...ENTRY.data, ...data } }] });
+
+function buildProfilesExport(length: number) {
+  const profiles = Array.from({ length }, () => ({ ...PROFILE, id: generateId(), records: [] }));
+  return buildExport({ header: { profiles } });
+}
+
+/** The record's data is the first level. */
+const buildNestedExport = (levelCount: number) =>
+  buildEntryExport({ extra: JSON.parse('['.repeat(levelCount - 1) + ']'.repeat(levelCount - 1)) });
 
 const getErrorCode = (bytes: Uint8Array) =>
   parseExportFile(bytes).then(
@@ -81,6 +89,19 @@ test.each([
   ['a record too large to sync', buildEntryExport({ note: '€'.repeat(17_000) }), 'import_damaged'],
 ])('%s is refused with its cause', async (_name, text, expectedCode) => {
   expect(await getErrorCode(encodeUtf8(text))).toBe(expectedCode);
+});
+
+test.each([
+  [20, 'profiles', buildProfilesExport],
+  [
+    60,
+    'characters in a name',
+    (length: number) => buildExport({ profile: { displayName: 'N'.repeat(length) } }),
+  ],
+  [10, 'levels in a record', buildNestedExport],
+])('%i %s are read, and one more is refused', async (limit, _name, buildFile) => {
+  expect(await getErrorCode(encodeUtf8(buildFile(limit)))).toBeNull();
+  expect(await getErrorCode(encodeUtf8(buildFile(limit + 1)))).toBe('import_damaged');
 });
 
 test('a file that was saved again as Latin-1 is refused, not read with wrong letters', async () => {

@@ -103,6 +103,16 @@ test('signing out offline erases the database and the secure store', async () =>
   expect(phoneA.adapters.secureItems.size).toBe(0);
 });
 
+test('a model name of 61 characters signs in, cut to 60', async () => {
+  const phone = await createPhone();
+  phone.adapters.device.modelName = 'M'.repeat(61);
+
+  await phone.signIn(generateLogin());
+
+  const { devices } = await phone.account.api.sendRequest((client) => client.GET('/auth/devices'));
+  expect(devices).toMatchObject([{ name: 'M'.repeat(60) }]);
+});
+
 test('the second phone to confirm a key goes to Key Restore', async () => {
   const login = generateLogin();
   const slowPhone = await createPhone();
