@@ -2,9 +2,13 @@ import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 
 import { buildCsv } from '@/domain/exports/csv';
+import { matchDuplicateMedications } from '@/domain/exports/duplicateMedications';
 import type { ExportedProfile } from '@/domain/exports/exportFile';
 import { suggestChoices } from '@/domain/exports/importTargets';
 import { replaceReferences } from '@/domain/exports/references';
+import type { MedicationHistory } from '@/domain/medications/history';
+
+import { addStatusChange, buildTestHistory } from '../support/medications';
 
 describe('buildCsv', () => {
   test('the file has the byte order mark and line ends that Excel expects', () => {
@@ -80,5 +84,54 @@ describe('suggestChoices', () => {
     const sources = ['x', 'y', 'a'].map((id) => buildProfile(id));
 
     expect(listTargets(sources, profiles)).toEqual(['new-1', 'skip', 'a']);
+  });
+});
+
+describe('matchDuplicateMedications', () => {
+  const AS_NEEDED = { regimen: { type: 'asNeeded', amount: 10, maxPerDay: 4 } } as const;
+
+  function buildMedicine(name: string, { isSteroid = false, changes = {} } = {}) {
+    const history = buildTestHistory('2027-03-01 07:00', changes);
+    return { ...history, medication: { ...history.medication, name, isSteroid } };
+  }
+  const buildSteroid = (name: string, changes = {}) =>
+    buildMedicine(name, { isSteroid: true, changes });
+
+  const listDuplicateNames = (exported: MedicationHistory[], existing: MedicationHistory[]) =>
+    matchDuplicateMedications(exported, existing, { date: '2027-03-15', time: '12:00' }).map(
+      (duplicate) => duplicate.exported.medication.name,
+    );
+
+  test('names match whatever their case and spacing', () => {
+    const exported = [buildMedicine('Vitamin D'), buildMedicine('Lisinopril')];
+
+    expect(listDuplicateNames(exported, [buildMedicine('vitamin  d ')])).toEqual(['Vitamin D']);
+  });
+
+  test('a scheduled steroid matches one of another name', () => {
+    const existing = [buildSteroid('Deflazacort')];
+
+    expect(listDuplicateNames([buildSteroid('Emflaza')], existing)).toEqual(['Emflaza']);
+  });
+
+  test('a second steroid does not match one that has a match by name', () => {
+    const exported = [buildSteroid('Vamorolone'), buildSteroid('Hydrocortisone')];
+
+    expect(listDuplicateNames(exported, [buildSteroid('Vamorolone')])).toEqual(['Vamorolone']);
+  });
+
+  test('an as-needed steroid does not match a scheduled one', () => {
+    const exported = [buildSteroid('Prednisolone', AS_NEEDED)];
+
+    expect(listDuplicateNames(exported, [buildSteroid('Prednisolone')])).toEqual([]);
+  });
+
+  test.each([
+    ['paused', ['Deflazacort']],
+    ['ended', []],
+  ] as const)('an existing medicine that is %s matches %j', (status, expectedNames) => {
+    const existing = addStatusChange(buildSteroid('Deflazacort'), status, '2027-03-10 09:00');
+
+    expect(listDuplicateNames([buildSteroid('Deflazacort')], [existing])).toEqual(expectedNames);
   });
 });

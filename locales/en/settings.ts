@@ -217,8 +217,13 @@ export const settings = {
     },
     change: 'Tap to change',
     targetTitle: 'Where should {{name}}’s data go?',
-    duplicateWarning:
-      '{{name}} already has medicines here. One that was also typed in by hand will appear twice, so check the list afterwards.',
+    duplicateTitle: '{{name}} already has {{medicine}}',
+    duplicateMessage:
+      'That schedule stays. The file’s {{medicine}} is added as ended: you get its history, but no second reminder.',
+    otherNameWarning:
+      'A medicine with a different name in the file may appear twice. Check {{name}}’s list afterwards.',
+    addedAsEnded:
+      'Added as ended, so that no dose is due twice: {{medicines}}. Check the list under Medications.',
     submit: 'Import',
     progress: 'Adding your data',
     doneTitle: 'Your data is here',

@@ -1,17 +1,19 @@
 import { z } from 'zod';
 
 import { AppError } from '@/api/errors';
-import type { ExportedProfile, ExportedRecord } from '@/domain/exports/exportFile';
+import { buildDuplicateEnd } from '@/domain/exports/duplicateMedications';
+import type { ExportedRecord } from '@/domain/exports/exportFile';
 import type { ImportChoice } from '@/domain/exports/importTargets';
-import { findKnownKind, getIdLabel } from '@/domain/exports/recordKinds';
+import { findKnownKind } from '@/domain/exports/recordKinds';
 import { replaceReferences } from '@/domain/exports/references';
+import { statusChangeKind } from '@/domain/medications/records';
 import { MAX_PROFILE_COUNT, profileKind } from '@/domain/profiles';
-import { listStoredIds } from '@/storage/recordScan';
-import { buildUpdate, type RecordWrite } from '@/storage/recordStore';
-import { mapInTimeSlices } from '@/utils/async';
+import { buildSave, buildUpdate, type RecordWrite } from '@/storage/recordStore';
 
 import { createProfile, listProfiles } from '../profiles';
 import type { AccountCore } from '../session/accountCore';
+import { findDuplicateMedications } from './importDuplicates';
+import { assignIds, getOriginId, loadTransfer, type Transfer } from './importIds';
 
 const BATCH_SIZE = 500;
 const ANY_DATA_SCHEMA = z.looseObject({});
@@ -20,18 +22,8 @@ export interface ImportResult {
   addedCount: number;
   /** Records that the profile already has, or has deleted. They are left as they are. */
   skippedCount: number;
-}
-
-/** One exported profile on its way into a profile of this account. */
-interface Transfer {
-  source: ExportedProfile;
-  profileId: string;
-  storedIds: Set<string>;
-}
-
-/** A record keeps the id of its first export in `importOrigin`, through any number of imports. */
-function getOriginId({ id, data }: ExportedRecord): string {
-  return typeof data.importOrigin === 'string' ? data.importOrigin : id;
+  /** The medications that were added as ended, because the profile has them already. */
+  endedNames: string[];
 }
 
 async function createMissingProfiles(account: AccountCore, choices: ImportChoice[]): Promise<void> {
@@ -57,34 +49,6 @@ async function createMissingProfiles(account: AccountCore, choices: ImportChoice
   }
 }
 
-/** Returns the id in this account of each exported profile and record. */
-async function assignIds(
-  { records }: AccountCore,
-  transfers: Transfer[],
-  onAssigned: (idCount: number) => void,
-): Promise<Map<string, string>> {
-  const newIds = new Map(transfers.map(({ source, profileId }) => [source.id, profileId]));
-  for (const { source, profileId, storedIds } of transfers) {
-    const findStoredId = (record: ExportedRecord): string | undefined =>
-      [record.id, getOriginId(record)].find((id) => storedIds.has(id));
-    await mapInTimeSlices(source.records, (record) => {
-      const copyId = (): string =>
-        source.id === profileId
-          ? record.id
-          : records.deriveId(`import/${profileId}/${getOriginId(record)}`);
-      newIds.set(record.id, findStoredId(record) ?? copyId());
-      if (newIds.size % BATCH_SIZE === 0) onAssigned(newIds.size - transfers.length);
-    });
-    // A label can hold another record's id, so these follow once the others have theirs.
-    for (const record of source.records) {
-      if (findStoredId(record) || !getIdLabel(record.kind, profileId, record.data)) continue;
-      const label = getIdLabel(record.kind, profileId, replaceReferences(record.data, newIds));
-      if (label) newIds.set(record.id, records.deriveId(label));
-    }
-  }
-  return newIds;
-}
-
 function buildImportWrite(
   record: ExportedRecord,
   profileId: string,
@@ -106,6 +70,28 @@ function buildImportWrite(
   };
 }
 
+/** Runs before the medications are written, so that a duplicate is never active. */
+async function endDuplicateMedications(
+  account: AccountCore,
+  transfer: Transfer,
+  newIds: Map<string, string>,
+): Promise<string[]> {
+  const { records, adapters } = account;
+  const duplicates = await findDuplicateMedications(account, transfer);
+  const writes = duplicates.map((duplicate) => {
+    const exportedId = duplicate.exported.medication.id;
+    const medicationId = newIds.get(exportedId) ?? exportedId;
+    return buildSave(statusChangeKind, {
+      id: records.deriveId(`importEnd/${medicationId}`),
+      profileId: transfer.profileId,
+      medicationId,
+      ...buildDuplicateEnd(duplicate, adapters.clock.getNow()),
+    });
+  });
+  if (writes.length > 0) await records.commitWrites(writes);
+  return duplicates.map(({ exported }) => exported.medication.name);
+}
+
 /**
  * Adds each chosen profile's records to its target, and changes no record that is already there.
  * Only a new profile needs a connection. Repeating an interrupted call completes it.
@@ -122,18 +108,18 @@ export async function importProfiles(
   const transfers: Transfer[] = [];
   for (const { source, target } of choices) {
     if (target.type === 'skip') continue;
-    const { profileId } = target;
-    transfers.push({
-      source,
-      profileId,
-      storedIds: await listStoredIds(account.database, profileId),
-    });
+    transfers.push(await loadTransfer(account, source, target.profileId));
   }
   const recordCount = transfers.flatMap(({ source }) => source.records).length;
   // Deriving the ids is slow on a phone, so it counts as the first half of the progress.
   const newIds = await assignIds(account, transfers, (idCount) =>
     onProgress(idCount / recordCount / 2),
   );
+
+  const endedNames: string[] = [];
+  for (const transfer of transfers) {
+    endedNames.push(...(await endDuplicateMedications(account, transfer, newIds)));
+  }
 
   // Parents go last, so that no medicine shows or reminds before its pauses and marks are there.
   const writes = transfers.flatMap(({ source: { records }, profileId, storedIds }) =>
@@ -145,5 +131,5 @@ export async function importProfiles(
     await account.records.commitWrites(writes.slice(offset, offset + BATCH_SIZE));
     onProgress(0.5 + Math.min(1, (offset + BATCH_SIZE) / writes.length) / 2);
   }
-  return { addedCount: writes.length, skippedCount: recordCount - writes.length };
+  return { addedCount: writes.length, skippedCount: recordCount - writes.length, endedNames };
 }

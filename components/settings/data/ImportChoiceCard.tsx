@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,10 +11,7 @@ import {
   type ImportTarget,
 } from '@/domain/exports/importTargets';
 import { doseEventKind, medicationKind } from '@/domain/medications/records';
-import type { Profile } from '@/domain/profiles';
 import { entryKind } from '@/domain/trackers/records';
-import { useRecordQuery } from '@/hooks/useRecordQuery';
-import type { RecordReader } from '@/storage/recordReader';
 import { groupBy } from '@/utils/collections';
 
 import { Avatar } from '../../ui/Avatar';
@@ -24,6 +21,7 @@ import { IconBadge } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { RadioRow } from '../../ui/RadioRow';
 import { Sheet } from '../../ui/Sheet';
+import { DuplicateMedicineNotice } from './DuplicateMedicineNotice';
 
 const COUNTED_KINDS = [
   { key: 'entries', kindName: entryKind.name },
@@ -86,19 +84,6 @@ function TargetSheet(props: Omit<Props, 'isDisabled'> & { onClose(): void }): Re
   );
 }
 
-/** A medicine that is listed twice is also reminded of twice, and could be given twice. */
-function DuplicateMedicineWarning({ profile }: { profile: Profile }): ReactNode {
-  const { t } = useTranslation();
-  const profileId = profile.id;
-  const load = useCallback(
-    (records: RecordReader) => records.listRecords(medicationKind, { profileId }),
-    [profileId],
-  );
-  if (!useRecordQuery(load, [medicationKind]).data?.length) return null;
-  const message = t('dataImport.duplicateWarning', { name: profile.displayName });
-  return <Banner tone="warning" message={message} />;
-}
-
 /** One exported profile: what it holds, and the profile that it goes to. */
 export function ImportChoiceCard({ isDisabled, ...props }: Props): ReactNode {
   const { t } = useTranslation();
@@ -115,8 +100,6 @@ export function ImportChoiceCard({ isDisabled, ...props }: Props): ReactNode {
     ({ id }) => target.type === 'existing' && id === target.profileId,
   );
   const targetLabel = t(`dataImport.targets.${target.type}`, { name: targetProfile?.displayName });
-  const mayDuplicateMedicines =
-    !isDisabled && targetProfile?.id !== source.id && recordsByKind.has(medicationKind.name);
   return (
     <>
       <ListCard>
@@ -139,8 +122,8 @@ export function ImportChoiceCard({ isDisabled, ...props }: Props): ReactNode {
           onPress={() => setIsChoosing(true)}
         />
       </ListCard>
-      {targetProfile && mayDuplicateMedicines && (
-        <DuplicateMedicineWarning profile={targetProfile} />
+      {targetProfile && !isDisabled && recordsByKind.has(medicationKind.name) && (
+        <DuplicateMedicineNotice key={targetProfile.id} source={source} profile={targetProfile} />
       )}
       {isChoosing && <TargetSheet {...props} onClose={() => setIsChoosing(false)} />}
     </>

@@ -8,6 +8,7 @@ import type { ImportResult } from '@/services/exports/importProfiles';
 import { pickExportFile } from '@/services/exports/readExportFile';
 
 import { navigateBack, SubScreen } from '../../navigation/SubScreen';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/Field';
 import { EmptyState } from '../../ui/States';
@@ -20,7 +21,7 @@ const FACTS = [
   { key: 'safe', icon: 'shield-checkmark', color: 'green' },
 ] as const;
 
-function ImportOutcome({ addedCount, skippedCount }: ImportResult): ReactNode {
+function ImportOutcome({ addedCount, skippedCount, endedNames }: ImportResult): ReactNode {
   const { t } = useTranslation();
   const sentences = [
     addedCount > 0 && t('dataImport.added', { count: addedCount }),
@@ -37,6 +38,12 @@ function ImportOutcome({ addedCount, skippedCount }: ImportResult): ReactNode {
         title={t(addedCount > 0 ? 'dataImport.doneTitle' : 'dataImport.nothingNewTitle')}
         message={sentences.filter(Boolean).join(' ') || t('dataImport.noItems')}
       />
+      {endedNames.length > 0 && (
+        <Banner
+          icon="medkit"
+          message={t('dataImport.addedAsEnded', { medicines: endedNames.join(', ') })}
+        />
+      )}
     </SubScreen>
   );
 }
