@@ -9,6 +9,7 @@ import {
   type Appearance,
 } from '@/storage/appearance';
 
+import { useAdapters } from './AdaptersContext';
 import { createRequiredContext } from './createRequiredContext';
 
 interface ThemeValue {
@@ -30,13 +31,14 @@ export function useReducedMotion(): boolean {
 }
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const { keyValueStorage } = useAdapters();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [appearance, setAppearance] = useState<Appearance | null>(null);
   const [isMotionReduced, setIsMotionReduced] = useState(false);
 
   useEffect(() => {
-    readAppearance().then(setAppearance, () => setAppearance(DEFAULT_APPEARANCE));
-  }, []);
+    readAppearance(keyValueStorage).then(setAppearance, () => setAppearance(DEFAULT_APPEARANCE));
+  }, [keyValueStorage]);
 
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
@@ -56,10 +58,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
       isMotionReduced,
       saveAppearance(next) {
         setAppearance(next);
-        return writeAppearance(next);
+        return writeAppearance(keyValueStorage, next);
       },
     };
-  }, [appearance, systemScheme, isMotionReduced]);
+  }, [appearance, systemScheme, isMotionReduced, keyValueStorage]);
 
   return value && <ThemeContext value={value}>{children}</ThemeContext>;
 }

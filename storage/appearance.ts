@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import type { KeyValueStorage } from '@/adapters/keyValueStorage';
 import { ACCENT_NAMES } from '@/constants/theme';
 
 const STORAGE_KEY = 'appearance';
@@ -16,10 +16,10 @@ export type Appearance = z.infer<typeof appearanceSchema>;
 
 export const DEFAULT_APPEARANCE = appearanceSchema.parse({});
 
-export async function readAppearance(): Promise<Appearance> {
-  return appearanceSchema.parse(JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}'));
+export async function readAppearance(storage: KeyValueStorage): Promise<Appearance> {
+  return appearanceSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
 }
 
-export function writeAppearance(appearance: Appearance): Promise<void> {
-  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(appearance));
+export function writeAppearance(storage: KeyValueStorage, appearance: Appearance): Promise<void> {
+  return storage.setItem(STORAGE_KEY, JSON.stringify(appearance));
 }

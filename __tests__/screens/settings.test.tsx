@@ -15,6 +15,15 @@ test('the switch turns reminders off', async () => {
   await waitFor(() => expect(phone.account.reminders.settings.getValue().isEnabled).toBe(false));
 });
 
+test('the appearance is read from the key that released versions wrote', async () => {
+  const { phone } = await createOfflinePhone();
+  await phone.adapters.keyValueStorage.setItem('appearance', '{"mode":"dark","accent":"teal"}');
+
+  await renderApp(phone, '/settings');
+
+  expect(await screen.findByText('Dark · Teal')).toBeVisible();
+});
+
 test('a phone with an expired session shares its entries as CSV', async () => {
   const { phone, patient } = await createOfflinePhone();
   await addEntry(phone, await addTracker(phone, patient), 7);
