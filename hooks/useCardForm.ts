@@ -4,8 +4,8 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { buildCardFormSchema, type CardFormInput } from '@/domain/emergency/forms';
 import type { CardDetails } from '@/domain/emergency/records';
 import type { Profile } from '@/domain/profiles';
+import type { CardSetupState } from '@/services/emergency/loadCard';
 
-import type { CardSetupState } from './useEmergencyCard';
 import { useLocalNow } from './useNow';
 
 export type CardForm = UseFormReturn<CardFormInput, unknown, CardDetails>;

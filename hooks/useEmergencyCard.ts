@@ -3,29 +3,26 @@ import { useCallback } from 'react';
 import { useAdapters } from '@/context/AdaptersContext';
 import {
   contactKind,
+  deletedSteroidKind,
   emergencyCardKind,
   sickDayPlanKind,
-  type CardDetails,
   type Contact,
 } from '@/domain/emergency/records';
-import { getSteroidStatus, type SteroidStatus } from '@/domain/emergency/steroidWarning';
 import { DOSE_KINDS, MEDICATION_KINDS } from '@/domain/medications/records';
 import type { Profile } from '@/domain/profiles';
-import { toLocalDateTime } from '@/domain/time';
 import { entryKind, trackerKind } from '@/domain/trackers/records';
-import { findCardDetails, listContacts, loadSickDayPlan } from '@/services/emergency/cardRecords';
-import { loadEmergencyCard, type EmergencyCard } from '@/services/emergency/loadCard';
-import { loadMedicationHistories } from '@/services/medications';
+import { listContacts, loadSickDayPlan } from '@/services/emergency/cardRecords';
+import {
+  loadCardSetupState,
+  loadEmergencyCard,
+  type CardSetupState,
+  type EmergencyCard,
+} from '@/services/emergency/loadCard';
 import type { RecordReader } from '@/storage/recordReader';
 
 import { useRecordQuery, type Query } from './useRecordQuery';
 
-const CARD_KINDS = [emergencyCardKind, sickDayPlanKind, contactKind];
-
-export interface CardSetupState {
-  details: CardDetails | null;
-  steroidStatus: SteroidStatus;
-}
+const CARD_KINDS = [emergencyCardKind, deletedSteroidKind, sickDayPlanKind, contactKind];
 
 export function useEmergencyCard(profile: Profile): Query<EmergencyCard> {
   const { clock } = useAdapters();
@@ -39,18 +36,10 @@ export function useEmergencyCard(profile: Profile): Query<EmergencyCard> {
 export function useCardSetupState({ id, timeZone }: Profile): Query<CardSetupState> {
   const { clock } = useAdapters();
   const load = useCallback(
-    async (records: RecordReader) => {
-      const details = await findCardDetails(records, id);
-      const histories = await loadMedicationHistories(records, id);
-      const now = toLocalDateTime(clock.getNow(), timeZone);
-      return {
-        details,
-        steroidStatus: getSteroidStatus(histories, details?.steroids ?? null, now),
-      };
-    },
+    (records: RecordReader) => loadCardSetupState(records, { id, timeZone }, clock.getNow()),
     [id, timeZone, clock],
   );
-  return useRecordQuery(load, [emergencyCardKind, ...MEDICATION_KINDS]);
+  return useRecordQuery(load, [emergencyCardKind, deletedSteroidKind, ...MEDICATION_KINDS]);
 }
 
 export function useSickDayPlan(profileId: string): Query<{ plan: string; contacts: Contact[] }> {

@@ -24,6 +24,7 @@ import type { RecordKind } from '@/domain/records';
 import { toLocalDateTime } from '@/domain/time';
 import { buildDeletion, buildSave, buildUpdate, type RecordWrite } from '@/storage/recordStore';
 
+import { buildDeletedSteroidWrites } from './emergency/cardRecords';
 import { findMedicationHistory } from './medications';
 import type { AccountCore } from './session/accountCore';
 
@@ -134,9 +135,10 @@ export async function changeMedicationStatus(
 
 /** Deletes a medication with its schedules, marks and supply counts. */
 export async function deleteMedication(
-  { records }: AccountCore,
+  account: AccountCore,
   medication: Medication,
 ): Promise<void> {
+  const { records } = account;
   async function listDeletions<Data>(kind: RecordKind<Data>): Promise<RecordWrite[]> {
     const children = await records.listRecords(kind, { parentId: medication.id });
     return children.map((child) => buildDeletion(kind, child));
@@ -147,5 +149,6 @@ export async function deleteMedication(
     ...(await listDeletions(statusChangeKind)),
     ...(await listDeletions(doseEventKind)),
     ...(await listDeletions(supplyCountKind)),
+    ...(await buildDeletedSteroidWrites(account, medication)),
   ]);
 }

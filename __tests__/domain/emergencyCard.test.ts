@@ -1,7 +1,16 @@
 import * as fc from 'fast-check';
 
-import { buildCardFormSchema, contactFormSchema, toDialString } from '@/domain/emergency/forms';
-import { STEROID_ANSWERS, type SteroidConfirmation } from '@/domain/emergency/records';
+import {
+  buildCardFormSchema,
+  contactFormSchema,
+  sickDayPlanFormSchema,
+  toDialString,
+} from '@/domain/emergency/forms';
+import {
+  STEROID_ANSWERS,
+  type DeletedSteroid,
+  type SteroidConfirmation,
+} from '@/domain/emergency/records';
 import { getSteroidStatus } from '@/domain/emergency/steroidWarning';
 import type { MedicationHistory } from '@/domain/medications/history';
 import { addDays } from '@/domain/time';
@@ -25,8 +34,12 @@ function buildConfirmation(
 function getStatus(
   histories: MedicationHistory[],
   confirmation: SteroidConfirmation | null = null,
+  deletedSteroids: DeletedSteroid[] = [],
 ) {
-  return getSteroidStatus(histories, confirmation, { date: TODAY, time: '12:00' });
+  return getSteroidStatus(
+    { histories, confirmation, deletedSteroids },
+    { date: TODAY, time: '12:00' },
+  );
 }
 
 describe('the steroid warning', () => {
@@ -66,6 +79,23 @@ describe('the steroid warning', () => {
 
   test('stays when a confirmed steroid is deleted from the list', () => {
     expect(getStatus([], buildConfirmation('current')).answer).toBe('current');
+  });
+
+  test.each([
+    [null, 'current'],
+    ['2027-01-10', 'stopped'],
+    ['2026-01-10', 'none'],
+  ])('for a deleted steroid with stop date %s is %s', (stopDate, expected) => {
+    const deleted = { stopDate, deletedDate: '2027-02-01' };
+
+    expect(getStatus([], buildConfirmation('none'), [deleted]).answer).toBe(expected);
+  });
+
+  test('follows the end of a listed steroid after its duplicate was deleted', () => {
+    const histories = [buildSteroid({ endDate: '2027-05-01' })];
+    const duplicate = { stopDate: null, deletedDate: '2027-02-01' };
+
+    expect(getStatus(histories, null, [duplicate]).answer).toBe('stopped');
   });
 
   test('follows a confirmation made after the listed steroid ended', () => {
@@ -115,6 +145,27 @@ test('a typed allergy overrides "no known allergies"', () => {
   expect(buildCardFormSchema(TODAY).parse(input).hasNoKnownAllergies).toBe(false);
 });
 
+describe('a text limit', () => {
+  const card = { ...CARD_DETAILS, steroidAnswer: 'none', steroidStopDate: TODAY };
+  const contact = { name: 'Tom', relationship: '', phoneNumber: '112' };
+
+  test.each([
+    ['fullName', 80, buildCardFormSchema(TODAY), card],
+    ['otherConditions', 200, buildCardFormSchema(TODAY), card],
+    ['allergies', 200, buildCardFormSchema(TODAY), card],
+    ['mobility', 200, buildCardFormSchema(TODAY), card],
+    ['ventilation', 200, buildCardFormSchema(TODAY), card],
+    ['name', 50, contactFormSchema, contact],
+    ['relationship', 40, contactFormSchema, contact],
+    ['text', 1500, sickDayPlanFormSchema, {}],
+  ])('of %s is %d characters', (fieldName, maxLength, schema, input) => {
+    const isAccepted = (length: number) =>
+      schema.safeParse({ ...input, [fieldName]: 'x'.repeat(length) }).success;
+
+    expect([isAccepted(maxLength), isAccepted(maxLength + 1)]).toEqual([true, false]);
+  });
+});
+
 describe('a phone number', () => {
   const parseNumber = (phoneNumber: string) =>
     contactFormSchema.safeParse({ name: 'Tom', relationship: '', phoneNumber }).data?.phoneNumber;
@@ -137,6 +188,8 @@ describe('a phone number', () => {
     '020 7946 0132 ext 4',
     '07700 900461 / 07700 900218',
     '*21*0770#',
+    '1'.repeat(18),
+    '112,'.padEnd(31, '1'),
   ])('typed as "%s" is refused', (text) => {
     expect(parseNumber(text)).toBeUndefined();
   });

@@ -1,5 +1,5 @@
 import { contactKind, emergencyCardKind, sickDayPlanKind } from '@/domain/emergency/records';
-import { profileKind } from '@/domain/profiles';
+import { profileKind, type Profile } from '@/domain/profiles';
 import type { RecordKind } from '@/domain/records';
 import { questionKind } from '@/domain/visitReport/questions';
 import {
@@ -8,11 +8,13 @@ import {
   saveContact,
   saveSickDayPlan,
 } from '@/services/emergency/cardRecords';
+import { buildCardContent } from '@/services/emergency/cardContent';
 import { loadEmergencyCard } from '@/services/emergency/loadCard';
+import { deleteMedication } from '@/services/medicationChanges';
 import { addQuestion, listQuestions } from '@/services/visitReport/questions';
 import { buildDeletion } from '@/storage/recordStore';
 
-import { addMedicine, buildMorningMark, CARD_DETAILS } from '../support/care';
+import { addMedicine, buildMorningMark, CARD_DETAILS, LABELS } from '../support/care';
 import { exportJson, importJson } from '../support/exports';
 import { createFamily, synchronizeAll, type TestPhone } from '../support/liveServer';
 
@@ -83,6 +85,41 @@ test('the last dose is vomited if either phone recorded that', async () => {
 
   const card = await loadEmergencyCard(phoneB.account.records, patient, Date.now());
   expect(card.lastDoses.get(steroid.medication.id)?.isVomited).toBe(true);
+});
+
+describe('deleting a steroid that the family never confirmed', () => {
+  async function createFamilyWithDeletedSteroid() {
+    const family = await createFamily();
+    const { phoneA, patient } = family;
+    await saveCardDetails(phoneA.account, patient.id, CARD_DETAILS);
+    const { medication } = await addMedicine(phoneA, patient, { startDate: '2026-03-01' });
+    await deleteMedication(phoneA.account, medication);
+    return family;
+  }
+
+  async function loadCardContent({ account }: TestPhone, patient: Profile) {
+    const card = await loadEmergencyCard(account.records, patient, Date.now());
+    return buildCardContent(card, { now: Date.now(), lastSyncedAt: null }, LABELS);
+  }
+
+  test('keeps the warning on every phone, with its reason', async () => {
+    const { phoneA, phoneB, patient } = await createFamilyWithDeletedSteroid();
+
+    await synchronizeAll(phoneA, phoneB);
+
+    const { warnings, steroidNote } = await loadCardContent(phoneB, patient);
+    expect(warnings[0]?.title).toBe('Depends on steroids');
+    expect(steroidNote).toMatch(/^A steroid was deleted/);
+  });
+
+  test('ends the warning once the family answers "no"', async () => {
+    const { phoneA, patient } = await createFamilyWithDeletedSteroid();
+
+    await saveCardDetails(phoneA.account, patient.id, CARD_DETAILS);
+
+    const { warnings } = await loadCardContent(phoneA, patient);
+    expect(warnings.map(({ topic }) => topic)).not.toContain('steroids');
+  });
 });
 
 test('a seventh contact is refused', async () => {

@@ -7,8 +7,9 @@ import type { Profile } from '@/domain/profiles';
 import { useAction, useSaveFeedback } from '@/hooks/useAction';
 import { useCardForm } from '@/hooks/useCardForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useCardSetupState, type CardSetupState } from '@/hooks/useEmergencyCard';
+import { useCardSetupState } from '@/hooks/useEmergencyCard';
 import { saveCardDetails } from '@/services/emergency/cardRecords';
+import type { CardSetupState } from '@/services/emergency/loadCard';
 
 import { navigateBack, QueryScreen, SubScreen } from '../navigation/SubScreen';
 import { WizardScreen } from '../navigation/WizardScreen';

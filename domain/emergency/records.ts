@@ -13,6 +13,13 @@ const steroidConfirmationSchema = z.object({
   confirmedDate: localDateSchema,
 });
 
+/** What the card keeps of a deleted steroid, until the family next answers the steroid question. */
+const deletedSteroidSchema = z.object({
+  /** The last day of use, or `null` if it was still taken. */
+  stopDate: localDateSchema.nullable(),
+  deletedDate: localDateSchema,
+});
+
 const cardSchema = z.object({
   fullName: z.string(),
   otherConditions: z.string(),
@@ -37,7 +44,12 @@ const contactSchema = z.object({
 export const emergencyCardKind = defineRecordKind({ name: 'emergencyCard', schema: cardSchema });
 export const sickDayPlanKind = defineRecordKind({ name: 'sickDayPlan', schema: sickDayPlanSchema });
 export const contactKind = defineRecordKind({ name: 'emergencyContact', schema: contactSchema });
+export const deletedSteroidKind = defineRecordKind({
+  name: 'deletedSteroid',
+  schema: deletedSteroidSchema,
+});
 
+export type DeletedSteroid = z.infer<typeof deletedSteroidSchema>;
 export type SteroidConfirmation = z.infer<typeof steroidConfirmationSchema>;
 export type SteroidAnswer = SteroidConfirmation['answer'];
 export type CardDetails = z.infer<typeof cardSchema>;

@@ -1,6 +1,6 @@
 import { getStopDate, type MedicationHistory } from '../medications/history';
 import { addDays, type LocalDate, type LocalDateTime } from '../time';
-import type { SteroidAnswer, SteroidConfirmation } from './records';
+import type { DeletedSteroid, SteroidAnswer, SteroidConfirmation } from './records';
 
 /** A full year, even one with a leap day. */
 const WARNING_DAY_COUNT = 366;
@@ -9,6 +9,12 @@ export interface ListedSteroid {
   history: MedicationHistory;
   /** `null` while it is taken. */
   stopDate: LocalDate | null;
+}
+
+export interface SteroidEvidence {
+  histories: readonly MedicationHistory[];
+  deletedSteroids: readonly DeletedSteroid[];
+  confirmation: SteroidConfirmation | null;
 }
 
 export interface SteroidStatus {
@@ -29,7 +35,7 @@ export function getEarliestStopDate(today: LocalDate): LocalDate {
   return addDays(today, -WARNING_DAY_COUNT);
 }
 
-function listStartedSteroids(
+export function listStartedSteroids(
   histories: readonly MedicationHistory[],
   now: LocalDateTime,
 ): ListedSteroid[] {
@@ -38,27 +44,15 @@ function listStartedSteroids(
     .map((history) => ({ history, stopDate: getStopDate(history, now) }));
 }
 
-/** A confirmed "takes steroids" holds until a steroid on the list stops. */
-function isStillConfirmedCurrent(
-  confirmation: SteroidConfirmation | null,
-  steroids: readonly ListedSteroid[],
-): boolean {
-  return (
-    confirmation?.answer === 'current' &&
-    !steroids.some(({ stopDate }) => stopDate !== null && stopDate >= confirmation.confirmedDate)
-  );
-}
-
-/** Combines the medication list with the family's answer. The stronger warning wins. */
+/** Combines the medication list with the family's answer. The strongest warning wins. */
 export function getSteroidStatus(
-  histories: readonly MedicationHistory[],
-  confirmation: SteroidConfirmation | null,
+  { histories, deletedSteroids, confirmation }: SteroidEvidence,
   now: LocalDateTime,
 ): SteroidStatus {
   const earliestStopDate = getEarliestStopDate(now.date);
   const started = listStartedSteroids(histories, now);
   const steroids = started.filter(({ stopDate }) => (stopDate ?? now.date) >= earliestStopDate);
-  const recentStopDate = [confirmation, ...steroids]
+  const recentStopDate = [confirmation, ...steroids, ...deletedSteroids]
     .map((source) => source?.stopDate)
     .filter((date) => date && date >= earliestStopDate)
     .sort()
@@ -67,11 +61,16 @@ export function getSteroidStatus(
   let listedAnswer: SteroidAnswer = steroids.length > 0 ? 'stopped' : 'none';
   if (steroids.some(({ stopDate }) => stopDate === null)) listedAnswer = 'current';
 
+  // Use that is known only as of a date holds until a steroid stops on or after that date.
+  const hasStoppedSince = (date: LocalDate): boolean =>
+    [...started, ...deletedSteroids].some(({ stopDate }) => stopDate !== null && stopDate >= date);
+  const isStillTaken =
+    (confirmation?.answer === 'current' && !hasStoppedSince(confirmation.confirmedDate)) ||
+    deletedSteroids.some(({ stopDate, deletedDate }) => !stopDate && !hasStoppedSince(deletedDate));
+
   let answer: SteroidAnswer | null = confirmation && 'none';
   if (recentStopDate) answer = 'stopped';
-  if (listedAnswer === 'current' || isStillConfirmedCurrent(confirmation, started)) {
-    answer = 'current';
-  }
+  if (listedAnswer === 'current' || isStillTaken) answer = 'current';
 
   return {
     answer,

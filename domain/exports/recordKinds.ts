@@ -1,4 +1,9 @@
-import { contactKind, emergencyCardKind, sickDayPlanKind } from '../emergency/records';
+import {
+  contactKind,
+  deletedSteroidKind,
+  emergencyCardKind,
+  sickDayPlanKind,
+} from '../emergency/records';
 import {
   doseEventKind,
   medicationKind,
@@ -24,6 +29,7 @@ const KNOWN_KINDS = [
   emergencyCardKind,
   sickDayPlanKind,
   contactKind,
+  deletedSteroidKind,
   questionKind,
 ] as unknown as RecordKind<object>[];
 

@@ -81,6 +81,7 @@ export const emergency = {
     stopped: 'Stopped on {{date}}',
     confirmedCurrent: 'The family confirmed steroid use on {{date}}.',
     confirmedStopped: 'The family says that steroids stopped on {{date}}.',
+    deleted: 'A steroid was deleted from the medicine list. Ask the family whether it is taken.',
     none: 'None in the past year',
     label: 'Steroids',
     lastSynced: 'This phone last synced: {{time}}. Another phone may have a later dose.',

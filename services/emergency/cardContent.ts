@@ -1,9 +1,5 @@
 import type { Contact } from '@/domain/emergency/records';
-import {
-  getSteroidStatus,
-  type ListedSteroid,
-  type SteroidStatus,
-} from '@/domain/emergency/steroidWarning';
+import type { ListedSteroid, SteroidStatus } from '@/domain/emergency/steroidWarning';
 import { getCycleDayOn } from '@/domain/medications/doses';
 import { toLocalDateTime } from '@/domain/time';
 
@@ -88,13 +84,15 @@ function describeSteroidDose(
 }
 
 function describeSteroidSource(
-  { answer, stopDate, listedAnswer }: SteroidStatus,
-  { details, profile }: EmergencyCard,
+  { details, profile, steroidStatus }: EmergencyCard,
   { lastSyncedAt }: CardMoment,
   { t, formatFullDate, formatFullTime }: DocumentLabels,
 ): string {
-  const isFromFamily = answer !== listedAnswer;
+  const { answer, stopDate, listedAnswer, isConfirmed } = steroidStatus;
+  const isUnlisted = answer !== null && answer !== listedAnswer;
+  const isFromFamily = isUnlisted && isConfirmed;
   const sentences = [
+    isUnlisted && !isConfirmed && t('steroidStatus.deleted'),
     isFromFamily &&
       answer === 'current' &&
       details &&
@@ -134,9 +132,8 @@ export function buildCardContent(
   labels: DocumentLabels,
 ): CardContent {
   const { t } = labels;
-  const { profile, details, histories } = card;
+  const { profile, details, histories, steroidStatus: status } = card;
   const localNow = toLocalDateTime(moment.now, profile.timeZone);
-  const status = getSteroidStatus(histories, details?.steroids ?? null, localNow);
   const keyFacts: Fact[] = [
     {
       label: t('emergencyCard.allergies'),
@@ -163,7 +160,7 @@ export function buildCardContent(
     steroidDoses: status.steroids
       .map((steroid) => describeSteroidDose(steroid, card, labels))
       .sort((a, b) => (b.taken?.instant ?? 0) - (a.taken?.instant ?? 0)),
-    steroidNote: describeSteroidSource(status, card, moment, labels),
+    steroidNote: describeSteroidSource(card, moment, labels),
     medicines: listMedicineLines(histories, localNow, labels),
     plan: card.plan,
     contacts: card.contacts,

@@ -2,16 +2,27 @@ import { AppError } from '@/api/errors';
 import { MAX_CONTACT_COUNT } from '@/domain/emergency/forms';
 import {
   contactKind,
+  deletedSteroidKind,
   emergencyCardKind,
   sickDayPlanKind,
   type CardDetails,
   type Contact,
   type ContactDetails,
 } from '@/domain/emergency/records';
+import { listStartedSteroids } from '@/domain/emergency/steroidWarning';
 import { compareByCreation } from '@/domain/medications/history';
+import type { Medication } from '@/domain/medications/records';
+import { profileKind } from '@/domain/profiles';
+import { toLocalDateTime } from '@/domain/time';
 import type { RecordReader } from '@/storage/recordReader';
-import { buildSave, type RecordStore } from '@/storage/recordStore';
+import {
+  buildDeletion,
+  buildSave,
+  type RecordStore,
+  type RecordWrite,
+} from '@/storage/recordStore';
 
+import { findMedicationHistory } from '../medications';
 import type { AccountCore } from '../session/accountCore';
 
 /** A profile has one card and one plan. Their ids are derived, so two offline phones write one. */
@@ -27,13 +38,32 @@ export async function findCardDetails(
   return (await records.listRecords(emergencyCardKind, { profileId }))[0] ?? null;
 }
 
-export function saveCardDetails(
+/** `details` answer the steroid question, which settles the deleted steroids known to this phone. */
+export async function saveCardDetails(
   { records }: AccountCore,
   profileId: string,
   details: CardDetails,
 ): Promise<void> {
   const id = getSingletonId(records, emergencyCardKind, profileId);
-  return records.commitWrites([buildSave(emergencyCardKind, { ...details, id, profileId })]);
+  const deletedSteroids = await records.listRecords(deletedSteroidKind, { profileId });
+  await records.commitWrites([
+    buildSave(emergencyCardKind, { ...details, id, profileId }),
+    ...deletedSteroids.map((record) => buildDeletion(deletedSteroidKind, record)),
+  ]);
+}
+
+/** Returns the writes that keep the steroid warning when `medication` is deleted. */
+export async function buildDeletedSteroidWrites(
+  { records, adapters }: AccountCore,
+  { id, profileId }: Medication,
+): Promise<RecordWrite[]> {
+  const history = await findMedicationHistory(records, id);
+  const profile = await records.findRecord(profileKind, profileId);
+  if (!history || !profile) return [];
+  const now = toLocalDateTime(adapters.clock.getNow(), profile.timeZone);
+  return listStartedSteroids([history], now).map(({ stopDate }) =>
+    buildSave(deletedSteroidKind, { profileId, stopDate, deletedDate: now.date }),
+  );
 }
 
 /** Returns an empty string if the family has written none. */

@@ -1,5 +1,5 @@
-import type { CardDetails, Contact } from '@/domain/emergency/records';
-import { getSteroidStatus } from '@/domain/emergency/steroidWarning';
+import { deletedSteroidKind, type CardDetails, type Contact } from '@/domain/emergency/records';
+import { getSteroidStatus, type SteroidStatus } from '@/domain/emergency/steroidWarning';
 import { getMarkKey } from '@/domain/medications/doses';
 import type { MedicationHistory } from '@/domain/medications/history';
 import { doseEventKind, type DoseEvent } from '@/domain/medications/records';
@@ -23,11 +23,15 @@ export interface Weight {
   entry: Entry;
 }
 
-export interface EmergencyCard {
-  profile: Profile;
+export interface CardSetupState {
   /** `null` until the card is set up. */
   details: CardDetails | null;
   histories: MedicationHistory[];
+  steroidStatus: SteroidStatus;
+}
+
+export interface EmergencyCard extends CardSetupState {
+  profile: Profile;
   /** By medication id, for the steroids of the past year. */
   lastDoses: Map<string, LastDose>;
   weight: Weight | null;
@@ -59,24 +63,37 @@ export async function findLatestWeight(
   return entry && tracker ? { tracker, entry } : null;
 }
 
+export async function loadCardSetupState(
+  records: RecordReader,
+  { id: profileId, timeZone }: Pick<Profile, 'id' | 'timeZone'>,
+  now: number,
+): Promise<CardSetupState> {
+  const [details, histories, deletedSteroids] = await Promise.all([
+    findCardDetails(records, profileId),
+    loadMedicationHistories(records, profileId),
+    records.listRecords(deletedSteroidKind, { profileId }),
+  ]);
+  const evidence = { histories, deletedSteroids, confirmation: details?.steroids ?? null };
+  const steroidStatus = getSteroidStatus(evidence, toLocalDateTime(now, timeZone));
+  return { details, histories, steroidStatus };
+}
+
 /** Reads only this phone's database, so it needs no connection and no session. */
 export async function loadEmergencyCard(
   records: RecordReader,
   profile: Profile,
   now: number,
 ): Promise<EmergencyCard> {
-  const [details, histories, weight, plan, contacts] = await Promise.all([
-    findCardDetails(records, profile.id),
-    loadMedicationHistories(records, profile.id),
+  const [setupState, weight, plan, contacts] = await Promise.all([
+    loadCardSetupState(records, profile, now),
     findLatestWeight(records, profile.id),
     loadSickDayPlan(records, profile.id),
     listContacts(records, profile.id),
   ]);
-  const { steroids } = getSteroidStatus(histories, null, toLocalDateTime(now, profile.timeZone));
   const lastDoses = new Map<string, LastDose>();
-  for (const { history } of steroids) {
+  for (const { history } of setupState.steroidStatus.steroids) {
     const lastDose = await findLastDose(records, history.medication.id);
     if (lastDose) lastDoses.set(history.medication.id, lastDose);
   }
-  return { profile, details, histories, lastDoses, weight, plan, contacts };
+  return { ...setupState, profile, lastDoses, weight, plan, contacts };
 }
