@@ -39,6 +39,13 @@ async def get_context(request: Request) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
+async def get_client_ip(request: Request) -> str:
+    return request.client.host if request.client else ""
+
+
+ClientIp = Annotated[str, Depends(get_client_ip)]
+
+
 async def open_request_transaction(context: Context) -> AsyncIterator[AsyncSession]:
     async with context.database.open_transaction() as session:
         yield session

@@ -29,6 +29,11 @@ class ApiError(Exception):
     def __init__(self, message: str | None = None) -> None:
         super().__init__(message or self.__doc__)
 
+    def build_body(self) -> ErrorResponse:
+        return ErrorResponse(
+            code=self.code, message=str(self), retry_after_seconds=self.retry_after_seconds
+        )
+
 
 class NotFoundError(ApiError):
     """The resource does not exist or belongs to another account."""
@@ -84,9 +89,8 @@ def install_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
         retry_after = error.retry_after_seconds
-        body = ErrorResponse(code=error.code, message=str(error), retry_after_seconds=retry_after)
         headers = {"Retry-After": str(retry_after)} if retry_after else None
-        return build_error_response(error.status_code, body, headers)
+        return build_error_response(error.status_code, error.build_body(), headers)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(

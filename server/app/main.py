@@ -104,8 +104,8 @@ def create_app(
     for router in ROUTERS:
         app.include_router(router)
     register_connection_handlers(context)
-    app.mount("/admin", create_admin_app(context))
     register_chat_handlers(context)
+    app.mount("/admin", create_admin_app(context))
     app.mount("/static", static_files)
     app.mount("/socket.io", socketio.ASGIApp(context.socket_server, socketio_path=None))
     return app

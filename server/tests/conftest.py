@@ -6,14 +6,23 @@ import psycopg
 import pytest
 import socketio
 import uvicorn
-from httpx import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 
 from app.database import Base
 from dev.application import build_development_settings, create_app_with_stand_ins
-from dev.databases import drop_database, prepare_database
+from dev.databases import build_database_url, drop_database, prepare_database
 from dev.mailer import ConsoleMailer
-from tests.helpers import FakeClock, create_account_client, wait_until
+from tests.chat import create_chat
+from tests.helpers import (
+    FAMILY_EMAIL,
+    FakeClock,
+    create_account_client,
+    create_client,
+    create_profile,
+    wait_until,
+)
+from tests.members import create_member
+from tests.staff import sign_in_staff
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50)
 hypothesis_settings.load_profile("seeded")
@@ -67,18 +76,55 @@ def context(app):
 @pytest.fixture
 def client(app):
     """A client that is not signed in."""
-    return AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
+    return create_client(app)
 
 
 @pytest.fixture
 async def family(app):
     """A client that is signed in to an account with a key."""
-    return await create_account_client(app, "family@example.org")
+    return await create_account_client(app, FAMILY_EMAIL)
 
 
 @pytest.fixture
 async def other_family(app):
     return await create_account_client(app, "other@example.org")
+
+
+@pytest.fixture
+async def profile(family):
+    return await create_profile(family)
+
+
+@pytest.fixture
+async def author(app):
+    return await create_member(app)
+
+
+@pytest.fixture
+async def reader(app):
+    return await create_member(app)
+
+
+@pytest.fixture
+async def chat(app, connect_socket):
+    return await create_chat(app, connect_socket)
+
+
+@pytest.fixture
+async def editor(app):
+    return await sign_in_staff(app, "editor")
+
+
+@pytest.fixture
+async def moderator(app):
+    return await sign_in_staff(app, "moderator")
+
+
+@pytest.fixture
+async def offline_app():
+    """An app whose database does not exist."""
+    settings = build_development_settings(build_database_url("alongside_missing"))
+    return create_app_with_stand_ins(settings)
 
 
 @pytest.fixture

@@ -7,6 +7,8 @@ from uuid import uuid4
 
 from httpx import ASGITransport, AsyncClient
 
+FAMILY_EMAIL = "family@example.org"
+
 
 class FakeClock:
     def __init__(self):
@@ -56,6 +58,14 @@ def build_revision(record, **overrides):
     return {**record, "nonce": generate_base64(24), "ciphertext": generate_base64(80), **overrides}
 
 
+def create_client(app):
+    return AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
 async def request_code(client, mailer, email):
     (await client.post("/auth/request-code", json={"email": email})).raise_for_status()
     return re.search(r"\d{6}", mailer.latest_bodies[email.strip().lower()]).group()
@@ -63,12 +73,24 @@ async def request_code(client, mailer, email):
 
 async def sign_in(app, email):
     """Return a client with a bearer token, whose `tokens` is the verification response."""
-    client = AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
+    client = create_client(app)
     code = await request_code(client, app.state.context.mailer, email)
     response = await client.post("/auth/verify", json={"email": email, "code": code})
     client.tokens = response.raise_for_status().json()
     client.headers["Authorization"] = f"Bearer {client.tokens['accessToken']}"
     return client
+
+
+async def get_refresh_error(client, tokens=None):
+    """Return the error code of a refresh with `tokens`, or None if it succeeded."""
+    refresh_token = (tokens or client.tokens)["refreshToken"]
+    response = await client.post("/auth/refresh", json={"refreshToken": refresh_token})
+    return response.json().get("code")
+
+
+async def submit_fresh_code(client, mailer, email=FAMILY_EMAIL):
+    code = await request_code(client, mailer, email)
+    return await client.post("/auth/reauthenticate", json={"code": code})
 
 
 async def create_account_client(app, email):

@@ -63,10 +63,6 @@ async def create_member(app, **overrides):
     return await join_community(client, **overrides)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 @contextmanager
 def record_statements(context):
     """Yield a list that collects the SQL statements sent inside the block."""

@@ -1,8 +1,15 @@
-from tests.helpers import build_entry, create_profile, sign_in, upload_records, wait_until
-from tests.session_helpers import FAMILY_EMAIL, get_refresh_error
+from tests.helpers import (
+    FAMILY_EMAIL,
+    build_entry,
+    create_profile,
+    get_refresh_error,
+    sign_in,
+    upload_records,
+    wait_until,
+)
 
 
-async def test_every_device_is_told_that_it_is_revoked(app, family):
+async def test_every_device_receives_session_revoked(app, family):
     second_phone = await sign_in(app, FAMILY_EMAIL)
 
     await family.delete("/account")
@@ -19,7 +26,7 @@ async def test_sockets_are_disconnected(connect_socket, family):
     await wait_until(lambda: not socket.connected)
 
 
-async def test_profiles_and_records_go_before_the_job_runs(family, connection):
+async def test_profiles_and_records_are_deleted_before_the_job_runs(family, connection):
     await upload_records(family, build_entry((await create_profile(family))["id"]))
 
     await family.delete("/account")

@@ -4,12 +4,7 @@ import pytest
 
 from app.admin.markdown import render_markdown
 from app.admin.pagination import PAGE_SIZE
-from tests.staff import ARTICLE_FORM, create_article, sign_in_staff
-
-
-@pytest.fixture(name="editor")
-async def provide_editor(app):
-    return await sign_in_staff(app, "editor")
+from tests.staff import ARTICLE_FORM, create_article
 
 
 async def list_articles(client):

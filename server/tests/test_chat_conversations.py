@@ -6,7 +6,6 @@ import pytest
 from app.chat import conversations
 from app.sync import service as sync_service
 from tests.chat import (
-    create_chat,
     emit_message,
     get_sync_page,
     list_events,
@@ -14,13 +13,8 @@ from tests.chat import (
     put_receipt,
     request_conversation,
 )
-from tests.helpers import build_entry, build_revision, upload_records, wait_until
-from tests.members import create_member, get_error, join_community, record_statements
-
-
-@pytest.fixture(name="chat")
-async def provide_chat(app, connect_socket):
-    return await create_chat(app, connect_socket)
+from tests.helpers import build_entry, build_revision, get_error, upload_records, wait_until
+from tests.members import create_member, join_community, record_statements
 
 
 async def get_conversation(member):
@@ -51,9 +45,14 @@ async def test_sync_page_holds_no_profile_id_of_the_contact(chat):
 
 
 async def test_another_accounts_profile_cannot_open_a_conversation(app, chat):
-    impostor = replace(chat.sender, client=(await create_member(app)).client)
+    other_account = replace(chat.sender, client=(await create_member(app)).client)
 
-    assert get_error(await request_conversation(impostor, chat.recipient)) == (403, "not_a_member")
+    response = await request_conversation(other_account, chat.recipient)
+
+    assert get_error(response) == (
+        403,
+        "not_a_member",
+    )
 
 
 async def test_profiles_of_one_account_cannot_chat(app):
@@ -90,7 +89,7 @@ async def test_each_side_sees_who_blocked(chat):
     assert [view["blockedBy"] for view in views] == ["self", "contact"]
 
 
-async def test_receipt_tells_the_sender_of_the_delivery(chat):
+async def test_receipt_notifies_the_sender_of_the_delivery(chat):
     sent_at = (await chat.send_message())["message"]["sentAt"]
 
     await put_receipt(chat.recipient, chat.id, received_up_to=sent_at)
@@ -112,7 +111,7 @@ async def test_read_marker_is_hidden_from_the_sender(chat):
 
 
 @pytest.mark.parametrize("later_value", [0, 2**53 - 1])
-async def test_markers_neither_fall_nor_pass_the_latest_message(chat, later_value):
+async def test_markers_neither_decrease_nor_exceed_the_latest_message(chat, later_value):
     sent_at = (await chat.send_message())["message"]["sentAt"]
     await put_receipt(chat.recipient, chat.id, sent_at, sent_at)
 

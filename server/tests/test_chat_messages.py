@@ -6,14 +6,9 @@ import pytest
 from app.chat import messages
 from app.chat.schemas import MAX_CIPHERTEXT_LENGTH
 from app.rate_limits import RateLimit
-from tests.chat import create_chat, emit_message, get_sync_page, list_events, open_conversation
+from tests.chat import emit_message, get_sync_page, list_events, open_conversation
 from tests.helpers import wait_until
 from tests.members import create_member, join_community
-
-
-@pytest.fixture(name="chat")
-async def provide_chat(app, connect_socket):
-    return await create_chat(app, connect_socket)
 
 
 async def test_recipient_receives_the_acknowledged_message(chat):
@@ -54,7 +49,7 @@ async def test_client_id_of_another_conversation_is_refused(app, chat):
     assert ack["error"]["code"] == "invalid_request"
 
 
-async def test_crossing_messages_get_distinct_increasing_times(chat):
+async def test_concurrent_messages_get_distinct_increasing_times(chat):
     await chat.send_message()
 
     await asyncio.gather(*(send() for send in [chat.send_message, chat.send_reply] * 5))
@@ -64,19 +59,19 @@ async def test_crossing_messages_get_distinct_increasing_times(chat):
 
 
 async def test_non_member_cannot_send(app, chat, connect_socket):
-    stranger = await create_member(app)
-    socket = await connect_socket(stranger.client.tokens["accessToken"])
+    non_member = await create_member(app)
+    socket = await connect_socket(non_member.client.tokens["accessToken"])
 
     assert (await emit_message(socket, chat.id))["error"]["code"] == "not_found"
 
 
 async def test_non_member_receives_nothing(app, chat, connect_socket):
-    stranger = await create_member(app)
-    socket = await connect_socket(stranger.client.tokens["accessToken"])
+    non_member = await create_member(app)
+    socket = await connect_socket(non_member.client.tokens["accessToken"])
 
     await chat.send_message()
 
-    page = await get_sync_page(stranger)
+    page = await get_sync_page(non_member)
     assert (page["conversations"], page["messages"], socket.events) == ([], [], [])
 
 

@@ -5,8 +5,8 @@ import pytest
 
 from app.admin.pages import SECTIONS
 from tests.chat import emit_message, open_conversation
-from tests.helpers import build_entry, upload_records
-from tests.members import create_member, get_error, record_statements
+from tests.helpers import build_entry, get_error, upload_records
+from tests.members import create_member, record_statements
 from tests.posts import (
     create_post,
     create_reply,
@@ -21,19 +21,9 @@ HTML = "<img src=x>"
 ESCAPED_HTML = "&lt;img src=x&gt;"
 
 
-@pytest.fixture(name="moderator")
-async def provide_moderator(app):
-    return await sign_in_staff(app, "moderator")
-
-
 @pytest.fixture(name="author")
 async def provide_author(app):
     return await create_member(app, displayName=HTML)
-
-
-@pytest.fixture(name="reader")
-async def provide_reader(app):
-    return await create_member(app)
 
 
 @pytest.fixture
@@ -54,7 +44,7 @@ async def reported_chat(author, reader, connect_socket):
     (await reader.send_request("POST", path, json=body)).raise_for_status()
 
 
-async def press_action(moderator, action_name, page_path="/admin/reports"):
+async def submit_action(moderator, action_name, page_path="/admin/reports"):
     page = await moderator.read_page(page_path)
     response = await moderator.submit_form(find_form_action(page, rf"\S+/{action_name}"))
     assert response.status_code == 303
@@ -102,15 +92,15 @@ async def test_an_image_that_nobody_reported_is_not_served(moderator, author):
 
 
 async def test_hiding_takes_a_post_off_the_wall(moderator, reported_post, reader):
-    await press_action(moderator, "hide")
+    await submit_action(moderator, "hide")
 
     assert await list_feed(reader) == []
 
 
 async def test_a_hidden_post_can_be_restored(moderator, reported_post, reader):
-    await press_action(moderator, "hide")
+    await submit_action(moderator, "hide")
 
-    await press_action(moderator, "restore", "/admin/hidden")
+    await submit_action(moderator, "restore", "/admin/hidden")
 
     assert len(await list_feed(reader)) == 1
 
@@ -118,7 +108,7 @@ async def test_a_hidden_post_can_be_restored(moderator, reported_post, reader):
 async def test_the_same_reporters_cannot_hide_a_restored_post(app, moderator, author, reader):
     post = await create_post(author)
     reporters = await report_from_new_accounts(app, post)
-    await press_action(moderator, "restore")
+    await submit_action(moderator, "restore")
 
     for reporter in reporters:
         await report_post(reporter, post)
@@ -128,13 +118,13 @@ async def test_the_same_reporters_cannot_hide_a_restored_post(app, moderator, au
 
 
 async def test_suspension_closes_the_community(moderator, reported_post, author):
-    await press_action(moderator, "suspend")
+    await submit_action(moderator, "suspend")
 
     assert get_error(await author.send_request("GET", "/posts")) == (403, "community_suspended")
 
 
 async def test_suspension_leaves_health_data_working(moderator, reported_post, author):
-    await press_action(moderator, "suspend")
+    await submit_action(moderator, "suspend")
 
     [result] = await upload_records(author.client, build_entry(author.profile_id))
 
@@ -142,30 +132,30 @@ async def test_suspension_leaves_health_data_working(moderator, reported_post, a
 
 
 async def test_a_chat_report_suspends_the_reported_member(moderator, reported_chat):
-    await press_action(moderator, "suspend")
+    await submit_action(moderator, "suspend")
 
     assert ESCAPED_HTML in await moderator.read_page("/admin/suspensions")
 
 
 async def test_lifting_a_suspension_reopens_the_community(moderator, reported_post, author):
-    await press_action(moderator, "suspend")
+    await submit_action(moderator, "suspend")
 
-    await press_action(moderator, "lift", "/admin/suspensions")
+    await submit_action(moderator, "lift", "/admin/suspensions")
 
     assert len(await list_feed(author)) == 1
 
 
 async def test_closing_a_chat_report_removes_it(moderator, reported_chat):
-    await press_action(moderator, "close")
+    await submit_action(moderator, "close")
 
     assert "Nothing to review" in await moderator.read_page("/admin/reports")
 
 
 async def test_every_moderator_action_is_logged(moderator, reported_post, reported_chat):
     for action_name in ("suspend", "hide", "close"):
-        await press_action(moderator, action_name)
-    await press_action(moderator, "restore", "/admin/hidden")
-    await press_action(moderator, "lift", "/admin/suspensions")
+        await submit_action(moderator, action_name)
+    await submit_action(moderator, "restore", "/admin/hidden")
+    await submit_action(moderator, "lift", "/admin/suspensions")
 
     log = await moderator.read_page("/admin/log")
 
@@ -179,8 +169,8 @@ async def test_every_moderator_action_is_logged(moderator, reported_post, report
 
 
 async def test_the_log_holds_nothing_that_a_member_wrote(moderator, reported_post, connection):
-    await press_action(moderator, "suspend")
-    await press_action(moderator, "hide")
+    await submit_action(moderator, "suspend")
+    await submit_action(moderator, "hide")
 
     assert HTML not in str(connection.execute("SELECT * FROM staff_actions").fetchall())
 

@@ -1,6 +1,8 @@
 import re
 
-from tests.session_helpers import FAMILY_EMAIL, get_refresh_error
+import pytest
+
+from tests.helpers import FAMILY_EMAIL, create_client, get_refresh_error
 
 
 async def request_deletion_code(client, mailer, email=FAMILY_EMAIL):
@@ -37,7 +39,7 @@ async def test_code_of_another_address_deletes_nothing(client, mailer, family):
 async def test_sixth_wrong_code_names_the_waiting_time(client):
     responses = [await confirm_deletion(client, "000000") for _ in range(6)]
 
-    assert (responses[-1].status_code, "wait 15 min" in responses[-1].text) == (429, True)
+    assert (responses[-1].status_code, "wait 15 minutes" in responses[-1].text) == (429, True)
 
 
 async def test_code_request_does_not_reveal_an_account(client, family):
@@ -59,3 +61,13 @@ async def test_invalid_address_is_shown_again_as_typed(client):
 
     assert response.status_code == 422
     assert 'value="&#34;&gt;&lt;img src=x&gt;"' in response.text
+
+
+@pytest.mark.parametrize("path", ["/delete-account", "/delete-account/confirm"])
+async def test_database_outage_keeps_the_form(offline_app, path):
+    form = {"email": FAMILY_EMAIL, "code": "000000"}
+
+    response = await create_client(offline_app).post(path, data=form)
+
+    assert response.status_code == 503
+    assert f'value="{FAMILY_EMAIL}"' in response.text

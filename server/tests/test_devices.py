@@ -3,8 +3,7 @@ import pytest
 from app.auth import devices
 from app.auth.jobs import JOBS
 from app.scheduler import run_job
-from tests.helpers import request_code, sign_in, wait_until
-from tests.session_helpers import FAMILY_EMAIL, get_refresh_error
+from tests.helpers import FAMILY_EMAIL, get_refresh_error, request_code, sign_in, wait_until
 
 
 @pytest.fixture
@@ -57,7 +56,9 @@ async def test_revoked_device_loses_access_at_once(family, second_phone):
     assert (await second_phone.get("/account/key")).status_code == 401
 
 
-async def test_revoked_device_is_told_so_years_later(family, second_phone, clock, context):
+async def test_revocation_is_reported_years_later(
+    family, second_phone, clock, context
+):
     await revoke_device(family, second_phone)
     clock.advance_time(days=1000)
     for job in JOBS:
@@ -66,9 +67,7 @@ async def test_revoked_device_is_told_so_years_later(family, second_phone, clock
     assert await get_refresh_error(second_phone) == "session_revoked"
 
 
-async def test_device_that_missed_a_refresh_response_is_told_of_its_revocation(
-    family, second_phone
-):
+async def test_device_that_missed_a_refresh_response_receives_session_revoked(family, second_phone):
     await get_refresh_error(second_phone)
 
     await revoke_device(family, second_phone)

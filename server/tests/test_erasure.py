@@ -12,10 +12,9 @@ from app.main import JOBS
 from app.moderation.review import suspend_account
 from app.scheduler import run_job
 from tests.chat import emit_message, open_conversation
-from tests.helpers import build_entry, create_account_client, upload_records
+from tests.helpers import FAMILY_EMAIL, build_entry, create_account_client, upload_records
 from tests.members import Member, create_member, join_community
 from tests.posts import create_post, create_reply, list_feed, report_post, upload_image
-from tests.session_helpers import FAMILY_EMAIL
 
 # A new table belongs here only if no row of it can come from a member's account.
 TABLES_WITHOUT_ACCOUNT_DATA = {

@@ -21,11 +21,6 @@ async def list_texts(client):
     return [item["text"] for item in response.json()["feedback"]]
 
 
-@pytest.fixture(name="profile")
-async def provide_profile(family):
-    return await create_profile(family)
-
-
 async def test_an_account_lists_its_feedback_newest_first(family, profile, clock):
     await family.post("/feedback", json=build_feedback(profile, text="First"))
     clock.advance_time(seconds=1)

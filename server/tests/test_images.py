@@ -7,7 +7,8 @@ from PIL import ExifTags, Image
 from app.posts.images import MAX_IMAGE_BYTES
 from app.posts.jobs import JOBS
 from app.scheduler import run_job
-from tests.members import create_member, get_error
+from tests.helpers import get_error
+from tests.members import create_member
 from tests.posts import (
     build_image_file,
     build_post,
@@ -18,11 +19,6 @@ from tests.posts import (
     send_image,
     upload_image,
 )
-
-
-@pytest.fixture(name="author")
-async def provide_author(app):
-    return await create_member(app)
 
 
 async def publish_image(member, content=None):

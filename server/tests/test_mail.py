@@ -1,17 +1,17 @@
 import re
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from app.mail import MailUnavailableError, SmtpMailer
 from dev.application import create_app_with_stand_ins
+from tests.helpers import create_client
 from tests.smtp_server import run_smtp_server
 
 
 async def test_code_sent_over_smtp_signs_in(connection, settings, tmp_path):
     with run_smtp_server(tmp_path) as (smtp_settings, messages):
         app = create_app_with_stand_ins(settings, SmtpMailer(smtp_settings))
-        client = AsyncClient(transport=ASGITransport(app), base_url="http://testserver")
+        client = create_client(app)
         await client.post("/auth/request-code", json={"email": "name@example.org"})
 
     [message] = messages

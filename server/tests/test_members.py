@@ -5,12 +5,11 @@ import pytest
 
 from app.members.blocks import is_blocked_between, may_start_chat
 from app.members.service import REGION_CHANGES_PER_ACCOUNT, get_member
-from tests.helpers import build_revision, create_profile, upload_records
+from tests.helpers import build_revision, create_profile, get_error, upload_records
 from tests.members import (
     build_join_request,
     build_member_details,
     create_member,
-    get_error,
     join_community,
 )
 

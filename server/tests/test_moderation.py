@@ -6,8 +6,8 @@ import pytest
 from app.errors import NotFoundError
 from app.moderation import review
 from tests.chat import emit_message, open_conversation
-from tests.helpers import create_profile
-from tests.members import build_join_request, create_member, get_error, join_community
+from tests.helpers import create_profile, get_error
+from tests.members import build_join_request, create_member, join_community
 from tests.posts import (
     create_post,
     create_reply,
@@ -22,11 +22,6 @@ from tests.posts import (
 @pytest.fixture(name="author")
 async def provide_author(app):
     return await create_member(app, displayName="Sam")
-
-
-@pytest.fixture(name="reader")
-async def provide_reader(app):
-    return await create_member(app)
 
 
 @pytest.fixture(name="post")

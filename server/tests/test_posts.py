@@ -4,8 +4,8 @@ from uuid import uuid4
 import pytest
 
 from app.posts.service import FEED_PAGE_SIZE, REPLY_PAGE_SIZE
-from tests.helpers import build_revision, upload_records
-from tests.members import create_member, get_error, join_community, record_statements
+from tests.helpers import build_revision, get_error, upload_records
+from tests.members import create_member, join_community, record_statements
 from tests.posts import (
     build_post,
     create_post,
@@ -15,16 +15,6 @@ from tests.posts import (
     send_reply,
     upload_image,
 )
-
-
-@pytest.fixture(name="author")
-async def provide_author(app):
-    return await create_member(app)
-
-
-@pytest.fixture(name="reader")
-async def provide_reader(app):
-    return await create_member(app)
 
 
 def list_texts(posts):

@@ -2,8 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.helpers import build_key, sign_in
-from tests.session_helpers import FAMILY_EMAIL, submit_fresh_code
+from tests.helpers import FAMILY_EMAIL, build_key, sign_in, submit_fresh_code
 
 
 @pytest.mark.parametrize(

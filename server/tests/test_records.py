@@ -13,11 +13,6 @@ from tests.helpers import (
 )
 
 
-@pytest.fixture(name="profile")
-async def create_stored_profile(family):
-    return await create_profile(family)
-
-
 @pytest.fixture(name="entry")
 async def create_stored_entry(family, profile):
     entry = build_entry(profile["id"])
@@ -90,7 +85,7 @@ async def test_concurrent_uploads_create_at_most_five_profiles(family):
     assert statuses == ["profile_limit_reached"] * 2 + ["stored"] * 5
 
 
-async def test_deletion_makes_room_for_a_profile_in_the_same_batch(family):
+async def test_deletion_allows_a_new_profile_in_the_same_batch(family):
     profiles = [await create_profile(family) for _ in range(5)]
 
     results = await upload_records(

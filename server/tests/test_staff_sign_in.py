@@ -76,7 +76,7 @@ async def test_a_staff_code_does_not_sign_in_to_the_app(console, client, mailer)
     assert response.status_code == 401
 
 
-async def test_responses_are_the_same_for_staff_and_strangers(console):
+async def test_responses_are_the_same_for_staff_and_unknown_addresses(console):
     async def collect_responses(email):
         responses = [await console.submit_form("/admin/sign-in", email=email) for _ in range(11)]
         return [(page.status_code, page.text.replace(email, "")) for page in responses]
@@ -84,13 +84,13 @@ async def test_responses_are_the_same_for_staff_and_strangers(console):
     assert await collect_responses(EMAIL) == await collect_responses("nobody@example.org")
 
 
-async def test_a_stranger_gets_no_mail(console, mailer):
+async def test_an_unknown_address_gets_no_mail(console, mailer):
     await console.submit_form("/admin/sign-in", email="nobody@example.org")
 
     assert mailer.latest_bodies == {}
 
 
-async def test_a_strangers_correct_code_is_refused_as_a_wrong_one(console, context):
+async def test_a_correct_code_of_an_unknown_address_is_refused_as_a_wrong_one(console, context):
     email = "nobody@example.org"
     code = await sessions.create_staff_code(context, email, "127.0.0.1")
 

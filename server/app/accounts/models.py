@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.database import Base
@@ -30,3 +30,10 @@ class Profile(Base):
         ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
     )
     id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+def build_profile_foreign_key() -> ForeignKeyConstraint:
+    """Tie a table's `account_id` and `profile_id` to a profile, whose deletion cascades."""
+    return ForeignKeyConstraint(
+        ["account_id", "profile_id"], [Profile.account_id, Profile.id], ondelete="CASCADE"
+    )

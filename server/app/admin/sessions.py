@@ -13,16 +13,15 @@ from app.auth import codes
 from app.auth.errors import InvalidCodeError
 from app.context import AppContext
 from app.mail import MailUnavailableError
-from app.rate_limits import RateLimit, consume_rate_limit
 from app.scheduler import Job
 
 SESSION_IDLE_LIFETIME = timedelta(hours=8)
 SESSION_MAX_LIFETIME = timedelta(days=7)
 
 
-def format_code_subject(email: str) -> str:
+def format_code_subject(address: str) -> str:
     """Keep staff codes and their limits apart from members'. No address contains a space."""
-    return f"staff {email}"
+    return f"staff {address}"
 
 
 def generate_session_token() -> str:
@@ -35,16 +34,9 @@ def hash_session_token(context: AppContext, token: str) -> str:
 
 async def create_staff_code(context: AppContext, email: str, client_ip: str) -> str:
     """Create a code for any `email`, so that neither timing nor limits reveal who is staff."""
-    requests_per_ip = RateLimit(
-        "staff-code-requests-per-ip",
-        context.settings.code_requests_per_ip_per_hour,
-        timedelta(hours=1),
+    return await codes.issue_sign_in_code(
+        context, format_code_subject(email), format_code_subject(client_ip)
     )
-    subject = format_code_subject(email)
-    async with context.database.open_transaction() as session:
-        await consume_rate_limit(session, context, requests_per_ip, client_ip)
-        await consume_rate_limit(session, context, codes.REQUESTS_PER_EMAIL, subject)
-        return await codes.create_sign_in_code(session, context, subject)
 
 
 async def mail_code_if_staff(context: AppContext, email: str, code: str) -> None:

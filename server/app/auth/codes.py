@@ -33,15 +33,20 @@ async def create_sign_in_code(session: AsyncSession, context: AppContext, email:
     return code
 
 
-async def send_sign_in_code(context: AppContext, email: str, client_ip: str) -> None:
-    """Commit a new code, then mail it, so that no connection is held during the SMTP exchange."""
+async def issue_sign_in_code(context: AppContext, email: str, client_ip: str) -> str:
+    """Count the request against both limits, then commit a new code and return it."""
     requests_per_ip = RateLimit(
         "code-requests-per-ip", context.settings.code_requests_per_ip_per_hour, timedelta(hours=1)
     )
     async with context.database.open_transaction() as session:
         await consume_rate_limit(session, context, requests_per_ip, client_ip)
         await consume_rate_limit(session, context, REQUESTS_PER_EMAIL, email)
-        code = await create_sign_in_code(session, context, email)
+        return await create_sign_in_code(session, context, email)
+
+
+async def send_sign_in_code(context: AppContext, email: str, client_ip: str) -> None:
+    """Mail a new code after its commit, so that no connection is held during the SMTP exchange."""
+    code = await issue_sign_in_code(context, email, client_ip)
     await context.mailer.send_mail(
         email,
         "Your Alongside code",

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 
 from app.auth import codes, devices, sessions
 from app.auth.dependencies import AccessToken, CurrentPrincipal
@@ -20,7 +20,7 @@ from app.auth.schemas import (
     SignInResult,
     Tokens,
 )
-from app.context import Context, Transaction
+from app.context import ClientIp, Context, Transaction
 from app.errors import NotFoundError, RateLimitedError, describe_errors
 from app.mail import MailUnavailableError
 
@@ -32,10 +32,8 @@ router = APIRouter(prefix="/auth", tags=["auth"])
     status_code=204,
     responses=describe_errors(RateLimitedError, MailUnavailableError),
 )
-async def request_code(body: CodeRequest, request: Request, context: Context) -> None:
-    await codes.send_sign_in_code(
-        context, body.email, request.client.host if request.client else ""
-    )
+async def request_code(body: CodeRequest, client_ip: ClientIp, context: Context) -> None:
+    await codes.send_sign_in_code(context, body.email, client_ip)
 
 
 @router.post("/verify", responses=describe_errors(InvalidCodeError, RateLimitedError))

@@ -5,14 +5,11 @@ from app.auth.sockets import get_socket_principal
 from app.chat.messages import send_message
 from app.chat.schemas import OutgoingMessage
 from app.context import AppContext
-from app.errors import ApiError, DatabaseUnavailableError, ErrorResponse, InvalidRequestError
+from app.errors import ApiError, DatabaseUnavailableError, InvalidRequestError
 
 
 def build_error_ack(error: ApiError) -> dict[str, object]:
-    body = ErrorResponse(
-        code=error.code, message=str(error), retry_after_seconds=error.retry_after_seconds
-    )
-    return {"error": body.model_dump(by_alias=True, exclude_none=True)}
+    return {"error": error.build_body().model_dump(by_alias=True, exclude_none=True)}
 
 
 def register_chat_handlers(context: AppContext) -> None:

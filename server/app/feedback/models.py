@@ -1,18 +1,12 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKeyConstraint, Text, UniqueConstraint
+from sqlalchemy import Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.accounts.models import Profile
+from app.accounts.models import build_profile_foreign_key
 from app.database import Base
 from app.feedback.schemas import FeedbackTopic
-
-
-def build_profile_foreign_key() -> ForeignKeyConstraint:
-    return ForeignKeyConstraint(
-        ["account_id", "profile_id"], [Profile.account_id, Profile.id], ondelete="CASCADE"
-    )
 
 
 class Feedback(Base):

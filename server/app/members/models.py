@@ -1,18 +1,12 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index, Text, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.accounts.models import Account, Profile
+from app.accounts.models import Account, build_profile_foreign_key
 from app.database import Base
-
-
-def build_profile_foreign_key() -> ForeignKeyConstraint:
-    return ForeignKeyConstraint(
-        ["account_id", "profile_id"], [Profile.account_id, Profile.id], ondelete="CASCADE"
-    )
 
 
 class PublicProfile(Base):

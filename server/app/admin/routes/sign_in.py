@@ -1,7 +1,4 @@
-import math
-from typing import Annotated
-
-from fastapi import APIRouter, BackgroundTasks, Form, Request, Response
+from fastapi import APIRouter, BackgroundTasks, Response
 from pydantic import ValidationError
 
 from app.admin import sessions
@@ -9,12 +6,11 @@ from app.admin.dependencies import CookieToken, CurrentStaff, compute_csrf_token
 from app.admin.pages import SECTIONS, build_redirect, renderer
 from app.auth.errors import InvalidCodeError
 from app.auth.schemas import CodeRequest, CodeVerification
-from app.context import AppContext, Context, Transaction
+from app.context import AppContext, ClientIp, Context, Transaction
 from app.errors import RateLimitedError
+from app.web.forms import INVALID_CODE_MESSAGE, INVALID_EMAIL_MESSAGE, FormText, describe_rate_limit
 
 router = APIRouter()
-
-FormText = Annotated[str, Form()]
 
 
 def render_step(
@@ -28,12 +24,6 @@ def render_step(
     csrf_token = compute_csrf_token(context, cookie_token)
     values = {"csrf_token": csrf_token, "email": email, "error": error}
     return renderer.render_page(template_name, values, status_code)
-
-
-def describe_rate_limit(error: RateLimitedError) -> str:
-    minute_count = math.ceil((error.retry_after_seconds or 0) / 60)
-    duration = f"{minute_count} minutes" if minute_count > 1 else "a minute"
-    return f"Too many tries. Please wait {duration} and try again."
 
 
 @router.get("/")
@@ -51,18 +41,17 @@ async def show_email_step(context: Context, cookie_token: CookieToken) -> Respon
 
 @router.post("/sign-in")
 async def request_code(
-    request: Request,
+    client_ip: ClientIp,
     background_tasks: BackgroundTasks,
     context: Context,
     cookie_token: CookieToken,
     email: FormText = "",
 ) -> Response:
-    client_ip = request.client.host if request.client else ""
     try:
         email = CodeRequest(email=email).email
         code = await sessions.create_staff_code(context, email, client_ip)
     except ValidationError:
-        message = "Enter an email address, such as name@example.org."
+        message = INVALID_EMAIL_MESSAGE
         return render_step("sign_in_email.html", context, cookie_token, email, message, 422)
     except RateLimitedError as error:
         message = describe_rate_limit(error)
@@ -79,7 +68,7 @@ async def verify_code(
         verification = CodeVerification(email=email, code=code)
         session_token = await sessions.sign_in_staff(context, verification.email, verification.code)
     except (ValidationError, InvalidCodeError):
-        message = "That code is wrong or has expired. Check it, or ask for a new one."
+        message = INVALID_CODE_MESSAGE
         return render_step("sign_in_code.html", context, cookie_token, email, message, 401)
     except RateLimitedError as error:
         message = describe_rate_limit(error)

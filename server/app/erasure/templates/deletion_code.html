@@ -8,6 +8,7 @@
   <input type="hidden" name="email" value="{{ email }}" />
   {{ text_field("code", "Code", error=error, inputmode="numeric", autocomplete="one-time-code", maxlength=20, required="") }}
   <button class="button danger">Delete account for good</button>
-  <a class="button plain" href="/delete-account">Start again</a>
+  <button class="button secondary" formaction="/delete-account" formnovalidate>Send a new code</button>
+  <a class="button plain" href="/delete-account">Use another address</a>
 </form>
 {% endblock %}
