@@ -56,9 +56,7 @@ async def test_revoked_device_loses_access_at_once(family, second_phone):
     assert (await second_phone.get("/account/key")).status_code == 401
 
 
-async def test_revocation_is_reported_years_later(
-    family, second_phone, clock, context
-):
+async def test_revocation_is_reported_years_later(family, second_phone, clock, context):
     await revoke_device(family, second_phone)
     clock.advance_time(days=1000)
     for job in JOBS:
