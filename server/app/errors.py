@@ -5,7 +5,8 @@ from typing import Any, ClassVar
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy.exc import IntegrityError, OperationalError
 from starlette.exceptions import HTTPException
 
 from app.schemas import Schema
@@ -105,6 +106,13 @@ def install_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     async def handle_database_error(request: Request, _error: OperationalError) -> JSONResponse:
         return await handle_api_error(request, DatabaseUnavailableError())
+
+    @app.exception_handler(IntegrityError)
+    async def handle_integrity_error(request: Request, error: IntegrityError) -> JSONResponse:
+        """A foreign key fails if its row is deleted between the service's check and the insert."""
+        if not isinstance(error.orig, ForeignKeyViolation):
+            raise error
+        return await handle_api_error(request, NotFoundError())
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:

@@ -1,3 +1,7 @@
+import pytest
+
+from app.erasure.jobs import JOBS
+from app.scheduler import run_job
 from tests.helpers import (
     FAMILY_EMAIL,
     build_entry,
@@ -49,3 +53,15 @@ async def test_placeholder_address_of_a_deleted_account_cannot_sign_in(family, c
     [email] = connection.execute("SELECT email FROM accounts").fetchone()
 
     assert (await client.post("/auth/request-code", json={"email": email})).status_code == 422
+
+
+@pytest.mark.parametrize(("offset_seconds", "expected_count"), [(-1, 1), (0, 0)])
+async def test_job_erases_the_account_row_after_five_minutes(
+    family, context, clock, connection, offset_seconds, expected_count
+):
+    await family.delete("/account")
+    clock.advance_time(minutes=5, seconds=offset_seconds)
+
+    await run_job(context, *JOBS)
+
+    assert connection.execute("SELECT count(*) FROM accounts").fetchone() == (expected_count,)

@@ -105,6 +105,18 @@ async def test_a_hidden_post_can_be_restored(moderator, reported_post, reader):
     assert len(await list_feed(reader)) == 1
 
 
+async def test_restoring_from_hidden_posts_returns_to_that_page(moderator, reported_post):
+    await submit_action(moderator, "hide")
+    page = await moderator.read_page("/admin/hidden")
+    return_path = re.search(r'name="return_path" value="(.+?)"', page).group(1)
+
+    response = await moderator.submit_form(
+        find_form_action(page, r"\S+/restore"), return_path=return_path
+    )
+
+    assert response.headers["location"] == "/admin/hidden?notice=post_restored"
+
+
 async def test_the_same_reporters_cannot_hide_a_restored_post(app, moderator, author, reader):
     post = await create_post(author)
     reporters = await report_from_new_accounts(app, post)

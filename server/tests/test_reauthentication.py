@@ -17,6 +17,12 @@ async def test_code_older_than_five_minutes_is_not_enough(family, clock, method,
     assert (response.status_code, response.json()["code"]) == (403, "reauthentication_required")
 
 
+async def test_code_of_exactly_five_minutes_is_enough(family, clock):
+    clock.advance_time(minutes=5)
+
+    assert (await family.post("/account/key/reset")).status_code == 204
+
+
 async def test_fresh_code_allows_a_reset(family, mailer, clock):
     clock.advance_time(minutes=10)
 

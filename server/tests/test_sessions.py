@@ -1,6 +1,8 @@
 import jwt
 import pytest
 
+from tests.helpers import get_refresh_error
+
 
 async def refresh_tokens(client, tokens):
     return await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
@@ -21,10 +23,13 @@ async def test_token_signed_with_another_key_is_refused(family):
     assert (await family.get("/account/key")).status_code == 401
 
 
-async def test_access_token_expires_after_fifteen_minutes(family, clock):
-    clock.advance_time(minutes=15)
+@pytest.mark.parametrize(("offset_seconds", "expected_status"), [(-1, 200), (0, 401)])
+async def test_access_token_expires_after_fifteen_minutes(
+    family, clock, offset_seconds, expected_status
+):
+    clock.advance_time(minutes=15, seconds=offset_seconds)
 
-    assert (await family.get("/account/key")).status_code == 401
+    assert (await family.get("/account/key")).status_code == expected_status
 
 
 async def test_refresh_returns_a_working_access_token(family, clock):
@@ -52,10 +57,11 @@ async def test_refresh_token_is_refused_once_its_successor_is_used(family):
     assert (response.status_code, response.json()["code"]) == (401, "session_expired")
 
 
-async def test_session_expires_after_180_idle_days(family, clock):
-    clock.advance_time(days=180)
+@pytest.mark.parametrize(("offset_seconds", "expected_error"), [(-1, None), (0, "session_expired")])
+async def test_session_expires_after_180_idle_days(family, clock, offset_seconds, expected_error):
+    clock.advance_time(days=180, seconds=offset_seconds)
 
-    assert (await refresh_tokens(family, family.tokens)).json()["code"] == "session_expired"
+    assert await get_refresh_error(family) == expected_error
 
 
 async def test_sign_out_invalidates_both_tokens(family):

@@ -138,23 +138,22 @@ async def test_a_cookie_from_before_signing_out_opens_nothing(app):
     assert not await copy.is_signed_in()
 
 
-async def test_a_session_ends_after_eight_idle_hours(app, clock):
-    editor = await sign_in_staff(app, "editor")
+@pytest.mark.parametrize(("offset_seconds", "is_valid"), [(-1, True), (0, False)])
+async def test_a_session_ends_after_eight_idle_hours(editor, clock, offset_seconds, is_valid):
+    clock.advance_time(hours=8, seconds=offset_seconds)
 
-    clock.advance_time(hours=8)
-
-    assert not await editor.is_signed_in()
+    assert await editor.is_signed_in() == is_valid
 
 
-async def test_a_session_in_use_ends_after_seven_days(app, clock):
-    editor = await sign_in_staff(app, "editor")
-    states = []
-
-    for _ in range(24):
+@pytest.mark.parametrize(("offset_seconds", "is_valid"), [(-1, True), (0, False)])
+async def test_a_session_in_use_ends_after_seven_days(editor, clock, offset_seconds, is_valid):
+    for _ in range(23):
         clock.advance_time(hours=7)
-        states.append(await editor.is_signed_in())
+        await editor.read_page("/admin/log")
 
-    assert states == [True] * 23 + [False]
+    clock.advance_time(hours=7, seconds=offset_seconds)
+
+    assert await editor.is_signed_in() == is_valid
 
 
 async def test_the_job_deletes_only_expired_sessions(app, context, clock, connection):

@@ -15,10 +15,10 @@ class FormValues(BaseModel):
 def describe_field_error(detail: ErrorDetails) -> str:
     if not str(detail["input"]).strip():
         return "Please fill this in."
-    if detail["loc"] == ("url",):
-        return "Enter a full link that starts with https://"
     if max_length := detail.get("ctx", {}).get("max_length"):
         return f"Use {max_length:,} characters or fewer."
+    if detail["loc"] == ("url",):
+        return "Enter a full link that starts with https://"
     return "This was not accepted. Please check it."
 
 

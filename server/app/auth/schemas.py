@@ -7,9 +7,12 @@ from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringCon
 
 from app.schemas import Schema
 
+MAX_TYPED_CODE_LENGTH = 20
+
 
 def normalize_code(value: object) -> object:
-    if not isinstance(value, str):
+    """Remove separators. Other input is returned unchanged, for the pattern to refuse."""
+    if not isinstance(value, str) or len(value) > MAX_TYPED_CODE_LENGTH:
         return value
     return "".join(unicodedata.normalize("NFKC", value).replace("-", " ").split())
 

@@ -13,6 +13,7 @@ from app.feedback.profiles import require_own_profile
 from app.feedback.schemas import FeedbackItem, FeedbackSubmission
 from app.rate_limits import RateLimit, consume_rate_limit
 
+MAX_LISTED_FEEDBACK_COUNT = 1000
 SUBMISSIONS_PER_ACCOUNT = RateLimit("feedback-per-account", 20, timedelta(hours=1))
 
 
@@ -63,7 +64,11 @@ def select_feedback_by_state(is_handled: bool) -> Select[Feedback]:
 async def list_account_feedback(
     session: AsyncSession, context: AppContext, account_id: UUID
 ) -> list[FeedbackItem]:
-    rows = await session.scalars(select_newest_feedback().where(Feedback.account_id == account_id))
+    rows = await session.scalars(
+        select_newest_feedback()
+        .where(Feedback.account_id == account_id)
+        .limit(MAX_LISTED_FEEDBACK_COUNT)
+    )
     return [decrypt_feedback(context, feedback) for feedback in rows]
 
 

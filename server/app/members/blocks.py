@@ -64,8 +64,12 @@ async def block_member(
     if member_id == blocker.id:
         raise InvalidRequestError("memberId must not be the caller's own")
     blocked = await get_member(session, member_id)
-    block_count = await session.scalar(select(func.count()).where(build_blocker_condition(blocker)))
-    if (block_count or 0) >= MAX_BLOCK_COUNT:
+    other_block_count = await session.scalar(
+        select(func.count()).where(
+            build_blocker_condition(blocker), Block.blocked_member_id != member_id
+        )
+    )
+    if (other_block_count or 0) >= MAX_BLOCK_COUNT:
         raise BlockLimitError
     await session.execute(
         insert(Block)

@@ -1,7 +1,6 @@
 """What moderators do. The staff console authorizes each call."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, delete, exists, func, select, update
@@ -160,8 +159,8 @@ async def suspend_chat_member(session: AsyncSession, context: AppContext, report
     await suspend_account(session, context, report.reported_account_id, report.reported_name)
 
 
-async def list_suspensions(session: AsyncSession) -> Sequence[Suspension]:
-    return (await session.scalars(select(Suspension).order_by(Suspension.created_at.desc()))).all()
+def select_suspensions() -> Select[Suspension]:
+    return select(Suspension).order_by(Suspension.created_at.desc(), Suspension.account_id)
 
 
 async def lift_suspension(session: AsyncSession, context: AppContext, account_id: UUID) -> None:

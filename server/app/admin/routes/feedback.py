@@ -31,4 +31,5 @@ async def set_feedback_handled(
     feedback = await service.set_feedback_handled(session, feedback_id, is_handled)
     action: ActionName = "feedback_handled" if is_handled else "feedback_reopened"
     log.record_action(action, feedback.id, TOPIC_LABELS[feedback.topic])
-    return build_redirect("/admin/feedback", notice=action)
+    # Back to the list that the feedback has just left.
+    return build_redirect("/admin/feedback", notice=action, handled=str(not is_handled))

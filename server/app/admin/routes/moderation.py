@@ -1,16 +1,20 @@
+from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Response
+from fastapi import APIRouter, Depends, Form, Response
 
 from app.admin.action_log import ActionLog
 from app.admin.dependencies import RoleRequirement
 from app.admin.pages import View, build_redirect
+from app.admin.pagination import PageNumber, load_page
 from app.context import Context, Transaction
 from app.moderation import review
 from app.posts.schemas import ImageSize
 from app.web.pages import SECURITY_HEADERS
 
 router = APIRouter(dependencies=[Depends(RoleRequirement("moderator"))])
+
+ReturnPath = Annotated[Literal["/admin/reports", "/admin/hidden"], Form()]
 
 
 @router.get("/reports")
@@ -39,19 +43,25 @@ async def hide_post(post_id: UUID, log: ActionLog, session: Transaction) -> Resp
 
 
 @router.post("/reports/posts/{post_id}/restore")
-async def restore_post(post_id: UUID, log: ActionLog, session: Transaction) -> Response:
+async def restore_post(
+    post_id: UUID, log: ActionLog, session: Transaction, return_path: ReturnPath = "/admin/reports"
+) -> Response:
     await review.restore_post(session, post_id)
     log.record_action("post_restored", post_id, "Post or reply")
-    return build_redirect("/admin/reports", notice="post_restored")
+    return build_redirect(return_path, notice="post_restored")
 
 
 @router.post("/reports/posts/{post_id}/suspend")
 async def suspend_post_author(
-    post_id: UUID, log: ActionLog, session: Transaction, context: Context
+    post_id: UUID,
+    log: ActionLog,
+    session: Transaction,
+    context: Context,
+    return_path: ReturnPath = "/admin/reports",
 ) -> Response:
     await review.suspend_post_author(session, context, post_id)
     log.record_action("account_suspended", post_id, "Author of the post or reply")
-    return build_redirect("/admin/reports", notice="account_suspended")
+    return build_redirect(return_path, notice="account_suspended")
 
 
 @router.post("/reports/chats/{report_id}/close")
@@ -80,9 +90,9 @@ async def list_hidden_posts(view: View, session: Transaction, context: Context) 
 
 
 @router.get("/suspensions")
-async def list_suspensions(view: View, session: Transaction) -> Response:
-    suspensions = await review.list_suspensions(session)
-    return view.render_page("suspensions.html", {"suspensions": suspensions})
+async def list_suspensions(view: View, session: Transaction, page: PageNumber = 1) -> Response:
+    suspensions = await load_page(session, review.select_suspensions(), page)
+    return view.render_page("suspensions.html", {"page": suspensions})
 
 
 @router.post("/suspensions/{account_id}/lift")

@@ -17,7 +17,7 @@
 
 {% macro suspend_control(action) %}
 {% call confirmation("Suspend account…", "All its profiles lose the wall, chats and Nearby. Their health data stays available to them.") %}
-{{ action_button(action, "Suspend from the community", "danger") }}
+{{ action_button(action, "Suspend from the community", "danger", return_path=path) }}
 {% endcall %}
 {% endmacro %}
 
@@ -46,7 +46,7 @@
   {% endif %}
   {{ report_list(case.reports) }}
   <div class="row">
-    {{ action_button(case_path ~ "/restore", "Keep visible" if case.status == "visible" else "Restore") }}
+    {{ action_button(case_path ~ "/restore", "Keep visible" if case.status == "visible" else "Restore", return_path=path) }}
     {% if case.status != "removed" %}{{ action_button(case_path ~ "/hide", "Hide", "danger") }}{% endif %}
     {% if not case.is_author_suspended %}{{ suspend_control(case_path ~ "/suspend") }}{% endif %}
   </div>

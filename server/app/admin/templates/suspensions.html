@@ -1,11 +1,11 @@
 {% extends "console.html" %}
-{% from "parts.html" import action_button, empty_state with context %}
+{% from "parts.html" import action_button, empty_state, pagination with context %}
 {% block title %}Suspensions{% endblock %}
 {% block subtitle %}A suspension closes the community to an account. It never blocks health data.{% endblock %}
 {% block content %}
-{% if suspensions %}
+{% if page.rows %}
 <ul class="card list">
-  {% for suspension in suspensions %}
+  {% for suspension in page.rows %}
   <li class="list-row">
     <span>
       <strong>{{ suspension.display_name }}</strong>
@@ -18,4 +18,5 @@
 {% else %}
 {{ empty_state("Nobody is suspended", "You can suspend an account from a report.") }}
 {% endif %}
+{{ pagination(page) }}
 {% endblock %}
