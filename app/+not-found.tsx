@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/components/navigation/SubScreen';
+export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';

@@ -44,10 +44,10 @@ export function WizardScreen(props: PropsWithChildren<Props>): ReactNode {
       ))}
     </Row>
   );
-  const footer = (
+  const footer = (onBack ?? onNext) && (
     <>
       <ErrorText message={props.errorMessage} />
-      <Row wraps>
+      <Row justify="center" wraps>
         {onBack && (
           <Button variant="neutral" label={props.backLabel ?? t('common.back')} onPress={onBack} />
         )}

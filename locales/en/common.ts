@@ -30,6 +30,8 @@ export const common = {
     loadFailedMessage: 'Your data is safe. Please try again.',
     missingTitle: 'This is no longer here',
     missingMessage: 'It may have been deleted on another phone.',
+    notFoundTitle: 'This link does not open anything',
+    notFoundMessage: 'It may be incomplete, or need a newer version of Alongside.',
     crashTitle: 'Something went wrong',
     crashMessage: 'Everything you saved is safe. Try again, or close the app and open it again.',
     colors: {
