@@ -1,7 +1,9 @@
 import { profileKind } from '@/domain/profiles';
 import { toLocalDateTime } from '@/domain/time';
+import type { Tracker } from '@/domain/trackers/records';
 import { refreshInBackground } from '@/services/backgroundRefresh';
 import { changeMedicationStatus } from '@/services/medicationChanges';
+import { enableCatalogueTracker, listTrackers, saveCheckInAnswer } from '@/services/trackers';
 import { createCredentials } from '@/storage/credentials';
 import { buildDeletion } from '@/storage/recordStore';
 
@@ -81,6 +83,55 @@ test("the other parent's mark removes a reminder that was already delivered", as
   await phoneB.account.reminders.reconcile();
 
   expect(notifications.state.delivered).toEqual([]);
+});
+
+describe('a 19:00 check-in reminder for two trackers', () => {
+  const EVENING = parseBerlinTime('2027-03-15 19:00');
+
+  async function createCheckIn() {
+    const { phoneA: phone, patient } = await createRemindedParents();
+    const { account } = phone;
+    await enableCatalogueTracker(account, patient.id, 'fatigue', 'Fatigue');
+    await enableCatalogueTracker(account, patient.id, 'pain', 'Pain');
+    await account.reminders.updateSettings({ checkInTimes: { [patient.id]: '19:00' } });
+    async function answerQuestions(trackers: Tracker[]) {
+      for (const tracker of trackers) {
+        const question = { tracker, answer: null, previousEntry: null };
+        await saveCheckInAnswer(account, patient, question, 3);
+      }
+    }
+    return { phone, trackers: await listTrackers(account.records, patient.id), answerQuestions };
+  }
+
+  test('stays while a question is unanswered', async () => {
+    const { phone, trackers, answerQuestions } = await createCheckIn();
+
+    await answerQuestions(trackers.slice(0, 1));
+    await phone.account.reminders.reconcile();
+
+    expect(listFireTimes(phone)).toContain(EVENING);
+  });
+
+  test('is cancelled for today by the last answer', async () => {
+    const { phone, trackers, answerQuestions } = await createCheckIn();
+
+    await answerQuestions(trackers);
+
+    await waitUntil(() => !listFireTimes(phone).includes(EVENING));
+    expect(listFireTimes(phone)).toContain(parseBerlinTime('2027-03-16 19:00'));
+  });
+
+  test('is removed by the last answer after it was delivered', async () => {
+    const { phone, trackers, answerQuestions } = await createCheckIn();
+    const { notifications } = phone.adapters;
+    setBerlinTime('2027-03-15 19:01', phone);
+    notifications.deliverDueNotifications();
+
+    await answerQuestions(trackers);
+    await phone.account.reminders.reconcile();
+
+    expect(notifications.state.delivered.map(({ fireAt }) => fireAt)).toEqual([MORNING]);
+  });
 });
 
 test('pausing one medicine while another moves to 09:00 leaves one reminder a day', async () => {

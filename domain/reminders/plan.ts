@@ -16,7 +16,7 @@ import type { ReminderSettings, ReminderTarget, Snooze } from './settings';
 export const MAX_REMINDER_COUNT = 60;
 const HORIZON_DAY_COUNT = 14;
 /** No check-in reminder takes the slot of a dose within this time. */
-const DOSE_PRIORITY_MS = 7 * DAY_MS;
+const DOSE_PRIORITY_MS = 3 * DAY_MS;
 
 type PlanProfile = Pick<Profile, 'id' | 'timeZone'>;
 
@@ -26,6 +26,8 @@ export interface PlanInput {
   /** At least those of yesterday and later. */
   marks: readonly DoseEvent[];
   snoozes: readonly Snooze[];
+  /** The profiles whose check-in of today is complete. */
+  checkedInProfileIds?: readonly string[];
   /** When a requested test reminder fires. */
   testAt: number | null;
   /** The ids that the system has yet to deliver. An inexact alarm is among them past its time. */
@@ -135,12 +137,14 @@ function buildDoseSlot(dueAt: number): Slot {
 }
 
 /** Returns each profile's coming check-ins, soonest first. */
-function listCheckInSlots({ profiles, settings, now }: PlanInput): Slot[][] {
+function listCheckInSlots(input: PlanInput): Slot[][] {
+  const { profiles, settings, checkedInProfileIds = [], now } = input;
   return profiles.map(({ id: profileId, timeZone }) => {
     const time = settings.checkInTimes[profileId];
     if (!time) return [];
     const today = toLocalDateTime(now, timeZone).date;
     return Array.from({ length: HORIZON_DAY_COUNT }, (_, index) => addDays(today, index))
+      .filter((date) => date !== today || !checkedInProfileIds.includes(profileId))
       .map((date): Slot => ({
         id: `check-in-${profileId}-${date}`,
         fireAt: toInstant({ date, time }, timeZone),

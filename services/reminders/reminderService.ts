@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 
 import type { NotificationPermissions, NotificationRequest } from '@/adapters/notifications';
 import { AppError } from '@/api/errors';
-import { DOSE_KINDS, doseEventKind } from '@/domain/medications/records';
-import { profileKind, type Profile } from '@/domain/profiles';
+import { DOSE_KINDS } from '@/domain/medications/records';
+import { profileKind } from '@/domain/profiles';
 import {
   createDoseFinder,
   getSnoozeId,
@@ -14,24 +14,26 @@ import {
   DEFAULT_REMINDER_SETTINGS,
   SNOOZE_MS,
   type ReminderSettings,
+  type ReminderTarget,
   type Snooze,
 } from '@/domain/reminders/settings';
-import { DAY_MS, toLocalDateTime } from '@/domain/time';
+import { DAY_MS } from '@/domain/time';
+import { entryKind, trackerKind } from '@/domain/trackers/records';
 import { i18n } from '@/locales';
 import { readSetting, writeSetting, type Setting } from '@/storage/settings';
 import { coalesceRuns } from '@/utils/async';
 import { createObservable, type Observable } from '@/utils/observable';
 
-import { loadMedicationHistories } from '../medications';
-import { listProfiles } from '../profiles';
 import type { AccountCore } from '../session/accountCore';
+import { loadPlanRecords, type PlanRecords } from './planRecords';
 import { buildNotificationRequest } from './reminderText';
 
 export const TEST_REMINDER_DELAY_SECONDS = 5;
 
 const SETTINGS: Setting<Partial<ReminderSettings>> = { name: 'reminders', defaultValue: {} };
 const SNOOZES: Setting<Snooze[]> = { name: 'snoozes', defaultValue: [] };
-const WATCHED_KINDS = [profileKind, ...DOSE_KINDS];
+const DOSE_REMINDER_KINDS = [profileKind, ...DOSE_KINDS];
+const ALL_REMINDER_KINDS = [...DOSE_REMINDER_KINDS, trackerKind, entryKind];
 
 export interface ReminderStatus {
   /** `null` until the system has been asked. */
@@ -89,16 +91,9 @@ export async function startReminderService(core: AccountCore): Promise<ReminderS
     return notifications.getPermissions();
   }
 
-  async function loadPlanInput(): Promise<PlanInput & { profiles: Profile[] }> {
-    const profiles = await listProfiles(records);
-    const startDate = toLocalDateTime(clock.getNow() - 3 * DAY_MS, 'UTC').date;
-    const marks = await Promise.all(
-      profiles.map(({ id }) => records.listRecords(doseEventKind, { profileId: id, startDate })),
-    );
+  async function loadPlanInput(): Promise<PlanInput & PlanRecords> {
     return {
-      profiles,
-      marks: marks.flat(),
-      histories: await loadMedicationHistories(records),
+      ...(await loadPlanRecords(records, settings.getValue(), clock.getNow())),
       snoozes: await readSetting(database, SNOOZES),
       pendingIds: new Set(await notifications.listPendingIds()),
       settings: settings.getValue(),
@@ -130,13 +125,15 @@ export async function startReminderService(core: AccountCore): Promise<ReminderS
     return sentRequests.size === requests.length;
   }
 
-  async function dismissMarkedReminders(input: PlanInput): Promise<void> {
+  async function dismissCompletedReminders(input: PlanInput & PlanRecords): Promise<void> {
     const { listDosesAt } = createDoseFinder(input);
-    for (const { id, target } of await notifications.listDelivered()) {
+    function isCompleted(target: ReminderTarget): boolean {
+      if (target.type === 'checkIn') return input.checkedInProfileIds.includes(target.profileId);
       const isRecent = target.type === 'doses' && target.dueAt > input.now - DAY_MS;
-      if (isRecent && listDosesAt(target.dueAt).length === 0) {
-        await notifications.dismissNotification(id);
-      }
+      return isRecent && listDosesAt(target.dueAt).length === 0;
+    }
+    for (const { id, target } of await notifications.listDelivered()) {
+      if (isCompleted(target)) await notifications.dismissNotification(id);
     }
   }
 
@@ -164,7 +161,7 @@ export async function startReminderService(core: AccountCore): Promise<ReminderS
     };
     const requests = reminders.map((reminder) => buildNotificationRequest(reminder, textOptions));
     const isComplete = await scheduleRequests(requests, input.pendingIds);
-    await dismissMarkedReminders(input);
+    await dismissCompletedReminders(input);
     return { permissions, coveredUntil: isComplete ? coveredUntil : null, hasFailed: !isComplete };
   }
 
@@ -194,7 +191,9 @@ export async function startReminderService(core: AccountCore): Promise<ReminderS
 
   const subscriptions = [
     records.subscribe(({ kindNames }) => {
-      if (WATCHED_KINDS.some(({ name }) => kindNames.has(name))) void reconcile();
+      const hasCheckIns = Object.keys(settings.getValue().checkInTimes).length > 0;
+      const watchedKinds = hasCheckIns ? ALL_REMINDER_KINDS : DOSE_REMINDER_KINDS;
+      if (watchedKinds.some(({ name }) => kindNames.has(name))) void reconcile();
     }),
     adapters.lifecycle.subscribeToForeground(() => void reconcile()),
   ];

@@ -33,8 +33,8 @@ function listFireTimes(...args: Parameters<typeof buildPlan>) {
   return buildPlan(...args).reminders.map(({ fireAt }) => fireAt);
 }
 
-function buildFrequentRegimen(timeCount: number) {
-  const times = Array.from({ length: timeCount }, (_, index) => [`${10 + index}:00`, 1]);
+function buildFrequentRegimen(timeCount: number, minute = '00') {
+  const times = Array.from({ length: timeCount }, (_, index) => [`${10 + index}:${minute}`, 1]);
   return buildRegimen(Object.fromEntries(times));
 }
 
@@ -161,11 +161,30 @@ describe('a snooze', () => {
 test.each([
   [1, 14],
   [5, 1],
-  [9, 0],
+  [9, 1],
+  [12, 1],
 ])('%d dose times a day leave room for %d check-ins', (timeCount, expectedCount) => {
   const history = buildTestHistory(ADDED_AT, { regimen: buildFrequentRegimen(timeCount) });
 
   const { reminders } = buildPlan('2027-03-01 07:00', [history], { settings: CHECK_IN_SETTINGS });
 
   expect(reminders.filter(({ target }) => target.type === 'checkIn')).toHaveLength(expectedCount);
+});
+
+test('a check-in takes no slot from a dose of the next 3 days', () => {
+  const histories = ['00', '30'].map((minute) =>
+    buildTestHistory(ADDED_AT, { regimen: buildFrequentRegimen(10, minute) }),
+  );
+
+  const { reminders } = buildPlan('2027-03-01 07:00', histories, { settings: CHECK_IN_SETTINGS });
+
+  expect(reminders.map(({ target }) => target.type)).toEqual(Array(60).fill('doses'));
+});
+
+test("after today's check-in, the next reminder for it is tomorrow's", () => {
+  const changes = { settings: CHECK_IN_SETTINGS, checkedInProfileIds: [PATIENT.id] };
+
+  const [first] = listFireTimes('2027-03-01 07:00', [], changes);
+
+  expect(first).toBe(parseBerlinTime('2027-03-02 19:00'));
 });
