@@ -4,20 +4,13 @@ import { doseEventKind, medicationKind } from '@/domain/medications/records';
 import { fillField, getButton, getText, openTab, pressButton } from './support/actions';
 import { expect } from './support/fixtures';
 import {
+  addConflictingEdits,
   addTakenSteroid,
   MORNING_DOSE,
-  openMedication,
-  startAdding,
   test,
 } from './support/medicationFixtures';
-import {
-  addConflictingEdits,
-  advanceClock,
-  allowNotifications,
-  getNotifications,
-  readPendingTimes,
-  restartWith,
-} from './support/medications';
+import { advanceClock, openMedication, startAdding } from './support/medications';
+import { getNotifications, readPendingTimes, restartWith } from './support/notifications';
 
 test('acceptance 5: at 08:00 a reminder fires and the dose shows as due', async ({ openAt }) => {
   const page = await openAt('2027-03-15 07:00');
@@ -36,10 +29,12 @@ test('acceptance 5: at 08:00 a reminder fires and the dose shows as due', async 
   await expect(getButton(page, 'Deflazacort 15 mg Due now')).toBeVisible();
 });
 
-test('acceptance 7: no reminder fires after a medicine is paused', async ({ family, openAt }) => {
+test('acceptance 7: no reminder fires after a medicine is paused', async ({
+  family,
+  openWithReminders,
+}) => {
   await addTakenSteroid(family);
-  const page = await openAt('2027-03-15 07:00');
-  await allowNotifications(page);
+  const page = await openWithReminders('2027-03-15 07:00');
   await openMedication(page);
 
   await pressButton(page, 'Pause');
@@ -54,13 +49,11 @@ test('acceptance 7: no reminder fires after a medicine is paused', async ({ fami
 
 test("acceptance 12: a deleted profile's medications and reminders are gone on all devices", async ({
   family,
-  openAt,
+  openWithReminders,
 }) => {
   await addTakenSteroid(family);
-  const page = await openAt('2027-03-15 07:00');
-  const otherPage = await openAt('2027-03-15 07:00');
-  await allowNotifications(page);
-  await allowNotifications(otherPage);
+  const page = await openWithReminders('2027-03-15 07:00');
+  const otherPage = await openWithReminders('2027-03-15 07:00');
 
   await pressButton(page, 'Maya: switch profile');
   await pressButton(page, 'Edit Noah');
@@ -78,11 +71,10 @@ test("acceptance 12: a deleted profile's medications and reminders are gone on a
 
 test("a tap on a reminder opens that time's doses, with the other parent's mark", async ({
   family,
-  openAt,
+  openWithReminders,
 }) => {
   await addTestMedication(family.phone, family.patient);
-  const page = await openAt('2027-03-14 07:50');
-  await allowNotifications(page);
+  const page = await openWithReminders('2027-03-14 07:50');
   await advanceClock(page, '2027-03-14 08:00');
 
   await getNotifications(page).getByText('Check the 08:00 doses').click();
@@ -102,10 +94,9 @@ test("a reminder's list warns of a schedule that needs checking", async ({ famil
   await expect(getButton(page, 'Review Deflazacort')).toBeVisible();
 });
 
-test('a snoozed reminder fires again after a restart', async ({ family, openAt }) => {
+test('a snoozed reminder fires again after a restart', async ({ family, openWithReminders }) => {
   await addTestMedication(family.phone, family.patient);
-  const page = await openAt('2027-03-14 07:50');
-  await allowNotifications(page);
+  const page = await openWithReminders('2027-03-14 07:50');
   await advanceClock(page, '2027-03-14 08:00');
   await pressButton(page, 'Snooze');
   await expect(getText(page, 'We will remind you again in 10 minutes')).toBeVisible();
@@ -143,10 +134,9 @@ test('the banners lead to the permission and then to exact alarms', async ({ fam
   expect((await readPendingTimes(page))[0]).toBe(parseBerlinTime('2027-03-14 08:00'));
 });
 
-test('a test reminder arrives', async ({ family, openAt }) => {
+test('a test reminder arrives', async ({ family, openWithReminders }) => {
   await addTestMedication(family.phone, family.patient);
-  const page = await openAt('2027-03-14 07:00');
-  await allowNotifications(page);
+  const page = await openWithReminders('2027-03-14 07:00');
   await openTab(page, 'Medications');
 
   await pressButton(page, 'Send a test reminder');

@@ -19,6 +19,7 @@ import {
   type LocalDate,
 } from '@/domain/time';
 import {
+  findLastTakenMark,
   findMedicationHistory,
   loadDoseLog,
   loadMedicationHistories,
@@ -98,6 +99,15 @@ export function useMarksOn(medicationId: string, date: LocalDate): DoseEvent[] {
     [medicationId, date],
   );
   return useRecordQuery(load, [doseEventKind]).data ?? [];
+}
+
+/** Loads `null` if no dose of the medication was ever marked as taken. */
+export function useLastTakenMark(medicationId: string): Query<DoseEvent | null> {
+  const load = useCallback(
+    (records: RecordReader) => findLastTakenMark(records, medicationId),
+    [medicationId],
+  );
+  return useRecordQuery(load, [doseEventKind]);
 }
 
 /** Returns the supply of each of a profile's counted medications, by medication id. */

@@ -1,4 +1,4 @@
-import type { ScheduledDose } from '@/domain/medications/doses';
+import { getOriginalId, type ScheduledDose } from '@/domain/medications/doses';
 import type { MarkDetails } from '@/domain/medications/markForm';
 import { doseEventKind, type DoseEvent, type Medication } from '@/domain/medications/records';
 import type { Profile } from '@/domain/profiles';
@@ -25,7 +25,7 @@ export interface MarkContext {
 export function buildMarkWrite(
   { profile, markedBy }: MarkContext,
   { medication, date, time, amount, unit }: MarkSubject,
-  details: Pick<MarkDetails, 'status' | 'actedAt'> & Partial<MarkDetails>,
+  details: Pick<MarkDetails, 'status' | 'actedAt'> & Partial<MarkDetails> & { originalId?: string },
 ): RecordWrite {
   const acted = toLocalDateTime(details.actedAt, profile.timeZone);
   return buildSave(doseEventKind, {
@@ -94,12 +94,14 @@ export function saveMark(
   details: MarkDetails,
   replacedMark?: DoseEvent,
 ): Promise<void> {
+  if (!replacedMark) return records.commitWrites([buildMarkWrite(context, subject, details)]);
   // Adding a note or a time to someone else's mark does not make it one's own.
   const markedBy =
-    replacedMark?.status === details.status ? replacedMark.markedBy : context.markedBy;
+    replacedMark.status === details.status ? replacedMark.markedBy : context.markedBy;
+  const originalId = getOriginalId(replacedMark);
   return records.commitWrites([
-    ...(replacedMark ? [buildDeletion(doseEventKind, replacedMark)] : []),
-    buildMarkWrite({ ...context, markedBy }, subject, details),
+    buildDeletion(doseEventKind, replacedMark),
+    buildMarkWrite({ ...context, markedBy }, subject, { ...details, originalId }),
   ]);
 }
 

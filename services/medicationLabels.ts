@@ -16,7 +16,7 @@ export interface MedicationLabels {
   /** `weekday` is 1 for Monday. */
   formatWeekday(weekday: number, style?: DateStyle): string;
   /** "15 mg at 08:00, 10 mg at 20:00", or "250 mg" for an as-needed medicine. */
-  describeAmounts(schedule: Dosing): string;
+  describeAmounts(schedule: Dosing, separator?: string): string;
   /** "Every day", "10 days on, 10 days off" or "As needed, up to 4 a day". */
   describeFrequency(schedule: Dosing): string;
   /** The amounts and the frequency. */
@@ -27,7 +27,7 @@ export interface MedicationLabels {
   describeDoseChange(change: DoseChange): string;
 }
 
-const A_SUNDAY = '2023-12-31';
+const REFERENCE_SUNDAY = '2023-12-31';
 
 export function createMedicationLabels(t: TFunction, formatter: Formatter): MedicationLabels {
   const { formatDate, formatNumber, formatTime } = formatter;
@@ -41,7 +41,7 @@ export function createMedicationLabels(t: TFunction, formatter: Formatter): Medi
   }
 
   function formatWeekday(weekday: number, style: DateStyle = 'weekday'): string {
-    return formatDate(addDays(A_SUNDAY, weekday), style);
+    return formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
   }
 
   function describeRecurrence(recurrence: Recurrence): string {
@@ -62,13 +62,13 @@ export function createMedicationLabels(t: TFunction, formatter: Formatter): Medi
     }
   }
 
-  function describeAmounts({ regimen, unit }: Dosing): string {
+  function describeAmounts({ regimen, unit }: Dosing, separator = ', '): string {
     if (regimen.type === 'asNeeded') return formatAmount({ amount: regimen.amount, unit });
     return regimen.times
       .map(({ time, amount }) =>
         t('schedules.amountAt', { amount: formatAmount({ amount, unit }), time: formatTime(time) }),
       )
-      .join(', ');
+      .join(separator);
   }
 
   function describeFrequency({ regimen }: Dosing): string {

@@ -16,6 +16,9 @@ import type { DateRange } from '@/domain/time';
 import type { RecordReader } from '@/storage/recordReader';
 import { groupBy } from '@/utils/collections';
 
+/** findLastTakenMark reads all of a medication's marks only if its last dates have just skips. */
+const RECENT_DATE_COUNT = 7;
+
 /** Returns the medications of one profile, or of all profiles, in the order that they were added. */
 export async function loadMedicationHistories(
   records: RecordReader,
@@ -76,7 +79,9 @@ export async function findLastTakenMark(
       .sort(compareMarks)
       .at(-1);
   return (
-    findLastTaken(await records.listLatestRecords(doseEventKind, [medicationId], 7)) ??
+    findLastTaken(
+      await records.listLatestRecords(doseEventKind, [medicationId], RECENT_DATE_COUNT),
+    ) ??
     findLastTaken(await records.listRecords(doseEventKind, { parentId: medicationId })) ??
     null
   );

@@ -21,6 +21,12 @@ import { findMedicationHistory, loadDoseLog } from '@/services/medications';
 
 export const BERLIN = 'Europe/Berlin';
 export const PATIENT = { id: 'patient', timeZone: BERLIN } as Profile;
+export const TEN_ON_TEN_OFF: Recurrence = {
+  type: 'cycle',
+  onDayCount: 10,
+  offDayCount: 10,
+  anchorDate: '2027-03-01',
+};
 export const DETAILS: MedicationDetails = {
   name: 'Deflazacort',
   form: 'tablet',
@@ -40,6 +46,10 @@ export function buildRegimen(
 ): Regimen {
   const times = Object.entries(amounts).map(([time, amount]) => ({ time, amount }));
   return { type: 'scheduled', times, recurrence };
+}
+
+export function buildAsNeededRegimen(maxPerDay: number, amount = 250): Regimen {
+  return { type: 'asNeeded', amount, maxPerDay };
 }
 
 export function buildPrescription(startDate: string, changes: Partial<Prescription> = {}) {

@@ -1,13 +1,14 @@
-import { isMarkedTakenTwice, type Dose } from '@/domain/medications/doses';
+import { findMarkConflict, type Dose } from '@/domain/medications/doses';
 import { listConflictingSchedules } from '@/domain/medications/history';
 import { doseEventKind, scheduleKind, type DoseEvent } from '@/domain/medications/records';
 import { calculateSupply } from '@/domain/medications/supply';
+import type { Profile } from '@/domain/profiles';
 import { deleteMark, saveMark } from '@/services/doseMarks';
 import { deleteMedication } from '@/services/medicationChanges';
 import { findLastTakenMark } from '@/services/medications';
 import { loadSupplyRecords, saveSupplyCount } from '@/services/supply';
 
-import { createFamily, openPhone, synchronizeAll } from '../support/liveServer';
+import { createFamily, openPhone, synchronizeAll, type TestPhone } from '../support/liveServer';
 import {
   addTestMedication,
   BERLIN,
@@ -33,6 +34,15 @@ async function createOfflineParents() {
   return { ...family, history, phones };
 }
 
+/** Corrects the first mark of today as Maya. */
+async function addNote(phone: TestPhone, profile: Profile, note: string) {
+  const dose = (await loadDoses(phone, profile)).doses[0] as Dose;
+  const mark = dose.marks[0] as DoseEvent;
+  const { status, amount, actedAt, givenBy, isVomited } = mark;
+  const details = { status, amount, actedAt, givenBy, isVomited, note };
+  await saveMark(phone.account, { profile, markedBy: 'Maya' }, dose, details, mark);
+}
+
 test('a dose that two offline phones mark is counted once and shows both marks', async () => {
   const { phoneA, phoneB, phones, patient } = await createOfflineParents();
   await markToday(phoneA, patient, 'Maya');
@@ -43,7 +53,7 @@ test('a dose that two offline phones mark is counted once and shows both marks',
   for (const phone of phones) {
     const { doses, adherence } = await loadDoses(phone, patient);
     expect(adherence.taken).toBe(1);
-    expect(doses.map(isMarkedTakenTwice)).toEqual([true]);
+    expect(doses.map(({ marks }) => findMarkConflict(marks))).toEqual(['takenTwice']);
   }
 });
 
@@ -109,15 +119,29 @@ test('a repeated tap makes one mark', async () => {
 test("a note on the other parent's mark keeps who marked it", async () => {
   const { phoneA, patient, history } = await createOfflineParents();
   await markToday(phoneA, patient, 'Daniel');
-  const dose = (await loadDoses(phoneA, patient)).doses[0] as Dose;
-  const mark = dose.marks[0] as DoseEvent;
-  const { status, amount, actedAt, givenBy, isVomited } = mark;
-  const details = { status, amount, actedAt, givenBy, isVomited, note: 'With juice' };
 
-  await saveMark(phoneA.account, { profile: patient, markedBy: 'Maya' }, dose, details, mark);
+  await addNote(phoneA, patient, 'With juice');
 
   const lastMark = await findLastTakenMark(phoneA.account.records, history.medication.id);
   expect(lastMark).toMatchObject({ markedBy: 'Daniel', note: 'With juice' });
+});
+
+test('offline corrections of one mark on two phones both stay, and are no double dose', async () => {
+  const { phoneA, phoneB, phones, patient } = await createOfflineParents();
+  await markToday(phoneA, patient);
+  await synchronizeAll(...phones);
+  for (const phone of phones) phone.setOnline(false);
+  await addNote(phoneA, patient, 'With water');
+  await addNote(phoneA, patient, 'With juice');
+  await addNote(phoneB, patient, 'Late');
+
+  await synchronizeAll(...phones);
+
+  for (const phone of phones) {
+    const { marks } = (await loadDoses(phone, patient)).doses[0] as Dose;
+    expect(marks.map(({ note }) => note).sort()).toEqual(['Late', 'With juice']);
+    expect(findMarkConflict(marks)).toBe('correctedTwice');
+  }
 });
 
 test('two phones agree on the supply after each marked a dose offline', async () => {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SPACING, type ColorName, type IconName } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, type ColorName, type IconName } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import { useTheme } from '@/context/ThemeContext';
 import { getDayState, type DayState } from '@/domain/medications/adherence';
@@ -25,6 +25,11 @@ const DAY_ICONS: Record<DayState, { name: IconName; color: ColorName } | null> =
   empty: null,
 };
 
+const PADDING = 2;
+/** Seven targets, inside the screen's margins, the card's border and this padding. */
+const MIN_WEEK_WINDOW_WIDTH = 7 * MIN_TARGET_SIZE + 2 * (SPACING.md + 1 + PADDING);
+const NARROW_COLUMN_COUNT = 5;
+
 export function DayIcon({ state }: { state: DayState }): ReactNode {
   const { colors } = useTheme();
   const icon = DAY_ICONS[state];
@@ -42,6 +47,7 @@ interface Props {
   onSelect(date: LocalDate): void;
 }
 
+/** The log's days in weeks or, on a phone too narrow for seven targets, in rows of five. */
 export function AdherenceCalendar({ log, now, selectedDate, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -49,14 +55,21 @@ export function AdherenceCalendar({ log, now, selectedDate, onSelect }: Props): 
   const { formatWeekday } = useMedicationLabels();
   const { startDate, endDate } = log.range;
   const dosesByDate = groupBy(log.doses, (dose) => dose.date);
-  const firstMonday = addDays(startDate, 1 - getIsoWeekday(startDate));
-  const weekCount = Math.floor(countDaysBetween(firstMonday, endDate) / 7) + 1;
-  const mondays = Array.from({ length: weekCount }, (_, index) => addDays(firstMonday, 7 * index));
+  const showsWeeks = useWindowDimensions().width >= MIN_WEEK_WINDOW_WIDTH;
+  const columnCount = showsWeeks ? 7 : NARROW_COLUMN_COUNT;
+  const firstDate = showsWeeks ? addDays(startDate, 1 - getIsoWeekday(startDate)) : startDate;
+  const rowCount = Math.floor(countDaysBetween(firstDate, endDate) / columnCount) + 1;
+  const rows = Array.from({ length: rowCount }, (_, row) =>
+    Array.from({ length: columnCount }, (_, column) =>
+      addDays(firstDate, row * columnCount + column),
+    ),
+  );
 
   function renderDay(date: LocalDate): ReactNode {
     if (date < startDate || date > endDate) return <View key={date} style={styles.cell} />;
     const state = getDayState(dosesByDate.get(date) ?? [], now);
     const isSelected = date === selectedDate;
+    const day = Number(date.slice(8));
     const selection = { borderColor: colors.accent, backgroundColor: colors.accentTint };
     return (
       <Touchable
@@ -71,8 +84,9 @@ export function AdherenceCalendar({ log, now, selectedDate, onSelect }: Props): 
           variant={isSelected ? 'smallStrong' : 'small'}
           color="text"
           maxFontSizeMultiplier={1.4}
+          isCentered
         >
-          {Number(date.slice(8))}
+          {showsWeeks ? day : `${formatWeekday(getIsoWeekday(date))} ${day}`}
         </Text>
         <DayIcon state={state} />
       </Touchable>
@@ -81,17 +95,19 @@ export function AdherenceCalendar({ log, now, selectedDate, onSelect }: Props): 
 
   return (
     <View style={styles.calendar}>
-      <Row aria-hidden gap="none">
-        {ISO_WEEKDAYS.map((weekday) => (
-          <Text key={weekday} variant="small" allowFontScaling={false} style={styles.weekday}>
-            {formatWeekday(weekday)}
-          </Text>
-        ))}
-      </Row>
+      {showsWeeks && (
+        <Row aria-hidden gap="none">
+          {ISO_WEEKDAYS.map((weekday) => (
+            <Text key={weekday} variant="small" allowFontScaling={false} style={styles.weekday}>
+              {formatWeekday(weekday)}
+            </Text>
+          ))}
+        </Row>
+      )}
       <View role="radiogroup" aria-label={t('dateBar.day')}>
-        {mondays.map((monday) => (
-          <Row key={monday} gap="none">
-            {ISO_WEEKDAYS.map((weekday) => renderDay(addDays(monday, weekday - 1)))}
+        {rows.map((dates) => (
+          <Row key={dates[0]} gap="none" align="stretch">
+            {dates.map(renderDay)}
           </Row>
         ))}
       </View>
@@ -100,12 +116,10 @@ export function AdherenceCalendar({ log, now, selectedDate, onSelect }: Props): 
 }
 
 const styles = StyleSheet.create({
-  calendar: { gap: SPACING.xs, padding: SPACING.sm, paddingTop: 12 },
+  calendar: { gap: SPACING.xs, paddingHorizontal: PADDING, paddingVertical: SPACING.sm },
   weekday: { flex: 1, textAlign: 'center' },
-  // Seven columns are under the minimum width on a small phone; the date bar does the same job.
   cell: {
     flex: 1,
-    minWidth: 0,
     alignItems: 'center',
     borderRadius: RADIUS.md,
     borderWidth: 1.5,

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import { ADHERENCE_DAY_COUNT, calculateAdherence } from '@/domain/medications/adherence';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Card, Divider } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
@@ -17,35 +18,45 @@ const LEGEND = [
   { name: 'skipped', state: 'skipped' },
   { name: 'missed', state: 'missed' },
 ] as const;
+const MIN_LEGEND_WIDTH = 170;
 
 export function AdherenceCard(props: ComponentProps<typeof AdherenceCalendar>): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
+  const fontScale = useFontScale();
   const adherence = calculateAdherence(props.log.doses, props.now);
   const share = (adherence.percent ?? 0) / 100;
   const percent = adherence.percent === null ? null : formatPercent(share);
   return (
     <Card isFlush caption={t('doseLog.period', { count: ADHERENCE_DAY_COUNT })}>
-      <Row gap="md" wraps style={styles.summary}>
+      <Row wraps justify="center" style={styles.summary}>
         <Ring
+          size="small"
           progress={share}
           value={percent ?? '–'}
-          caption={percent ? t('doses.ringCaption') : undefined}
           label={percent ? t('doseLog.adherence', { percent }) : t('doseLog.noAdherence')}
         />
-        <Column gap="sm" style={styles.legend}>
+        <Row
+          wraps
+          justify="space-around"
+          style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}
+        >
           {LEGEND.map(({ name, state }) => (
-            <Row key={name} accessible>
-              <DayIcon state={state} />
-              <Text style={styles.label}>{t(`doseLog.counts.${name}`)}</Text>
-              <Text variant="bodyStrong">{adherence[name]}</Text>
-            </Row>
+            <Column key={name} accessible gap="none" align="center">
+              <Row gap="xs">
+                <DayIcon state={state} />
+                <Text variant="heading">{adherence[name]}</Text>
+              </Row>
+              <Text variant="small">{t(`doseLog.counts.${name}`)}</Text>
+            </Column>
           ))}
-          {adherence.vomited > 0 && (
-            <Text variant="small">{t('doseLog.vomited', { count: adherence.vomited })}</Text>
-          )}
-        </Column>
+        </Row>
       </Row>
+      {adherence.vomited > 0 && (
+        <Text variant="small" style={styles.note}>
+          {t('doseLog.vomited', { count: adherence.vomited })}
+        </Text>
+      )}
       <Divider />
       <AdherenceCalendar {...props} />
     </Card>
@@ -53,7 +64,7 @@ export function AdherenceCard(props: ComponentProps<typeof AdherenceCalendar>): 
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: SPACING.md, paddingTop: 12 },
-  legend: { flexGrow: 1, flexBasis: 110 },
-  label: { flexGrow: 1 },
+  summary: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: 12 },
+  legend: { flexGrow: 1, flexShrink: 1 },
+  note: { paddingHorizontal: SPACING.md, paddingBottom: 12 },
 });

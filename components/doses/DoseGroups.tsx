@@ -2,15 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
-import {
-  getDoseKey,
-  getDoseState,
-  isMarkedTakenTwice,
-  isRecentDose,
-  type Dose,
-} from '@/domain/medications/doses';
+import { getDoseKey, getDoseState, isRecentDose, type Dose } from '@/domain/medications/doses';
 import type { Profile } from '@/domain/profiles';
 import { toLocalDateTime, type LocalDate } from '@/domain/time';
 import { useDateLabels } from '@/hooks/useDateLabels';
@@ -18,13 +12,12 @@ import { useDoseActions } from '@/hooks/useDoseActions';
 import { useMedicationLabels } from '@/hooks/useMedicationLabels';
 import { groupBy } from '@/utils/collections';
 
-import { Banner } from '../ui/Banner';
 import { Divider } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { DoseLine } from './DoseLine';
-import { MarkLine } from './MarkLine';
+import { MarkLines } from './MarkLines';
 import type { MarkDraft } from './MarkSheet';
 
 const STATE_COLORS = { later: 'secondaryText', due: 'accent', missed: 'warning' } as const;
@@ -54,24 +47,11 @@ function DoseRow(props: SharedProps & { dose: Dose }): ReactNode {
 
   if (dose.marks.length > 0) {
     return (
-      <>
-        {dose.marks.map((mark) => (
-          <MarkLine
-            key={mark.id}
-            {...{ profile, medication, mark, details, doseLabel }}
-            onOpen={() => onOpenDraft({ subject: { ...dose, unit: mark.unit }, mark })}
-          />
-        ))}
-        {isMarkedTakenTwice(dose) && (
-          <View style={styles.notice}>
-            <Banner
-              tone="warning"
-              title={t('doses.twiceTitle')}
-              message={t('doses.twiceMessage')}
-            />
-          </View>
-        )}
-      </>
+      <MarkLines
+        {...{ profile, medication, details, doseLabel }}
+        marks={dose.marks}
+        onOpen={(mark) => onOpenDraft({ subject: { ...dose, unit: mark.unit }, mark })}
+      />
     );
   }
 
@@ -118,7 +98,7 @@ function TimeGroup(props: SharedProps & { title: string; doses: Dose[] }): React
   const name = profile.displayName;
   return (
     <View style={styles.group}>
-      <Row justify="space-between" style={styles.header}>
+      <Row wraps gap="none" justify="space-between" style={styles.header}>
         <Text role="heading" variant="heading" style={styles.time}>
           {title}
         </Text>
@@ -171,9 +151,8 @@ export function DoseGroups({ doses, date, startsWithDivider, ...shared }: Props)
 
 const styles = StyleSheet.create({
   group: { paddingBottom: SPACING.sm },
-  header: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.md, marginBottom: -SPACING.xs },
-  time: { maxWidth: '60%', flexShrink: 0 },
+  header: { paddingHorizontal: SPACING.md, marginBottom: -SPACING.xs },
+  time: { paddingVertical: 12, paddingRight: SPACING.sm },
   markAll: { flexShrink: 1 },
-  markAllLabel: { fontSize: 15, textAlign: 'right' },
-  notice: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  markAllLabel: { fontSize: 15 },
 });

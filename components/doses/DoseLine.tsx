@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type ColorName, type IconName } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
@@ -25,7 +26,10 @@ const BADGES = {
   skipped: { border: 'secondaryText', fill: 'secondaryText', icon: 'remove' },
 } satisfies Record<string, Badge>;
 
-export type LineState = keyof typeof BADGES;
+/** With less room for the badge and the text, the side control moves below them. */
+const MIN_MAIN_WIDTH = 200;
+
+type LineState = keyof typeof BADGES;
 
 interface Control {
   label: string;
@@ -55,38 +59,45 @@ function StateBadge({ state }: { state: LineState }): ReactNode {
 export function DoseLine(props: PropsWithChildren<Props>): ReactNode {
   const { state, title, badgeControl, sideControl, onOpenDetails, children } = props;
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   return (
-    <Row gap="none" style={styles.line}>
-      {badgeControl && (
-        <Touchable
-          aria-label={badgeControl.label}
-          onPress={() => badgeControl.onPress()}
-          style={styles.badgeCell}
-        >
-          <StateBadge state={state} />
-        </Touchable>
-      )}
-      <Touchable
-        accessibilityHint={t('doses.detailsHint')}
-        onPress={onOpenDetails}
-        style={styles.details}
+    <Row wraps gap="none" align="stretch">
+      <Row
+        gap="none"
+        align="stretch"
+        style={[styles.main, { flexBasis: MIN_MAIN_WIDTH * fontScale }]}
       >
-        {!badgeControl && (
-          <View style={styles.badgeCell}>
+        {badgeControl && (
+          <Touchable
+            aria-label={badgeControl.label}
+            onPress={() => badgeControl.onPress()}
+            style={styles.badgeCell}
+          >
             <StateBadge state={state} />
-          </View>
+          </Touchable>
         )}
-        <Column gap="none" isFlexible style={styles.text}>
-          <Text variant="bodyStrong">{title}</Text>
-          {children}
-        </Column>
-      </Touchable>
+        <Touchable
+          accessibilityHint={t('doses.detailsHint')}
+          onPress={onOpenDetails}
+          style={styles.details}
+        >
+          {!badgeControl && (
+            <View style={styles.badgeCell}>
+              <StateBadge state={state} />
+            </View>
+          )}
+          <Column gap="none" isFlexible style={styles.text}>
+            <Text variant="bodyStrong">{title}</Text>
+            {children}
+          </Column>
+        </Touchable>
+      </Row>
       <Touchable
         aria-label={sideControl.label}
         onPress={() => sideControl.onPress()}
         style={styles.side}
       >
-        <Text variant="bodyStrong" color="accent" maxFontSizeMultiplier={1.4}>
+        <Text variant="bodyStrong" color="accent">
           {sideControl.text}
         </Text>
       </Touchable>
@@ -95,7 +106,7 @@ export function DoseLine(props: PropsWithChildren<Props>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'stretch' },
+  main: { flexGrow: 1, flexShrink: 1 },
   badgeCell: { width: 64, paddingLeft: SPACING.md, justifyContent: 'center' },
   badge: {
     width: 36,
@@ -107,5 +118,11 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   text: { paddingVertical: SPACING.sm },
-  side: { minWidth: 68, alignItems: 'flex-end', paddingLeft: SPACING.sm, paddingRight: SPACING.md },
+  side: {
+    minWidth: 68,
+    marginLeft: 'auto',
+    alignItems: 'flex-end',
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.md,
+  },
 });

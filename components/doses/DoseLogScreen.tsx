@@ -9,6 +9,7 @@ import { toLocalDateTime } from '@/domain/time';
 import { useDaySelection, useDoseLogs, type ProfileDoseLog } from '@/hooks/useMedications';
 import { useNow } from '@/hooks/useNow';
 
+import { AddMedicationSheet } from '../medications/form/AddMedicationSheet';
 import { SelectField } from '../medications/SelectField';
 import { SubScreen } from '../navigation/SubScreen';
 import { SyncIndicator } from '../sync/SyncIndicator';
@@ -22,7 +23,7 @@ import { AdherenceCard } from './AdherenceCard';
 import { DayDoses } from './DayDoses';
 import { ExtraDoseSheet } from './ExtraDoseSheet';
 
-function MedicineAdherence({ log, now }: { log: ProfileDoseLog; now: number }): ReactNode {
+function AdherenceByMedication({ log, now }: { log: ProfileDoseLog; now: number }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const rows = log.histories.flatMap(({ medication }) => {
@@ -63,6 +64,7 @@ export function DoseLogScreen({ profile, initialMedicationId }: Props): ReactNod
   const dayQuery = useDoseLogs(profiles, { instant: now, dayOffset, dayCount: 2 });
   const [selectedId, setSelectedId] = useState(initialMedicationId ?? null);
   const [isRecording, setIsRecording] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
 
   const histories = periodQuery.data?.[0]?.histories ?? [];
   const medications = histories.map(({ medication }) => medication);
@@ -72,8 +74,14 @@ export function DoseLogScreen({ profile, initialMedicationId }: Props): ReactNod
 
   function renderPeriod([log]: ProfileDoseLog[]): ReactNode {
     if (!log || medications.length === 0) {
-      const message = t('medications.emptyMessage', { name: profile.displayName });
-      return <EmptyState icon="medkit" title={t('medications.emptyTitle')} message={message} />;
+      return (
+        <EmptyState
+          icon="medkit"
+          title={t('medications.emptyTitle')}
+          message={t('medications.emptyMessage', { name: profile.displayName })}
+          action={{ label: t('medications.add'), icon: 'add', onPress: () => setIsAdding(true) }}
+        />
+      );
     }
     return (
       <>
@@ -96,7 +104,7 @@ export function DoseLogScreen({ profile, initialMedicationId }: Props): ReactNod
             {([dayLog]) => dayLog && <DayDoses log={filterLog(dayLog)} now={now} />}
           </QueryView>
         </Card>
-        {medications.length > 1 && !medicationId && <MedicineAdherence log={log} now={now} />}
+        {medications.length > 1 && !medicationId && <AdherenceByMedication log={log} now={now} />}
         {isRecording && (
           <ExtraDoseSheet
             profile={profile}
@@ -125,6 +133,7 @@ export function DoseLogScreen({ profile, initialMedicationId }: Props): ReactNod
     >
       <QueryView query={periodQuery}>{renderPeriod}</QueryView>
       <SyncIndicator />
+      {isAdding && <AddMedicationSheet profile={profile} onClose={() => setIsAdding(false)} />}
     </SubScreen>
   );
 }

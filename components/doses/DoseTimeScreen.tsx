@@ -12,7 +12,8 @@ import { useSnooze } from '@/hooks/useReminderResponses';
 import { useReminderSettings } from '@/hooks/useReminderSettings';
 import { useSyncSelector } from '@/hooks/useSession';
 
-import { MedicationNotices } from '../medications/MedicationNotices';
+import { ConflictNotices } from '../medications/ConflictNotices';
+import { RefillNotices } from '../medications/RefillNotices';
 import { navigateBack, SubScreen } from '../navigation/SubScreen';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { Banner } from '../ui/Banner';
@@ -51,11 +52,12 @@ function ProfileDoses({ log, now }: { log: ProfileDoseLog; now: number }): React
   );
   return (
     <>
-      <MedicationNotices profile={profile} histories={dueHistories} />
+      <ConflictNotices profile={profile} histories={dueHistories} />
       <Card isFlush caption={t('doses.ofProfile', { name: profile.displayName })}>
         <DoseGroups {...{ profile, doses, date, now }} onOpenDraft={setDraft} />
         {draft && <MarkSheet {...{ profile, draft, histories }} onClose={() => setDraft(null)} />}
       </Card>
+      <RefillNotices profile={profile} histories={dueHistories} />
     </>
   );
 }
@@ -74,24 +76,29 @@ export function DoseTimeScreen({ dueAt }: { dueAt: number }): ReactNode {
   const doses = logs.flatMap((log) => log.doses);
   const canRemind = settings.isEnabled && status.permissions?.status === 'granted';
 
-  const footer = (
-    <>
-      {canRemind && doses.some(({ marks }) => marks.length === 0) && (
-        <Button
-          variant="secondary"
-          icon="alarm-outline"
-          label={t('doseReminders.snooze', { count: SNOOZE_MINUTES })}
-          onPress={() => snooze(dueAt).then(navigateBack)}
-        />
-      )}
-      <Button label={t('common.done')} onPress={navigateBack} />
-    </>
-  );
+  function renderFooter(): ReactNode {
+    // "Done" beside an unmarked dose would read as if it marked that dose.
+    if (doses.every(({ marks }) => marks.length > 0)) {
+      return <Button label={t('common.done')} onPress={navigateBack} />;
+    }
+    if (!canRemind) {
+      return <Button variant="secondary" label={t('common.close')} onPress={navigateBack} />;
+    }
+    return (
+      <Button
+        variant="secondary"
+        icon="alarm-outline"
+        label={t('doseReminders.snooze', { count: SNOOZE_MINUTES })}
+        onPress={() => snooze(dueAt).then(navigateBack)}
+      />
+    );
+  }
+
   const title = doses[0]
     ? t('doses.timeTitle', { time: formatTime(doses[0].time) })
     : t('doses.timeFallbackTitle');
   return (
-    <SubScreen title={title} footer={footer}>
+    <SubScreen title={title} footer={query.status === 'ready' && renderFooter()}>
       <SyncCheck />
       <QueryView query={query}>
         {() =>

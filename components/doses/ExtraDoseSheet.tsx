@@ -21,23 +21,25 @@ interface Props {
   onClose(): void;
 }
 
-/** Asks which medicine an as-needed or extra dose was of, then for its details. */
+/** Asks which of several medicines an as-needed or extra dose was of, then for its details. */
 export function ExtraDoseSheet({ profile, histories, date, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { describeSchedule } = useMedicationLabels();
   const localNow = useLocalNow(profile.timeZone);
-  const [draft, setDraft] = useState<MarkDraft | null>(null);
+  const [selectedHistory, setSelectedHistory] = useState<MedicationHistory | null>(null);
 
-  function selectMedication(history: MedicationHistory): void {
+  function renderMarkSheet(history: MedicationHistory): ReactNode {
     const { regimen, unit } = getNearestSchedule(history, date);
     const amount = regimen.type === 'asNeeded' ? regimen.amount : (regimen.times[0]?.amount ?? 0);
     const isToday = date === localNow.date;
-    setDraft({
+    const draft: MarkDraft = {
       subject: { medication: history.medication, amount, unit },
       suggestedAt: isToday ? undefined : toInstant({ date, time: '12:00' }, profile.timeZone),
-    });
+    };
+    return <MarkSheet {...{ profile, draft, histories, onClose }} />;
   }
 
+  if (histories.length === 1 && histories[0]) return renderMarkSheet(histories[0]);
   return (
     <Sheet title={t('doseLog.chooseMedicine')} subtitle={t('doseLog.chooseHint')} onClose={onClose}>
       <ListCard>
@@ -47,11 +49,11 @@ export function ExtraDoseSheet({ profile, histories, date, onClose }: Props): Re
             leading={<MedicationIcon medication={history.medication} />}
             title={history.medication.name}
             subtitle={describeSchedule(getNearestSchedule(history, date))}
-            onPress={() => selectMedication(history)}
+            onPress={() => setSelectedHistory(history)}
           />
         ))}
       </ListCard>
-      {draft && <MarkSheet {...{ profile, draft, histories, onClose }} />}
+      {selectedHistory && renderMarkSheet(selectedHistory)}
     </Sheet>
   );
 }

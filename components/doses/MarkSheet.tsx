@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/context/FormatContext';
 import { useAccount } from '@/context/SessionContext';
 import { getMaxPerDay } from '@/domain/medications/asNeeded';
+import { countTakenMarks, getOriginalId } from '@/domain/medications/doses';
 import type { MedicationHistory } from '@/domain/medications/history';
 import { buildMarkFormSchema, type MarkFormInput } from '@/domain/medications/markForm';
 import type { DoseEvent } from '@/domain/medications/records';
@@ -50,9 +51,9 @@ interface LimitProps {
 function DailyLimitNotice({ history, date, ignoredMark }: LimitProps): ReactNode {
   const { t } = useTranslation();
   const { id, name: medicine } = history.medication;
-  const count = useMarksOn(id, date).filter(
-    (mark) => mark.status === 'taken' && mark.id !== ignoredMark?.id,
-  ).length;
+  const ignoredId = ignoredMark && getOriginalId(ignoredMark);
+  const marks = useMarksOn(id, date).filter((mark) => getOriginalId(mark) !== ignoredId);
+  const count = countTakenMarks(marks);
   const max = getMaxPerDay(history, date);
   if (max === null || count < max) return null;
   const message = t('doses.limitMessage', { medicine, count, max });
@@ -102,7 +103,7 @@ export function MarkSheet({ profile, draft, histories, onClose }: Props): ReactN
 
   const saving = useAction(() =>
     handleSubmit(async (details) => {
-      // Replacing an unchanged mark on two phones would leave two, which reads as a double dose.
+      // Replacing an unchanged mark on two phones would leave two to choose from.
       if (!mark || formState.isDirty) await saveMark(account, context, subject, details, mark);
       confirmSave(t('markForm.saved'));
       onClose();

@@ -10,16 +10,19 @@ import type { Profile } from '@/domain/profiles';
 import { toLocalDateTime, type LocalDate } from '@/domain/time';
 import { useDateLabels } from '@/hooks/useDateLabels';
 import { useDoseActions } from '@/hooks/useDoseActions';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useMedicationLabels } from '@/hooks/useMedicationLabels';
-import type { ProfileDoseLog } from '@/hooks/useMedications';
+import { useLastTakenMark, type ProfileDoseLog } from '@/hooks/useMedications';
 
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { MarkLine } from './MarkLine';
+import { MarkLines } from './MarkLines';
 import type { MarkDraft } from './MarkSheet';
+
+const MIN_TEXT_WIDTH = 150;
 
 interface RowProps {
   profile: Profile;
@@ -28,21 +31,25 @@ interface RowProps {
 }
 
 function AsNeededRow({ profile, option, today }: RowProps): ReactNode {
-  const { medication, maxPerDay, takenCount, lastMark } = option;
+  const { medication, maxPerDay, takenCount } = option;
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { describeDate } = useDateLabels();
   const { formatAmount } = useMedicationLabels();
   const { markAs } = useDoseActions(profile);
+  const lastMark = useLastTakenMark(medication.id).data;
+  const fontScale = useFontScale();
   const [isWarning, setIsWarning] = useState(false);
   const isAtLimit = takenCount >= maxPerDay;
   const values = { medicine: medication.name, count: takenCount, max: maxPerDay };
-  const lastTime =
-    lastMark &&
-    t('common.dateAndTime', {
-      date: describeDate(lastMark.actedDate, today),
-      time: formatTime(lastMark.actedTime),
-    });
+
+  function describeLastDose(): string {
+    // A blank line holds the row's height, so that its button does not move when this loads.
+    if (lastMark === undefined) return ' ';
+    if (lastMark === null) return t('doses.noLastDose');
+    const date = describeDate(lastMark.actedDate, today);
+    return t('doses.lastDose', { date, time: formatTime(lastMark.actedTime) });
+  }
 
   function logDose(): void {
     setIsWarning(false);
@@ -51,13 +58,13 @@ function AsNeededRow({ profile, option, today }: RowProps): ReactNode {
 
   return (
     <Row wraps style={styles.row}>
-      <Column gap="none" style={styles.text}>
+      <Column gap="none" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="bodyStrong">{medication.name}</Text>
         <Text variant="small" color={isAtLimit ? 'warning' : 'text'}>
           {`${formatAmount(option)} · ${t('doses.countToday', values)}`}
         </Text>
         {medication.instructions !== '' && <Text variant="small">{medication.instructions}</Text>}
-        {lastTime && <Text variant="small">{t('doses.last', { time: lastTime })}</Text>}
+        <Text variant="small">{describeLastDose()}</Text>
       </Column>
       <Button
         variant="secondary"
@@ -96,19 +103,23 @@ export function UnscheduledDoses({ log, now, onOpenDraft }: Props): ReactNode {
   const doses = log.unscheduledDoses.filter(({ mark }) => mark.localDate === date);
   if (options.length === 0 && doses.length === 0) return null;
 
-  function renderDose({ medication, mark, isExtra }: UnscheduledDose): ReactNode {
+  function renderDose({ medication, mark, marks, isExtra }: UnscheduledDose): ReactNode {
     const doseLabel = t('doses.subject', {
       medicine: medication.name,
       name: profile.displayName,
       time: formatTime(mark.actedTime),
     });
-    const subject = { medication, amount: mark.amount, unit: mark.unit };
     return (
-      <MarkLine
+      <MarkLines
         key={mark.id}
-        {...{ profile, medication, mark, doseLabel }}
+        {...{ profile, medication, marks, doseLabel }}
         details={isExtra ? [t('doses.extra')] : []}
-        onOpen={() => onOpenDraft({ subject, mark })}
+        onOpen={(opened) =>
+          onOpenDraft({
+            subject: { medication, amount: opened.amount, unit: opened.unit },
+            mark: opened,
+          })
+        }
       />
     );
   }
@@ -136,5 +147,5 @@ const styles = StyleSheet.create({
   section: { paddingBottom: SPACING.sm },
   heading: { paddingHorizontal: SPACING.md, paddingTop: 12, paddingBottom: SPACING.xs },
   row: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  text: { flexGrow: 1, flexBasis: 110 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -25,10 +25,11 @@ import { ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { EmptyState, QueryView } from '../ui/States';
+import { ConflictNotices } from './ConflictNotices';
 import { AddMedicationSheet } from './form/AddMedicationSheet';
 import { MedicationIcon } from './MedicationIcon';
-import { MedicationNotices } from './MedicationNotices';
 import { getDoseLogHref, getMedicationHref } from './medicationRoutes';
+import { RefillNotices } from './RefillNotices';
 
 const STATUSES = ['active', 'paused', 'ended'] as const;
 
@@ -81,7 +82,8 @@ export function MedicationList(): ReactNode {
     return (
       <>
         <ReminderBanner />
-        <MedicationNotices profile={subject} histories={histories} />
+        <ConflictNotices profile={subject} histories={histories} />
+        <RefillNotices profile={subject} histories={histories} />
         <ListCard>
           <ListRow
             leading={<IconBadge icon="calendar" size={44} />}

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import { listDoseChanges } from '@/domain/medications/doseChanges';
 import { getCycleDayOn } from '@/domain/medications/doses';
@@ -25,7 +27,7 @@ import { useLocalNow } from '@/hooks/useNow';
 import { SubScreen } from '../navigation/SubScreen';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Card, ListCard } from '../ui/Card';
+import { ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
@@ -66,19 +68,23 @@ function Overview(props: { history: MedicationHistory; localNow: LocalDateTime }
           message={t('medications.stoppedMessage')}
         />
       )}
-      <Card>
-        <Row gap="md">
+      <ListCard>
+        <Row style={styles.overview}>
           <MedicationIcon medication={medication} />
           <Column gap="none" isFlexible>
-            <Text variant="heading">{describeAmounts(schedule)}</Text>
+            <Text variant="heading">{describeAmounts(schedule, '\n')}</Text>
             <Text>{describeFrequency(schedule)}</Text>
             <Text variant="small">{tags.filter(Boolean).join(' · ')}</Text>
           </Column>
         </Row>
         {medication.instructions !== '' && (
-          <Text color="secondaryText">{medication.instructions}</Text>
+          <ListRow
+            leading={<IconBadge icon="document-text" size={44} />}
+            title={medication.instructions}
+            subtitle={t('medications.instructions')}
+          />
         )}
-      </Card>
+      </ListCard>
     </>
   );
 }
@@ -184,7 +190,7 @@ export function MedicationScreen(props: MedicationRecords & { profile: Profile }
       <SupplyCard {...{ profile, history, today }} />
       <ListCard>
         <ListRow
-          leading={<IconBadge icon="calendar" />}
+          leading={<IconBadge icon="calendar" size={44} />}
           title={t('doseLog.title')}
           subtitle={t('doseLog.openHint')}
           onPress={() => router.push(getDoseLogHref(profile.id, medication.id))}
@@ -204,3 +210,5 @@ export function MedicationScreen(props: MedicationRecords & { profile: Profile }
     </SubScreen>
   );
 }
+
+const styles = StyleSheet.create({ overview: { gap: 12, padding: SPACING.md } });

@@ -61,7 +61,7 @@ export function PlannedSteps({ profile, history, today, onPlanStep }: Props): Re
           />
         ))}
         <ListRow
-          leading={<IconBadge icon="trending-down" />}
+          leading={<IconBadge icon="swap-vertical" size={44} />}
           title={t('medications.planStep')}
           subtitle={t('medications.planStepHint')}
           onPress={onPlanStep}

@@ -1,7 +1,7 @@
 import type { LocalDate, LocalDateTime } from '../time';
-import type { DoseLog } from './doses';
+import { countTakenMarks, type DoseLog } from './doses';
 import { findScheduleOn, getStatus, type MedicationHistory } from './history';
-import type { DoseEvent, Medication } from './records';
+import type { Medication } from './records';
 
 /** An as-needed medication that can be taken now. */
 export interface AsNeededOption {
@@ -11,8 +11,6 @@ export interface AsNeededOption {
   maxPerDay: number;
   /** Today's doses. */
   takenCount: number;
-  /** The last dose within the log's range. */
-  lastMark: DoseEvent | undefined;
 }
 
 /** Returns `null` unless the medication is taken as needed on `date`. */
@@ -30,17 +28,15 @@ export function listAsNeededOptions(log: DoseLog, localNow: LocalDateTime): AsNe
       return [];
     }
     // A medication that became as-needed today may have a scheduled dose that counts too.
-    const takenMarks = [
-      ...log.doses.flatMap(({ marks }) => marks),
-      ...log.unscheduledDoses.map(({ mark }) => mark),
-    ].filter(({ medicationId, status }) => medicationId === medication.id && status === 'taken');
+    const marksOfToday = [...log.doses, ...log.unscheduledDoses]
+      .flatMap(({ marks }) => marks)
+      .filter((mark) => mark.medicationId === medication.id && mark.actedDate === localNow.date);
     return {
       medication,
       amount: schedule.regimen.amount,
       unit: schedule.unit,
       maxPerDay: schedule.regimen.maxPerDay,
-      takenCount: takenMarks.filter(({ actedDate }) => actedDate === localNow.date).length,
-      lastMark: takenMarks.sort((a, b) => a.actedAt - b.actedAt).at(-1),
+      takenCount: countTakenMarks(marksOfToday),
     };
   });
 }

@@ -46,7 +46,10 @@ export interface Dose extends ScheduledDose {
 /** An as-needed or extra dose. */
 export interface UnscheduledDose {
   medication: Medication;
+  /** The deciding one of `marks`. */
   mark: DoseEvent;
+  /** More than one only if two phones corrected the same mark. */
+  marks: DoseEvent[];
   /** Whether the medication had a schedule with times that day. */
   isExtra: boolean;
 }
@@ -74,9 +77,15 @@ export function getDoseKey({ medication, date, time }: ScheduledDose): string {
   return `${medication.id} ${date} ${time}`;
 }
 
-/** Returns the key of the scheduled dose that `mark` is for, or its own id if there is none. */
-export function getMarkKey({ id, medicationId, localDate, scheduledTime }: DoseEvent): string {
-  return scheduledTime ? `${medicationId} ${localDate} ${scheduledTime}` : id;
+/** Returns the id that a mark shares with all of its corrections. */
+export function getOriginalId({ id, originalId }: DoseEvent): string {
+  return originalId ?? id;
+}
+
+/** Returns the key of the dose that `mark` is for: the scheduled one's, or its original id. */
+export function getMarkKey(mark: DoseEvent): string {
+  const { medicationId, localDate, scheduledTime } = mark;
+  return scheduledTime ? `${medicationId} ${localDate} ${scheduledTime}` : getOriginalId(mark);
 }
 
 export function getCycleDayOn(history: MedicationHistory, date: LocalDate): CycleDay | null {
@@ -170,11 +179,20 @@ export function getDoseState({ marks, dueAt }: Dose, now: number): DoseState {
   return findDecidingMark(marks)?.status ?? (now >= dueAt + MISSED_AFTER_MS ? 'missed' : 'due');
 }
 
-export function isMarkedTakenTwice({ marks }: Dose): boolean {
-  return marks.filter(({ status }) => status === 'taken').length > 1;
+/** Counts the "taken" marks. Corrections of the same mark count as one. */
+export function countTakenMarks(marks: readonly DoseEvent[]): number {
+  return new Set(marks.filter(({ status }) => status === 'taken').map(getOriginalId)).size;
 }
 
-export function isVomited({ marks }: Dose): boolean {
+/** Returns why the `marks` of one dose need a person's attention, or `null` if they need none. */
+export function findMarkConflict(
+  marks: readonly DoseEvent[],
+): 'takenTwice' | 'correctedTwice' | null {
+  if (countTakenMarks(marks) > 1) return 'takenTwice';
+  return new Set(marks.map(getOriginalId)).size < marks.length ? 'correctedTwice' : null;
+}
+
+export function isVomited({ marks }: Pick<Dose, 'marks'>): boolean {
   return marks.some((mark) => mark.isVomited);
 }
 
@@ -211,6 +229,16 @@ function listDoses(
   return [...doses.values()];
 }
 
+function listUnscheduledDoses(history: MedicationHistory, marks: DoseEvent[]): UnscheduledDose[] {
+  const unscheduledMarks = marks.filter(({ scheduledTime }) => scheduledTime === null);
+  return [...groupBy(unscheduledMarks, getMarkKey).values()].flatMap((doseMarks) => {
+    const mark = findDecidingMark(doseMarks);
+    if (!mark) return [];
+    const isExtra = findScheduleOn(history, mark.localDate)?.regimen.type === 'scheduled';
+    return { medication: history.medication, mark, marks: doseMarks, isExtra };
+  });
+}
+
 /** Joins one profile's schedules and marks. Doses of one time keep the order of `histories`. */
 export function buildDoseLog(
   histories: MedicationHistory[],
@@ -229,13 +257,7 @@ export function buildDoseLog(
     listDoses(history, getMarks(history), range, timeZone),
   );
   const unscheduledDoses = histories.flatMap((history) =>
-    getMarks(history)
-      .filter(({ scheduledTime }) => scheduledTime === null)
-      .map((mark) => ({
-        medication: history.medication,
-        mark,
-        isExtra: findScheduleOn(history, mark.localDate)?.regimen.type === 'scheduled',
-      })),
+    listUnscheduledDoses(history, getMarks(history)),
   );
   return {
     range,

@@ -5,7 +5,8 @@ import { buildTextSchema, encodeMessage } from '../validation';
 import { amountSchema } from './medicationForm';
 import type { DoseEventData } from './records';
 
-export const MAX_MARK_NOTE_LENGTH = 500;
+const MAX_GIVEN_BY_LENGTH = 40;
+const MAX_NOTE_LENGTH = 500;
 
 export interface MarkFormInput {
   status: DoseEventData['status'];
@@ -46,8 +47,8 @@ export function buildMarkFormSchema(
     status: z.enum(['taken', 'skipped']),
     amount: amountSchema,
     actedTime: actedAtSchema,
-    givenBy: buildTextSchema({ max: 40 }),
-    note: buildTextSchema({ max: MAX_MARK_NOTE_LENGTH }),
+    givenBy: buildTextSchema({ max: MAX_GIVEN_BY_LENGTH }),
+    note: buildTextSchema({ max: MAX_NOTE_LENGTH }),
     isVomited: z.boolean(),
   });
   // A skipped dose hides these fields, so text left in them must not be saved or block saving.

@@ -7,6 +7,9 @@ import { EVERY_DAY, ISO_WEEKDAYS } from './recurrence';
 
 export const FREQUENCIES = ['daily', 'weekdays', 'interval', 'cycle'] as const;
 export const MAX_TIME_COUNT = 12;
+const MAX_NAME_LENGTH = 60;
+const MAX_INSTRUCTIONS_LENGTH = 200;
+const MAX_AS_NEEDED_DOSE_COUNT = 48;
 const MAX_PERIOD_DAY_COUNT = 366;
 const MAX_CYCLE_PHASE_DAY_COUNT = 180;
 
@@ -92,11 +95,10 @@ class FieldReader {
 }
 
 function readCycle(input: MedicationFormInput, reader: FieldReader): Recurrence {
-  const maxDayCount = MAX_CYCLE_PHASE_DAY_COUNT;
   const readDayCount = (name: 'onDayCount' | 'offDayCount' | 'cycleDay', max: number): number =>
     reader.readField([name], buildCountSchema(1, max), input[name], max);
-  const onDayCount = readDayCount('onDayCount', maxDayCount);
-  const offDayCount = readDayCount('offDayCount', maxDayCount);
+  const onDayCount = readDayCount('onDayCount', MAX_CYCLE_PHASE_DAY_COUNT);
+  const offDayCount = readDayCount('offDayCount', MAX_CYCLE_PHASE_DAY_COUNT);
   const isOn = input.cyclePhase === 'on';
   const day = readDayCount('cycleDay', isOn ? onDayCount : offDayCount);
   const anchorDate = addDays(input.cycleDate, 1 - day - (isOn ? 0 : onDayCount));
@@ -138,7 +140,8 @@ function readRegimen(input: MedicationFormInput, today: LocalDate, reader: Field
   const readAmount = (index: number): number =>
     reader.readField(['times', index, 'amount'], amountSchema, input.times[index]?.amount ?? '', 0);
   if (input.type === 'asNeeded') {
-    const maxPerDay = reader.readField(['maxPerDay'], buildCountSchema(1, 48), input.maxPerDay, 0);
+    const schema = buildCountSchema(1, MAX_AS_NEEDED_DOSE_COUNT);
+    const maxPerDay = reader.readField(['maxPerDay'], schema, input.maxPerDay, 0);
     return { type: 'asNeeded', amount: readAmount(0), maxPerDay };
   }
   const times = input.times.map(({ time }, index) => {
@@ -196,11 +199,11 @@ export function buildMedicationFormSchema(
     const reader = new FieldReader();
     const readText = (name: 'name' | 'instructions', min: number, max: number): string =>
       reader.readField([name], buildTextSchema({ min, max }), input[name], '');
-    const name = readText('name', 1, 60);
+    const name = readText('name', 1, MAX_NAME_LENGTH);
     if (input.isSteroid === null) {
       reader.addIssue(['isSteroid'], encodeMessage('medicationForm.errors.steroid'));
     }
-    const instructions = readText('instructions', 0, 200);
+    const instructions = readText('instructions', 0, MAX_INSTRUCTIONS_LENGTH);
     const prescription = readPrescription(input, rules.today, reader);
     if (rules.changesSchedule(prescription)) checkScheduleChange(input, rules, reader);
     for (const issue of reader.issues) context.addIssue({ code: 'custom', ...issue });

@@ -107,6 +107,8 @@ const doseEventSchema = z.object({
   givenBy: z.string(),
   note: z.string(),
   isVomited: z.boolean(),
+  /** On a correction, the id of the first mark. Marks that share it record one act. */
+  originalId: z.string().optional(),
 });
 
 /** What was in the house at one moment. Dose events after `countedAt` reduce it. */

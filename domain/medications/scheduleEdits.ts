@@ -76,9 +76,9 @@ export function listLaterSteps(
   { base, isCorrection }: Pick<ScheduleEdit, 'base' | 'isCorrection'>,
   startDate: LocalDate,
 ): Schedule[] {
-  const rivals = listConflictingSchedules(history);
+  const conflictingSchedules = listConflictingSchedules(history);
   return listSchedulesAfter(history, startDate).filter(
-    (step) => !(isCorrection && step.id === base.id) && !rivals.includes(step),
+    (step) => !(isCorrection && step.id === base.id) && !conflictingSchedules.includes(step),
   );
 }
 
@@ -130,7 +130,7 @@ export function buildEditedSchedules(
   const { prescription, base, isCorrection, keepsLaterSteps } = edit;
   const { startDate, endDate } = prescription;
   const laterSteps = listLaterSteps(history, edit, startDate);
-  const rivals = listConflictingSchedules(history);
+  const conflictingSchedules = listConflictingSchedules(history);
 
   // Each schedule has its own end date, so kept steps would undo a new one.
   const hasNewEndDate = endDate !== base.endDate;
@@ -143,10 +143,10 @@ export function buildEditedSchedules(
     ...(isCorrection ? [base.startDate] : []),
     ...(keepsLaterSteps && !hasNewEndDate ? [] : laterSteps.map((step) => step.startDate)),
   ];
-  // A rival that has started stays, because it decided past days.
+  // A conflicting schedule that has started stays, because it decided past days.
   const isReplaced = (schedule: Schedule): boolean =>
     replacedDates.includes(schedule.startDate) ||
-    (rivals.includes(schedule) && schedule.startDate > context.today);
+    (conflictingSchedules.includes(schedule) && schedule.startDate > context.today);
   const replacedIds = history.schedules.filter(isReplaced).map(({ id }) => id);
   return buildScheduleChain(history, [prescription, ...reissuedSteps], replacedIds, context);
 }

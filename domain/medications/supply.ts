@@ -16,8 +16,9 @@ import { getNearestSchedule, getStatus, type MedicationHistory } from './history
 import { amountSchema } from './medicationForm';
 import type { DoseEvent, MedicationForm, SupplyCount } from './records';
 
-export const REFILL_NOTICE_DAY_COUNT = 7;
-export const MAX_FORECAST_DAY_COUNT = 365;
+const REFILL_NOTICE_DAY_COUNT = 7;
+const MAX_FORECAST_DAY_COUNT = 365;
+const MAX_QUANTITY = 100_000;
 /** Absorbs floating-point error, as in 0.3 - 3 × 0.1. */
 const TOLERANCE = 1e-6;
 
@@ -46,7 +47,7 @@ export interface Supply {
 }
 
 export const supplyFormSchema = z.object({
-  quantity: buildNumberSchema({ isInteger: false, min: 0, max: 100_000 }),
+  quantity: buildNumberSchema({ isInteger: false, min: 0, max: MAX_QUANTITY }),
   amountPerItem: amountSchema,
 });
 

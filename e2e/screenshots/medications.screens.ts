@@ -1,186 +1,140 @@
-import {
-  addTestMedication,
-  buildRegimen,
-  editSchedule,
-  markToday,
-  setBerlinTime,
-} from '@/__tests__/support/medications';
+import { addTestMedication, buildRegimen, editSchedule } from '@/__tests__/support/medications';
 import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
-import { saveSupplyCount } from '@/services/supply';
 
 import { fillField, getButton, getText, openTab, pressButton } from '../support/actions';
-import { expect, test, type Family } from '../support/fixtures';
+import { injectDatabaseFault } from '../support/databaseFaults';
+import { expect } from '../support/fixtures';
 import {
   addConflictingEdits,
-  advanceClock,
-  allowNotifications,
-  chooseRadio,
-  getNotifications,
-  restartWith,
-  selectOption,
-  toIsoText,
-} from '../support/medications';
-import { captureScreen, scrollDown } from './captureScreen';
-
-async function addBusyDay({ phone, patient }: Family) {
-  setBerlinTime('2027-03-15 06:00', phone);
-  const steroid = await addTestMedication(phone, patient, {}, { instructions: 'With breakfast' });
-  await markToday(phone, patient);
-  await markToday(phone, patient, 'Daniel');
-  await saveSupplyCount(phone.account, patient, steroid.medication, {
-    quantity: 10,
-    amountPerItem: 6,
-    unit: 'mg',
-  });
-  const regimen = buildRegimen({ '07:00': 2.5, '12:00': 2.5, '20:00': 5 });
-  await addTestMedication(phone, patient, { regimen }, { name: 'Captopril', isSteroid: false });
-  await addTestMedication(
-    phone,
-    patient,
-    { regimen: buildRegimen({ '12:00': 1 }), unit: 'sachets' },
-    { name: 'Macrogol 3350 with electrolytes, paediatric', form: 'powder', isSteroid: false },
-  );
-  await editSchedule(phone, patient, steroid, { regimen: buildRegimen({ '08:00': 18 }) });
-}
+  addLowSupply,
+  addTakenSteroid,
+  test,
+} from '../support/medicationFixtures';
+import { chooseRadio, openMedication, selectOption } from '../support/medications';
+import { allowNotifications, restartWith } from '../support/notifications';
+import { captureScreen } from './captureScreen';
 
 test('medications: the demo family', async ({ openPhone }) => {
   const page = await openPhone({ login: DEMO_LOGIN }, { profileName: 'Maya' });
   await allowNotifications(page);
-  await captureScreen(page, 'medications-01-home');
   await openTab(page, 'Medications');
-  await captureScreen(page, 'medications-02-list');
-  await scrollDown(page);
-  await captureScreen(page, 'medications-03-reminders');
+  await captureScreen(page, 'medications-01-list');
+  await captureScreen(page, 'medications-02-reminders', getText(page, 'Reminders on this phone'));
   await pressButton(page, /^Prednisolone 22/);
-  await captureScreen(page, 'medications-04-medicine');
+  await captureScreen(page, 'medications-03-medicine');
+  await captureScreen(page, 'medications-04-history', getText(page, 'History'));
   await pressButton(page, 'Pause');
   await captureScreen(page, 'medications-05-pause');
   await pressButton(page, 'Cancel');
-  await pressButton(page, 'Edit medicine');
-  await scrollDown(page);
-  await captureScreen(page, 'medications-06-edit');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Dose Log The last/);
-  await expect(page.getByRole('heading', { name: '08:00' })).toBeVisible();
-  await captureScreen(page, 'medications-07-log');
-  await pressButton(page, 'Previous day');
-  await scrollDown(page);
-  await captureScreen(page, 'medications-08-log-day');
+  await pressButton(page, /^Plan a dose change/);
+  await captureScreen(page, 'medications-06-plan');
 });
 
-test('medications: adding the first one', async ({ family, openPhone }) => {
-  const page = await openPhone(family, {
-    profileName: 'Maya',
-    time: toIsoText('2027-03-15 15:00'),
-  });
-  await captureScreen(page, 'medications-11-home-empty');
+test('medications: adding the first one', async ({ openAt }) => {
+  const page = await openAt('2027-03-15 15:00');
   await openTab(page, 'Medications');
-  await captureScreen(page, 'medications-12-empty');
+  await captureScreen(page, 'medications-11-empty');
   await pressButton(page, 'Add medicine');
   await fillField(page, 'Name', 'Pre');
-  await captureScreen(page, 'medications-13-add');
+  await captureScreen(page, 'medications-12-add');
   await fillField(page, /^Dose/, '1,000');
   await pressButton(page, 'Save');
-  await captureScreen(page, 'medications-14-errors');
+  await captureScreen(page, 'medications-13-errors', getText(page, 'How it is taken'));
   await pressButton(page, 'Prednisolone');
   await fillField(page, /^Dose/, '20');
   await pressButton(page, 'Add another time');
   await fillField(page, /^Dose 2/, '5');
   await selectOption(page, 'Which days', 'Days on, days off');
   await fillField(page, 'Day number', '4');
-  await captureScreen(page, 'medications-15-cycle');
-  await scrollDown(page);
-  await captureScreen(page, 'medications-16-preview');
+  await captureScreen(page, 'medications-14-cycle', getText(page, 'Dose 2 (mg)'));
+  await captureScreen(page, 'medications-15-preview', getText(page, 'Coming doses'));
   await pressButton(page, 'Save');
-  await captureScreen(page, 'medications-17-earlier');
+  await captureScreen(page, 'medications-16-earlier');
   await pressButton(page, 'Yes, it was given');
   await restartWith(page, { permissions: { status: 'denied', allowsExactAlarms: true } });
   await expect(getText(page, 'Reminders cannot reach you')).toBeVisible();
-  await captureScreen(page, 'medications-18-denied');
+  await captureScreen(page, 'medications-17-denied');
 });
 
-test('medications: a conflict, a limit and a day off', async ({ family, openPhone }) => {
-  const { phone, patient } = family;
-  setBerlinTime('2027-03-15 06:00', phone);
-  const cycle = {
-    type: 'cycle',
-    onDayCount: 10,
-    offDayCount: 10,
-    anchorDate: '2027-03-01',
-  } as const;
-  const asNeeded = { type: 'asNeeded', amount: 250, maxPerDay: 1 } as const;
-  await addConflictingEdits(family, await addTestMedication(phone, patient));
-  await addTestMedication(
-    phone,
-    patient,
-    { regimen: buildRegimen(undefined, cycle) },
-    { name: 'Prednisone' },
-  );
-  await addTestMedication(
-    phone,
-    patient,
-    { regimen: asNeeded },
-    { name: 'Ibuprofen', isSteroid: false },
-  );
-  const page = await openPhone(family, {
-    profileName: 'Maya',
-    time: toIsoText('2027-03-15 08:30'),
-    locale: 'en-US',
-  });
-  await pressButton(page, /^Log dose/);
-  await expect(getText(page, /^Last: Today/)).toBeVisible();
-  await captureScreen(page, 'medications-21-as-needed');
-  await pressButton(page, /^Log dose/);
-  await captureScreen(page, 'medications-22-limit');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Review Deflazacort');
-  await expect(getButton(page, /^20 mg at/)).toBeVisible();
-  await captureScreen(page, 'medications-23-conflict');
-  await pressButton(page, /^Count your supply/);
-  await captureScreen(page, 'medications-24-supply');
-  await pressButton(page, 'Close');
-  await pressButton(page, /^20 mg at/);
-  await pressButton(page, 'Add another time');
-  await captureScreen(page, 'medications-25-resolve');
+test('medications: other schedules', async ({ openAt }) => {
+  const page = await openAt('2027-03-15 07:00');
+  await pressButton(page, /^Add Noah’s medicines/);
+  await fillField(page, 'Name', 'Deflazacort');
+  await pressButton(page, /^Unit:/);
+  await captureScreen(page, 'medications-21-unit');
+  await chooseRadio(page, 'micrograms');
   await selectOption(page, 'Which days', 'Some weekdays');
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
-  await captureScreen(page, 'medications-26-weekdays');
+  await captureScreen(page, 'medications-22-weekdays', getText(page, 'Which days'));
+  await selectOption(page, 'Which days', 'Every few days');
+  await captureScreen(page, 'medications-23-interval', getText(page, 'Which days'));
+  await chooseRadio(page, 'As needed');
+  await pressButton(page, 'Add a last day');
+  await captureScreen(page, 'medications-24-as-needed', getText(page, 'Form'));
+  await captureScreen(page, 'medications-25-last-day', getText(page, 'First day'));
 });
 
-for (const width of [390, 320]) {
-  test(`medications: a busy day, ${width} wide`, async ({ family, openPhone }) => {
-    await addBusyDay(family);
-    const page = await openPhone(family, {
-      profileName: 'Maya',
-      time: toIsoText('2027-03-15 11:58'),
-      viewport: { width, height: 844 },
-    });
-    await allowNotifications(page);
-    await captureScreen(page, `medications-${width}-1-home`);
-    await page.context().setOffline(true);
-    await advanceClock(page, '2027-03-15 12:01');
-    await getNotifications(page).getByText('Check the 12:00 doses').click();
-    await expect(getText(page, /^This phone could not check/)).toBeVisible();
-    await expect(getButton(page, /^Mark all taken/).last()).toBeVisible();
-    await captureScreen(page, `medications-${width}-2-reminder-offline`);
-    await pressButton(page, /^Captopril 2.5/);
-    await captureScreen(page, `medications-${width}-3-mark`);
-    await pressButton(page, 'Save');
-    await pressButton(page, 'Done');
-    await scrollDown(page, 600);
-    await captureScreen(page, `medications-${width}-4-home-list`);
-    await pressButton(page, 'Dose Log for Noah');
-    await captureScreen(page, `medications-${width}-5-log`);
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Update the count');
-    await captureScreen(page, `medications-${width}-6-medicine`);
-    await pressButton(page, 'Edit medicine');
-    await chooseRadio(page, 'Today');
-    await pressButton(page, 'Add another time');
-    await captureScreen(page, `medications-${width}-7-edit`);
-    await fillField(page, /^Dose 2/, '5');
-    await scrollDown(page);
-    await captureScreen(page, `medications-${width}-8-later-steps`);
+test('medications: a conflict', async ({ family, openAt }) => {
+  await addConflictingEdits(family, await addTakenSteroid(family));
+  const page = await openAt('2027-03-14 08:30');
+  await pressButton(page, 'Review Deflazacort');
+  await expect(getButton(page, /^20 mg at/)).toBeVisible();
+  await captureScreen(page, 'medications-31-conflict');
+  await pressButton(page, /^Count your supply/);
+  await captureScreen(page, 'medications-32-supply');
+});
+
+test('medications: an edit before a planned change', async ({ family, openAt }) => {
+  const history = await addTakenSteroid(family);
+  await addLowSupply(family, history);
+  const regimen = buildRegimen({ '08:00': 18 });
+  await editSchedule(family.phone, family.patient, history, { regimen });
+  const page = await openAt('2027-03-14 12:00');
+  await openMedication(page);
+  await captureScreen(page, 'medications-41-planned', getText(page, 'Planned changes'));
+  await pressButton(page, 'Edit medicine');
+  await chooseRadio(page, 'Today');
+  await pressButton(page, 'Add another time');
+  await fillField(page, /^Dose 2/, '5');
+  await captureScreen(page, 'medications-42-edit', getText(page, 'A new dose or schedule starts'));
+  await captureScreen(page, 'medications-43-later-steps', getText(page, 'Changes already planned'));
+  await chooseRadio(page, 'Keep them');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'medications-44-repeat');
+});
+
+test('medications: a long name, paused offline', async ({ family, openWithReminders }) => {
+  await addTestMedication(
+    family.phone,
+    family.patient,
+    { regimen: buildRegimen({ '08:00': 1, '12:30': 0.5, '20:00': 2 }), unit: 'sachets' },
+    {
+      name: 'Macrogol 3350 with electrolytes, paediatric',
+      form: 'powder',
+      isSteroid: false,
+      instructions: 'Stir into half a glass of water, at least an hour apart from other medicines',
+    },
+  );
+  const page = await openWithReminders('2027-03-14 07:30');
+  await page.context().setOffline(true);
+  await openTab(page, 'Medications');
+  await captureScreen(page, 'medications-51-list-offline');
+  await pressButton(page, /^Macrogol .* Every day$/);
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Pause medicine');
+  await captureScreen(page, 'medications-52-paused', getText(page, /^No doses are due/));
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'medications-53-delete');
+});
+
+for (const [fault, state] of [
+  ['hang', 'loading'],
+  ['fail', 'error'],
+] as const) {
+  test(`medications: ${state}`, async ({ openAt }) => {
+    const page = await openAt('2027-03-14 07:30');
+    await injectDatabaseFault(page, fault);
+    await openTab(page, 'Medications');
+    await captureScreen(page, `medications-61-${state}`);
   });
 }

@@ -9,16 +9,14 @@ export const doses = {
     ofProfile: '{{name}}’s doses',
     firstTitle: 'Add {{name}}’s medicines',
     firstMessage: 'Get reminders and keep a record of each dose',
-    ringCaption: 'taken',
     takenOf: '{{taken}} of {{total}} taken',
     summary: {
       allTaken: 'All taken',
       allRecorded: 'All recorded',
       dueNow: 'Due now',
       next: 'Next at {{time}}',
-      tapHint: 'Tap a circle when the dose is taken.',
-      missed_one: '{{count}} not recorded',
-      missed_other: '{{count}} not recorded',
+      tapHint: 'Tap a circle when taken',
+      missed: '{{count}} not recorded',
     },
     none: 'No doses are scheduled for this day.',
     states: {
@@ -42,13 +40,22 @@ export const doses = {
     givenBy: 'Given by {{name}}',
     vomited: 'Vomited',
     extra: 'Extra dose',
-    twiceTitle: 'Marked as taken twice',
-    twiceMessage:
-      'This dose may have been given twice. Check with each other, and undo a mark that is wrong.',
+    conflicts: {
+      takenTwice: {
+        title: 'Marked as taken twice',
+        message:
+          'This dose may have been given twice. Check with each other, and undo a mark that is wrong.',
+      },
+      correctedTwice: {
+        title: 'Changed on two phones',
+        message: 'This is one dose, counted once. Undo the version that you do not need.',
+      },
+    },
     asNeeded: 'As needed',
     otherDoses: 'As-needed and extra doses',
     countToday: '{{count}} of {{max}} today',
-    last: 'Last: {{time}}',
+    lastDose: 'Last: {{date}}, {{time}}',
+    noLastDose: 'No dose recorded yet',
     logDose: 'Log dose',
     logDoseLabel: 'Log dose: {{medicine}} for {{name}}',
     limitTitle: 'This is over the daily limit',

@@ -125,6 +125,7 @@ export const medications = {
     emptyTitle: 'No medicines yet',
     emptyMessage: 'Add {{name}}’s medicines to get reminders and keep a record of each dose.',
     steroid: 'Steroid',
+    instructions: 'From the label',
     starts: 'Starts: {{date}}',
     lastDay: 'Last day: {{date}}',
     changes: 'Next change: {{date}}',

@@ -113,8 +113,8 @@ function listDoseRows(log: DoseLog, now: number, { t, formatter }: CsvOptions): 
     const status = t('csv.doseStates.missed');
     return [{ date, scheduledTime, medicine, status, amount, unit: getUnitName(dose.unit) }];
   });
-  const unscheduledRows = log.unscheduledDoses.map(({ medication, mark }) =>
-    describeMark(medication.name, mark),
+  const unscheduledRows = log.unscheduledDoses.flatMap(({ medication, marks }) =>
+    marks.map((mark) => describeMark(medication.name, mark)),
   );
   const getSortKey = (row: DoseRow): string =>
     `${row.date} ${row.scheduledTime ?? row.recordedTime}`;

@@ -113,7 +113,7 @@ function renderVomitedDates(
   const vomited = [
     ...doses.filter(isVomited),
     ...unscheduledDoses
-      .filter(({ mark }) => mark.isVomited)
+      .filter(isVomited)
       .map(({ medication, mark }) => ({ medication, date: mark.localDate })),
   ];
   return [...groupBy(vomited, ({ medication }) => medication)].map(([{ name }, group]) => {

@@ -2,6 +2,7 @@ import { calculateAdherence, getDayState } from '@/domain/medications/adherence'
 import { listAsNeededOptions } from '@/domain/medications/asNeeded';
 import {
   buildDoseLog,
+  findMarkConflict,
   getCycleDayOn,
   getDoseState,
   isRecentDose,
@@ -15,10 +16,12 @@ import type { DoseEvent } from '@/domain/medications/records';
 import {
   addStatusChange,
   BERLIN,
+  buildAsNeededRegimen,
   buildMark,
   buildRegimen,
   buildTestHistory,
   parseBerlinTime,
+  TEN_ON_TEN_OFF,
 } from '../../support/medications';
 
 const MARCH = { startDate: '2027-03-01', endDate: '2027-03-31' };
@@ -87,13 +90,9 @@ describe('scheduled doses', () => {
 });
 
 describe('10 days on and 10 off from 1 March', () => {
-  const cycle = {
-    type: 'cycle',
-    onDayCount: 10,
-    offDayCount: 10,
-    anchorDate: '2027-03-01',
-  } as const;
-  const history = buildTestHistory('2027-03-01 00:00', { regimen: buildRegimen(undefined, cycle) });
+  const history = buildTestHistory('2027-03-01 00:00', {
+    regimen: buildRegimen(undefined, TEN_ON_TEN_OFF),
+  });
 
   test('has doses on 1 to 10 March and from the 21st', () => {
     const firstDays = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
@@ -172,9 +171,27 @@ describe('dose states', () => {
     ]);
   });
 
-  test("yesterday's 08:00 dose is not on today's list", () => {
-    expect(isRecentDose(getFirstDose([]), '2027-03-02', parseBerlinTime('2027-03-02 00:20'))).toBe(
-      false,
+  test.each([
+    ['04:59', true],
+    ['05:00', false],
+  ])("at %s, last night's 23:00 dose is on today's list: %s", (time, expected) => {
+    const regimen = buildRegimen({ '23:00': 15 });
+    const [dose] = listDoses(buildTestHistory('2027-03-01 07:00', { regimen }), []);
+
+    const isRecent = isRecentDose(
+      dose as Dose,
+      '2027-03-02',
+      parseBerlinTime(`2027-03-02 ${time}`),
+    );
+
+    expect(isRecent).toBe(expected);
+  });
+
+  test("a correction of one of two parents' marks still shows the dose as taken twice", () => {
+    const correction = buildMark(history, '2027-03-01 08:00', { originalId: 'first' });
+
+    expect(findMarkConflict([correction, buildMark(history, '2027-03-01 08:00')])).toBe(
+      'takenTwice',
     );
   });
 });
@@ -211,13 +228,28 @@ describe('adherence', () => {
   });
 });
 
-test("an as-needed medicine counts today's doses, and remembers last night's", () => {
-  const regimen = { type: 'asNeeded', amount: 250, maxPerDay: 4 } as const;
-  const history = buildTestHistory('2027-03-01 07:00', { regimen });
-  const mark = buildMark(history, '2027-03-01 23:10', { scheduledTime: null });
-  const log = buildDoseLog([history], [mark], MARCH, BERLIN);
+describe('an as-needed medicine', () => {
+  const history = buildTestHistory('2027-03-01 07:00', { regimen: buildAsNeededRegimen(4) });
+  const localNow = { date: '2027-03-02', time: '01:00' };
 
-  const options = listAsNeededOptions(log, { date: '2027-03-02', time: '01:00' });
+  test("counts only today's doses", () => {
+    const marks = ['2027-03-01 23:10', '2027-03-02 00:50'].map((time) =>
+      buildMark(history, time, { scheduledTime: null }),
+    );
 
-  expect(options).toMatchObject([{ takenCount: 0, lastMark: mark }]);
+    const log = buildDoseLog([history], marks, MARCH, BERLIN);
+
+    expect(listAsNeededOptions(log, localNow)).toMatchObject([{ takenCount: 1 }]);
+  });
+
+  test('counts two corrections of one mark as one dose', () => {
+    const marks = ['2027-03-02 00:40', '2027-03-02 00:50'].map((time) =>
+      buildMark(history, time, { scheduledTime: null, originalId: 'first' }),
+    );
+
+    const log = buildDoseLog([history], marks, MARCH, BERLIN);
+
+    expect(log.unscheduledDoses).toMatchObject([{ marks }]);
+    expect(listAsNeededOptions(log, localNow)).toMatchObject([{ takenCount: 1 }]);
+  });
 });

@@ -33,23 +33,26 @@ function parseForm(changes: Partial<MedicationFormInput>, hasLaterSteps = false)
   }).safeParse({ ...VALID_INPUT, ...changes });
 }
 
-const withAmount = (amount: string) => ({ times: [{ time: '08:00', amount }] });
+function listIssuePaths(changes: Partial<MedicationFormInput>) {
+  return parseForm(changes).error?.issues.map(({ path }) => path.join('.')) ?? [];
+}
+
+const buildAmountChange = (amount: string) => ({ times: [{ time: '08:00', amount }] });
 
 test.each([
   ['0,5', 0.5],
   ['.5', 0.5],
   ['0,125', 0.125],
 ])('the dose %s is saved as %d', (text, expected) => {
-  expect(parseForm(withAmount(text)).data?.prescription.regimen).toMatchObject({
+  expect(parseForm(buildAmountChange(text)).data?.prescription.regimen).toMatchObject({
     times: [{ amount: expected }],
   });
 });
 
 test.each<[string, Partial<MedicationFormInput>]>([
-  ...['1,000', '1e2', '5mg', '', '0', '-1'].map((text): [string, Partial<MedicationFormInput>] => [
-    'times.0.amount',
-    withAmount(text),
-  ]),
+  ...['1,000', '1e2', '5mg', '', '0', '0.00009', '-1'].map(
+    (text): [string, Partial<MedicationFormInput>] => ['times.0.amount', buildAmountChange(text)],
+  ),
   ['name', { name: '  ' }],
   ['isSteroid', { isSteroid: null }],
   ['times.1.time', { times: [...VALID_INPUT.times, ...VALID_INPUT.times] }],
@@ -61,9 +64,20 @@ test.each<[string, Partial<MedicationFormInput>]>([
   ['startDate', { startDate: '2027-03-14' }],
   ['endDate', { endDate: '2027-03-14' }],
 ])('the only issue is at %s for %j', (expectedPath, changes) => {
-  expect(parseForm(changes).error?.issues.map(({ path }) => path.join('.'))).toEqual([
-    expectedPath,
-  ]);
+  expect(listIssuePaths(changes)).toEqual([expectedPath]);
+});
+
+test.each<[string, number, (value: number) => Partial<MedicationFormInput>]>([
+  ['name', 60, (length) => ({ name: 'x'.repeat(length) })],
+  ['instructions', 200, (length) => ({ instructions: 'x'.repeat(length) })],
+  ['times.0.amount', 1_000_000, (amount) => buildAmountChange(`${amount}`)],
+  ['maxPerDay', 48, (count) => ({ type: 'asNeeded', maxPerDay: `${count}` })],
+  ['intervalDayCount', 366, (count) => ({ frequency: 'interval', intervalDayCount: `${count}` })],
+  ['onDayCount', 180, (count) => ({ frequency: 'cycle', cycleDay: '1', onDayCount: `${count}` })],
+  ['offDayCount', 180, (count) => ({ frequency: 'cycle', cycleDay: '1', offDayCount: `${count}` })],
+])('%s has a limit of %d', (path, limit, buildChanges) => {
+  expect(listIssuePaths(buildChanges(limit))).toEqual([]);
+  expect(listIssuePaths(buildChanges(limit + 1))).toEqual([path]);
 });
 
 test('later steps need an answer', () => {
@@ -106,6 +120,10 @@ test('the start of a brand name suggests its medicine', () => {
   expect(listSuggestions('emf')).toMatchObject([{ name: 'Deflazacort', isSteroid: true }]);
 });
 
+test('a start that five medicines share suggests four', () => {
+  expect(listSuggestions('c')).toHaveLength(4);
+});
+
 test('an unknown name does not answer the steroid question', () => {
   expect(findSuggestion('Dexamethasone')).toBeUndefined();
 });
@@ -131,6 +149,17 @@ describe('the mark form', () => {
     const result = schema.safeParse({ ...initial, actedTime: { date: TODAY, time: '09:01' } });
 
     expect(result.error?.issues).toMatchObject([{ path: ['actedTime'] }]);
+  });
+
+  test.each([
+    ['givenBy', 40],
+    ['note', 500],
+  ])('limits %s to %d characters', (name, limit) => {
+    const parseText = (length: number) =>
+      schema.safeParse({ ...initial, [name]: '💊'.repeat(length) });
+
+    expect(parseText(limit).success).toBe(true);
+    expect(parseText(limit + 1).error?.issues).toMatchObject([{ path: [name] }]);
   });
 
   test('drops the details of giving from a skipped dose', () => {

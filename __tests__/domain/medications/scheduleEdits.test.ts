@@ -57,7 +57,7 @@ function applyEdit(
   return addSchedules(history, buildEdit(history, changes, options));
 }
 
-const withAmount = (amount: number) => ({ regimen: buildRegimen({ '08:00': amount }) });
+const buildAmountChange = (amount: number) => ({ regimen: buildRegimen({ '08:00': amount }) });
 
 /** The amounts of the 14th to the 19th. */
 function listAmounts(history: MedicationHistory) {
@@ -80,13 +80,13 @@ test('moving 08:00 to 10:00 keeps five taken doses at 100%, and starts tomorrow'
 });
 
 test('a change to 20 mg from today leaves 15 mg on the 14th', () => {
-  const edited = applyEdit(ORIGINAL, { ...withAmount(20), startDate: TODAY });
+  const edited = applyEdit(ORIGINAL, { ...buildAmountChange(20), startDate: TODAY });
 
   expect(listAmounts(edited)).toEqual([15, 20, 20, 20, 20, 20]);
 });
 
 test('a dose that was marked before a change from today keeps its recorded amount', () => {
-  const edited = applyEdit(ORIGINAL, { ...withAmount(20), startDate: TODAY });
+  const edited = applyEdit(ORIGINAL, { ...buildAmountChange(20), startDate: TODAY });
 
   const range = { startDate: TODAY, endDate: TODAY };
   const { doses } = buildDoseLog([edited], [buildMark(ORIGINAL, `${TODAY} 08:00`)], range, BERLIN);
@@ -95,7 +95,7 @@ test('a dose that was marked before a change from today keeps its recorded amoun
 });
 
 test('a medicine with no marks is corrected from its start', () => {
-  const edited = applyEdit(ORIGINAL, withAmount(20), { hasMarks: false });
+  const edited = applyEdit(ORIGINAL, buildAmountChange(20), { hasMarks: false });
 
   expect(listAmounts(edited)).toEqual([20, 20, 20, 20, 20, 20]);
 });
@@ -105,7 +105,9 @@ test('an edit that changes no dose adds no schedule', () => {
 });
 
 test('a second edit wins over the first although its clock is behind', () => {
-  const edited = applyEdit(applyEdit(ORIGINAL, withAmount(20)), withAmount(25), { now: 0 });
+  const edited = applyEdit(applyEdit(ORIGINAL, buildAmountChange(20)), buildAmountChange(25), {
+    now: 0,
+  });
 
   expect(listAmounts(edited)).toEqual([15, 15, 25, 25, 25, 25]);
 });
@@ -119,15 +121,17 @@ test('restarting a finished course leaves the gap without doses', () => {
 });
 
 describe('with a step to 10 mg planned for the 18th', () => {
-  const step = { ...withAmount(10), startDate: '2027-03-18' };
+  const step = { ...buildAmountChange(10), startDate: '2027-03-18' };
   const tapered = applyEdit(ORIGINAL, step, { intent: { type: 'step' } });
 
   test('an edit can keep it', () => {
-    expect(listAmounts(applyEdit(tapered, withAmount(12)))).toEqual([15, 15, 12, 12, 10, 10]);
+    expect(listAmounts(applyEdit(tapered, buildAmountChange(12)))).toEqual([
+      15, 15, 12, 12, 10, 10,
+    ]);
   });
 
   test('an edit can remove it', () => {
-    const edited = applyEdit(tapered, withAmount(12), { keepsLaterSteps: false });
+    const edited = applyEdit(tapered, buildAmountChange(12), { keepsLaterSteps: false });
 
     expect(listAmounts(edited)).toEqual([15, 15, 12, 12, 12, 12]);
   });
@@ -154,7 +158,9 @@ describe('with a step to 10 mg planned for the 18th', () => {
 
   test('a later edit on the same phone is no conflict', () => {
     expect(
-      listConflictingSchedules(applyEdit(tapered, { ...withAmount(12), endDate: '2027-04-01' })),
+      listConflictingSchedules(
+        applyEdit(tapered, { ...buildAmountChange(12), endDate: '2027-04-01' }),
+      ),
     ).toEqual([]);
   });
 
@@ -179,8 +185,8 @@ describe('with a step to 10 mg planned for the 18th', () => {
 });
 
 describe('two edits of the same schedule', () => {
-  const first = buildEdit(ORIGINAL, withAmount(20));
-  const second = buildEdit(ORIGINAL, { ...withAmount(30), startDate: '2027-03-18' });
+  const first = buildEdit(ORIGINAL, buildAmountChange(20));
+  const second = buildEdit(ORIGINAL, { ...buildAmountChange(30), startDate: '2027-03-18' });
   const merged = addSchedules(ORIGINAL, [...first, ...second]);
 
   test('are both offered', () => {
@@ -199,7 +205,7 @@ describe('two edits of the same schedule', () => {
   });
 
   test('are no conflict if they say the same', () => {
-    const same = addSchedules(ORIGINAL, [...first, ...buildEdit(ORIGINAL, withAmount(20))]);
+    const same = addSchedules(ORIGINAL, [...first, ...buildEdit(ORIGINAL, buildAmountChange(20))]);
 
     expect(listConflictingSchedules(same)).toEqual([]);
   });

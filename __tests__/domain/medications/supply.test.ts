@@ -1,14 +1,16 @@
 import type { MedicationHistory } from '@/domain/medications/history';
 import type { DoseEvent, SupplyCount } from '@/domain/medications/records';
-import { calculateSupply } from '@/domain/medications/supply';
+import { calculateSupply, supplyFormSchema } from '@/domain/medications/supply';
 
 import {
   addStatusChange,
   BERLIN,
+  buildAsNeededRegimen,
   buildMark,
   buildRegimen,
   buildTestHistory,
   parseBerlinTime,
+  TEN_ON_TEN_OFF,
 } from '../../support/medications';
 
 const DAILY = buildTestHistory('2027-03-01 07:00');
@@ -64,19 +66,36 @@ test('an extra dose is subtracted', () => {
 });
 
 test('days off make it last longer', () => {
-  const cycle = {
-    type: 'cycle',
-    onDayCount: 10,
-    offDayCount: 10,
-    anchorDate: '2027-03-01',
-  } as const;
-  const history = buildTestHistory('2027-03-01 07:00', { regimen: buildRegimen(undefined, cycle) });
+  const history = buildTestHistory('2027-03-01 07:00', {
+    regimen: buildRegimen(undefined, TEN_ON_TEN_OFF),
+  });
 
   expect(getSupply(history, []).daysLeft).toBe(26);
 });
 
 test('it is low when a dose within seven days is not covered', () => {
   expect(getSupply(DAILY, [], { quantity: 18 })).toMatchObject({ daysLeft: 7, state: 'low' });
+});
+
+test('it is not low when the first dose that it does not cover is eight days away', () => {
+  expect(getSupply(DAILY, [], { quantity: 21 })).toMatchObject({ daysLeft: 8, state: 'enough' });
+});
+
+test.each([
+  [364, 365],
+  [365, null],
+])(
+  '%d daily doses give %s days left, since the forecast ends after a year',
+  (quantity, expected) => {
+    expect(getSupply(DAILY, [], { quantity, amountPerItem: 15 }).daysLeft).toBe(expected);
+  },
+);
+
+test.each([
+  ['100000', true],
+  ['100001', false],
+])('a count of %s is accepted: %s', (quantity, expected) => {
+  expect(supplyFormSchema.safeParse({ quantity, amountPerItem: '5' }).success).toBe(expected);
 });
 
 test('three doses of 0.1 fit into 0.3', () => {
@@ -101,7 +120,7 @@ test('a paused medicine needs no refill', () => {
 });
 
 test("an as-needed medicine is low below one day's maximum", () => {
-  const regimen = { type: 'asNeeded', amount: 10, maxPerDay: 4 } as const;
+  const regimen = buildAsNeededRegimen(4, 10);
 
   expect(
     getSupply(buildTestHistory('2027-03-01 07:00', { regimen }), [], { quantity: 7 }).state,

@@ -9,7 +9,7 @@ import type { MedicationFormControl } from '@/hooks/useMedicationForm';
 import { useMedicationLabels } from '@/hooks/useMedicationLabels';
 import { useMessages } from '@/hooks/useMessages';
 
-import { Button, IconButton } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { ListCard } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/Choices';
 import { PickerButton } from '../../ui/DateTimeField';
@@ -17,6 +17,7 @@ import { Field } from '../../ui/Field';
 import { Row } from '../../ui/Layout';
 import { ListRow } from '../../ui/ListRow';
 import { SteroidWarning } from '../SteroidWarning';
+import { AddFieldButton } from './AddFieldButton';
 
 const SUGGESTED_DAY_COUNT = 7;
 
@@ -100,12 +101,9 @@ export function EndDateField({ control, today }: Props): ReactNode {
   if (field.value === null) {
     const firstDate = startDate > today ? startDate : today;
     return (
-      <Button
-        variant="plain"
-        icon="add"
+      <AddFieldButton
         label={t('medicationForm.addEndDate')}
         onPress={() => field.onChange(addDays(firstDate, SUGGESTED_DAY_COUNT - 1))}
-        style={{ alignSelf: 'flex-start', marginVertical: -12, paddingLeft: 0 }}
       />
     );
   }

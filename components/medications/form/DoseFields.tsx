@@ -1,23 +1,38 @@
 import type { ReactNode } from 'react';
 import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 import { useFormatter } from '@/context/FormatContext';
 import { suggestNextTime } from '@/domain/medications/formValues';
 import { MAX_TIME_COUNT } from '@/domain/medications/medicationForm';
 import { DOSE_UNITS, MEDICATION_FORMS } from '@/domain/medications/records';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { MedicationFormControl } from '@/hooks/useMedicationForm';
 import { useMedicationLabels } from '@/hooks/useMedicationLabels';
 import { useMessages } from '@/hooks/useMessages';
 
-import { Button, IconButton } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/Choices';
 import { PickerButton } from '../../ui/DateTimeField';
 import { Field } from '../../ui/Field';
 import { Column, Row } from '../../ui/Layout';
 import { FormTextField } from '../../ui/TextField';
 import { SelectField } from '../SelectField';
+import { AddFieldButton } from './AddFieldButton';
+
+// A 12-hour time and its remove button need more than half of a small phone.
+const MIN_COLUMN_WIDTHS = { half: 120, narrowAmount: 90, removableTime: 184 };
+
+/** Returns a function that styles a column, which takes a line of its own when text is large. */
+function useColumnStyle(): (column: keyof typeof MIN_COLUMN_WIDTHS) => ViewStyle {
+  const fontScale = useFontScale();
+  return (column) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_COLUMN_WIDTHS[column] * fontScale,
+  });
+}
 
 interface Props {
   control: MedicationFormControl;
@@ -35,11 +50,12 @@ function TimeRow({ control, index, onRemove }: TimeRowProps): ReactNode {
   const { describeIssue } = useMessages();
   const { field, fieldState } = useController({ control, name: `times.${index}.time` });
   const unit = useMedicationLabels().getUnitName(useWatch({ control, name: 'unit' }));
+  const getColumnStyle = useColumnStyle();
   const number = index + 1;
   const timeLabel = onRemove ? t('medicationForm.numberedTime', { number }) : t('common.time');
   return (
     <Row align="flex-start" wraps>
-      <Column style={onRemove ? styles.narrowAmount : styles.half}>
+      <Column style={getColumnStyle(onRemove ? 'narrowAmount' : 'half')}>
         <FormTextField
           control={control}
           name={`times.${index}.amount`}
@@ -50,7 +66,7 @@ function TimeRow({ control, index, onRemove }: TimeRowProps): ReactNode {
           inputMode="decimal"
         />
       </Column>
-      <Column style={onRemove ? styles.removableTime : styles.half}>
+      <Column style={getColumnStyle(onRemove ? 'removableTime' : 'half')}>
         <Field label={timeLabel} error={describeIssue(fieldState.error?.message)}>
           <Row gap="none">
             <PickerButton
@@ -89,14 +105,11 @@ function TimeRows({ control }: Props): ReactNode {
         />
       ))}
       {fields.length < MAX_TIME_COUNT && (
-        <Button
-          variant="plain"
-          icon="add"
+        <AddFieldButton
           label={t('medicationForm.addTime')}
           onPress={() =>
             append({ time: suggestNextTime(times.map(({ time }) => time)), amount: '' })
           }
-          style={styles.addTime}
         />
       )}
     </>
@@ -125,13 +138,44 @@ function AsNeededFields({ control }: Props): ReactNode {
   );
 }
 
+/** The dose's unit and, if `showsForm`, the medicine's form beside it. */
+export function UnitFields({ control, showsForm }: Props & { showsForm: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { getUnitName } = useMedicationLabels();
+  const getColumnStyle = useColumnStyle();
+  const form = useController({ control, name: 'form' }).field;
+  const unit = useController({ control, name: 'unit' }).field;
+  return (
+    <Row align="flex-start" wraps>
+      {showsForm && (
+        <Column style={getColumnStyle('half')}>
+          <SelectField
+            label={t('medicationForm.form')}
+            options={MEDICATION_FORMS.map((value) => ({
+              value,
+              label: t(`medicationForms.${value}`),
+            }))}
+            value={form.value}
+            onChange={form.onChange}
+          />
+        </Column>
+      )}
+      <Column style={getColumnStyle('half')}>
+        <SelectField
+          label={t('medicationForm.unit')}
+          options={DOSE_UNITS.map((value) => ({ value, label: getUnitName(value) }))}
+          value={unit.value}
+          onChange={unit.onChange}
+        />
+      </Column>
+    </Row>
+  );
+}
+
 /** How much is taken, and at what times. */
 export function DoseFields({ control }: Props): ReactNode {
   const { t } = useTranslation();
-  const { getUnitName } = useMedicationLabels();
   const type = useController({ control, name: 'type' }).field;
-  const form = useController({ control, name: 'form' }).field;
-  const unit = useController({ control, name: 'unit' }).field;
   return (
     <>
       <Field label={t('medicationForm.type')}>
@@ -150,35 +194,6 @@ export function DoseFields({ control }: Props): ReactNode {
       ) : (
         <AsNeededFields control={control} />
       )}
-      <Row align="flex-start" wraps>
-        <Column style={styles.half}>
-          <SelectField
-            label={t('medicationForm.unit')}
-            options={DOSE_UNITS.map((value) => ({ value, label: getUnitName(value) }))}
-            value={unit.value}
-            onChange={unit.onChange}
-          />
-        </Column>
-        <Column style={styles.half}>
-          <SelectField
-            label={t('medicationForm.form')}
-            options={MEDICATION_FORMS.map((value) => ({
-              value,
-              label: t(`medicationForms.${value}`),
-            }))}
-            value={form.value}
-            onChange={form.onChange}
-          />
-        </Column>
-      </Row>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 120 },
-  // A 12-hour time and its remove button need more than half of a small phone.
-  removableTime: { flexGrow: 1, flexBasis: 184 },
-  narrowAmount: { flexGrow: 1, flexBasis: 90 },
-  addTime: { alignSelf: 'flex-start', marginVertical: -12, paddingLeft: 0 },
-});

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/context/FormatContext';
 import {
@@ -14,6 +13,7 @@ import { listPreviewRuns, type PreviewRun } from '@/domain/medications/preview';
 import type { DoseEvent } from '@/domain/medications/records';
 import { addDays, getRangeEndingOn, type LocalDate } from '@/domain/time';
 import { useDateLabels } from '@/hooks/useDateLabels';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useMedicationLabels } from '@/hooks/useMedicationLabels';
 
 import { Card } from '../../ui/Card';
@@ -21,15 +21,17 @@ import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 
 const MAX_RUN_COUNT = 8;
+const MIN_COLUMN_WIDTH = 110;
 
 function PreviewRow({ dates, lines }: { dates: string; lines: string[] }): ReactNode {
   const { t } = useTranslation();
+  const column = { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * useFontScale() };
   return (
-    <Row accessible align="flex-start">
-      <Text color="secondaryText" style={styles.dates}>
+    <Row accessible wraps align="flex-start" style={{ rowGap: 0 }}>
+      <Text color="secondaryText" style={column}>
         {dates}
       </Text>
-      <Text variant={lines.length > 0 ? 'bodyStrong' : 'body'} style={styles.doses}>
+      <Text variant={lines.length > 0 ? 'bodyStrong' : 'body'} style={column}>
         {lines.join('\n') || t('medicationForm.previewNoDose')}
       </Text>
     </Row>
@@ -97,5 +99,3 @@ export function DosePreview({ history, marks, today, timeZone }: Props): ReactNo
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ dates: { flex: 1 }, doses: { flex: 1 } });

@@ -12,7 +12,7 @@ import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/Field';
 import { FormSheet } from '../../ui/FormSheet';
 import { FormTextField } from '../../ui/TextField';
-import { DoseFields } from './DoseFields';
+import { DoseFields, UnitFields } from './DoseFields';
 import { NameFields } from './NameFields';
 import { RecurrenceFields } from './RecurrenceFields';
 
@@ -21,7 +21,7 @@ interface Props {
   profile: Profile;
   form: MedicationFormState;
   today: LocalDate;
-  /** False leaves out the name and the instructions, which apply at once and not from a date. */
+  /** False leaves out the name, form and instructions, which apply at once and not from a date. */
   showsDetails?: boolean;
   /** Stands above the dose. */
   startField?: ReactNode;
@@ -56,6 +56,7 @@ export function MedicationFormSheet(props: PropsWithChildren<Props>): ReactNode 
     >
       {showsDetails && <NameFields control={control} />}
       {startField}
+      <UnitFields control={control} showsForm={showsDetails} />
       <DoseFields control={control} />
       {type === 'scheduled' && <RecurrenceFields control={control} today={today} />}
       {showsDetails && (

@@ -1,27 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
+import { findMarkConflict } from '@/domain/medications/doses';
 import type { DoseEvent, Medication } from '@/domain/medications/records';
 import type { Profile } from '@/domain/profiles';
 import { useDoseActions } from '@/hooks/useDoseActions';
 import { useMedicationLabels } from '@/hooks/useMedicationLabels';
 
+import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
 import { DoseLine } from './DoseLine';
 
-interface Props {
+interface SharedProps {
   profile: Profile;
   medication: Medication;
-  mark: DoseEvent;
   /** Follows the amount, such as the cycle day. */
   details: string[];
   /** Names the dose for a screen reader. */
   doseLabel: string;
-  onOpen(): void;
+  onOpen(mark: DoseEvent): void;
 }
 
-export function MarkLine(props: Props): ReactNode {
+function MarkLine(props: SharedProps & { mark: DoseEvent }): ReactNode {
   const { profile, medication, mark, details, doseLabel, onOpen } = props;
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
@@ -40,7 +43,7 @@ export function MarkLine(props: Props): ReactNode {
         label: t('doses.undoLabel', { dose: doseLabel }),
         onPress: () => undoMark(mark),
       }}
-      onOpenDetails={onOpen}
+      onOpenDetails={() => onOpen(mark)}
     >
       <Text variant="small" color="text">
         {[formatAmount(mark), ...details].join(' · ')}
@@ -63,3 +66,29 @@ export function MarkLine(props: Props): ReactNode {
     </DoseLine>
   );
 }
+
+/** The marks of one dose, and a notice if they conflict. */
+export function MarkLines({ marks, ...shared }: SharedProps & { marks: DoseEvent[] }): ReactNode {
+  const { t } = useTranslation();
+  const conflict = findMarkConflict(marks);
+  return (
+    <>
+      {marks.map((mark) => (
+        <MarkLine key={mark.id} mark={mark} {...shared} />
+      ))}
+      {conflict && (
+        <View style={styles.notice}>
+          <Banner
+            tone={conflict === 'takenTwice' ? 'warning' : 'info'}
+            title={t(`doses.conflicts.${conflict}.title`)}
+            message={t(`doses.conflicts.${conflict}.message`)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});
