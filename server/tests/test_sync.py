@@ -26,6 +26,16 @@ async def test_long_history_is_paged_without_gaps(family):
     assert await download_records(family) == [profile, *entries]
 
 
+async def test_page_starts_at_the_first_stored_record(family):
+    deleted = await create_profile(family)
+    for _ in range(3):
+        await upload_records(family, *(build_entry(deleted["id"]) for _ in range(500)))
+    tombstone = {**deleted, "isDeleted": True}
+    await upload_records(family, tombstone)
+
+    assert (await get_page(family, 0))["records"] == [tombstone]
+
+
 async def test_reader_receives_every_record_of_overlapping_transactions(family):
     profile = await create_profile(family)
     batches = [[build_entry(profile["id"]) for _ in range(size)] for size in [300, 1] * 6]

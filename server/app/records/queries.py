@@ -1,15 +1,14 @@
 from collections.abc import Collection, Sequence
+from operator import attrgetter
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Text, cast, func, literal, select, text
+from sqlalchemy import Text, bindparam, cast, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.records.models import Record
 from app.records.schemas import EncryptedRecord
 
-RECORD_LIST = TypeAdapter(list[EncryptedRecord])
 RECORD_COLUMNS = (
     Record.type,
     cast(Record.id, Text).label("id"),
@@ -21,18 +20,10 @@ RECORD_COLUMNS = (
     Record.ciphertext,
 )
 
-RECORD_JSON = cast(
-    func.json_build_object(
-        *(
-            part
-            for column in RECORD_COLUMNS
-            for part in (literal(to_camel(str(column.key))), column)
-        )
-    ),
-    Text,
-)
-
-# The outer SELECT sees the table as it was before the INSERT, which gives the replaced size.
+# Each column arrives as one comma-separated string, which costs less to build and to parse than
+# JSON or an array. No field of an EncryptedRecord can hold a comma.
+# xmax is 0 in an inserted row. The outer SELECT sees the table as it was before the INSERT, which
+# gives the size of a replaced row.
 UPSERT_RECORDS = text("""
     WITH written AS (
         INSERT INTO records AS stored (account_id, id, type, profile_id, revision, updated_at,
@@ -40,10 +31,17 @@ UPSERT_RECORDS = text("""
         SELECT :account_id, id, type, NULLIF(profile_id, id),
                CAST(:first_revision AS bigint) + ordinality - 1,
                updated_at, is_deleted, key_version, nonce, ciphertext
-        FROM ROWS FROM (json_to_recordset(CAST(:records AS json)) AS (
-            id uuid, type text, profile_id uuid, updated_at bigint, is_deleted boolean,
-            key_version integer, nonce text, ciphertext text
-        )) WITH ORDINALITY
+        FROM unnest(
+            string_to_array(:id, ',')::uuid[],
+            string_to_array(:type, ','),
+            string_to_array(:profile_id, ',')::uuid[],
+            string_to_array(:updated_at, ',')::bigint[],
+            string_to_array(:is_deleted, ',')::boolean[],
+            string_to_array(:key_version, ',')::integer[],
+            string_to_array(:nonce, ','),
+            string_to_array(:ciphertext, ',')
+        ) WITH ORDINALITY AS batch (id, type, profile_id, updated_at, is_deleted, key_version,
+                                    nonce, ciphertext, ordinality)
         ON CONFLICT (account_id, id) DO UPDATE
         SET revision = excluded.revision, updated_at = excluded.updated_at,
             is_deleted = excluded.is_deleted, key_version = excluded.key_version,
@@ -51,27 +49,34 @@ UPSERT_RECORDS = text("""
         WHERE excluded.profile_id IS NOT DISTINCT FROM stored.profile_id
           AND (excluded.updated_at > stored.updated_at
                OR (excluded.type = 'profile' AND excluded.is_deleted))
-        RETURNING id, octet_length(ciphertext) AS byte_count
+        RETURNING id, octet_length(ciphertext) AS byte_count, xmax = 0 AS is_inserted
     )
-    SELECT CAST(id AS text), byte_count - COALESCE((
+    SELECT id::text, byte_count - CASE WHEN is_inserted THEN 0 ELSE (
         SELECT octet_length(ciphertext) FROM records
         WHERE records.account_id = :account_id AND records.id = written.id
-    ), 0) AS size_change
+    ) END AS size_change
     FROM written
 """)
 
-
-async def list_record_json(
-    session: AsyncSession, account_id: UUID, since: int, until: int, limit: int
-) -> dict[int, str]:
-    """Return the first `limit` records with `since` < revision <= `until`, as JSON by revision."""
-    rows = await session.execute(
-        select(Record.revision, RECORD_JSON)
-        .where(Record.account_id == account_id, Record.revision > since, Record.revision <= until)
-        .order_by(Record.revision)
-        .limit(limit)
+RECORD_PAGE = (
+    select(*(column.label(to_camel(str(column.key))) for column in RECORD_COLUMNS))
+    .where(
+        Record.account_id == bindparam("account_id"),
+        Record.revision > bindparam("since"),
+        Record.revision <= bindparam("until"),
     )
-    return dict(rows.all())
+    .order_by(Record.revision)
+    .subquery()
+)
+SELECT_RECORD_PAGE_JSON = select(cast(func.json_agg(RECORD_PAGE.table_valued()), Text))
+
+
+async def render_records_json(
+    session: AsyncSession, account_id: UUID, since: int, until: int
+) -> str:
+    """Return the records with `since` < revision <= `until`, as a JSON array."""
+    parameters = {"account_id": account_id, "since": since, "until": until}
+    return await session.scalar(SELECT_RECORD_PAGE_JSON, parameters) or "[]"
 
 
 async def find_records(
@@ -91,15 +96,14 @@ async def upsert_records(
     session: AsyncSession, account_id: UUID, records: Sequence[EncryptedRecord], first_revision: int
 ) -> dict[str, int]:
     """Write each record that supersedes the stored one. Return the size change by written id."""
+    columns = {
+        name: ",".join(map(str, map(attrgetter(name), records)))
+        for name in EncryptedRecord.model_fields
+    }
     rows = await session.execute(
-        UPSERT_RECORDS,
-        {
-            "account_id": account_id,
-            "first_revision": first_revision,
-            "records": RECORD_LIST.dump_json(list(records)).decode(),
-        },
+        UPSERT_RECORDS, {"account_id": account_id, "first_revision": first_revision, **columns}
     )
-    return {row.id: row.size_change for row in rows}
+    return dict(rows.all())
 
 
 async def sum_stored_bytes(session: AsyncSession, account_id: UUID) -> int:
