@@ -43,12 +43,18 @@ export class HeadlessPhone {
     return state.account;
   }
 
-  /** Signs in, registers `phrase` or restores from it, and downloads the account. */
-  async signIn({ email, phrase }: Login): Promise<this> {
+  /** Signs in, and registers `phrase` or restores from it. */
+  async unlockAccount({ email, phrase }: Login): Promise<this> {
     await signInWithTestCode(this.session, this.apiUrl, email);
     if (this.session.state.getValue().status === 'needsKeySetup') await this.registerPhrase(phrase);
     if (this.session.state.getValue().status === 'needsKeyRestore')
       await this.session.restoreKey(phrase);
+    return this;
+  }
+
+  /** Unlocks the account and downloads it. */
+  async signIn(login: Login): Promise<this> {
+    await this.unlockAccount(login);
     await this.synchronize();
     return this;
   }

@@ -9,7 +9,8 @@ import {
 import { generateLogin, HeadlessPhone, type Login } from '@/dev/headlessPhone';
 import type { Profile } from '@/domain/profiles';
 
-import { API_URL, APP_URL, TIME_ZONE } from './environment';
+import { API_URL, TIME_ZONE } from './environment';
+import { createStorageState } from './storageState';
 
 /** The picker appears after the whole history has downloaded, which is a year for the demo. */
 const FIRST_DOWNLOAD_TIMEOUT_MS = 90_000;
@@ -40,12 +41,6 @@ interface Fixtures {
   ): Promise<Page>;
 }
 
-async function createSecureItems(login: Login): Promise<{ name: string; value: string }[]> {
-  const phone = await new HeadlessPhone(API_URL).signIn(login);
-  await phone.dispose();
-  return [...phone.adapters.secureItems].map(([name, value]) => ({ name, value }));
-}
-
 export const test = base.extend<Fixtures>({
   async createFamily({}, provide) {
     const phones: HeadlessPhone[] = [];
@@ -73,8 +68,7 @@ export const test = base.extend<Fixtures>({
     const pageErrors: Error[] = [];
     await provide(async (account, { profileName, time, ...contextOptions } = {}) => {
       await account?.phone?.synchronize();
-      const localStorage = account ? await createSecureItems(account.login) : [];
-      const storageState = { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
+      const storageState = account ? await createStorageState(account.login) : undefined;
       const context = await browser.newContext({ storageState, ...contextOptions });
       contexts.push(context);
       const page = await context.newPage();
