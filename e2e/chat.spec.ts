@@ -142,7 +142,7 @@ test('the alert for a new message opens its thread', async ({ page, chat }) => {
   await expect.poll(() => Number(runPsql(databaseUrl, query))).toBeGreaterThan(1);
 
   await sendTexts(chat.other, chat.otherConversation, 'Are you there');
-  await pressButton(page, /^New message from Priya/);
+  await pressButton(page, 'New message From Priya');
 
   await expect(getMessage(page, 'Are you there')).toBeVisible();
 });
@@ -154,6 +154,14 @@ test('a quick reply needs no keyboard', async ({ page }) => {
   await pressButton(page, 'Send');
 
   await expect(getMessage(page, 'Thank you', 'Delivered')).toBeVisible();
+});
+
+test('quick replies are offered in landscape too', async ({ page }) => {
+  await openThread(page, 'Priya');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(getButton(page, 'Thank you')).toBeInViewport({ ratio: 1 });
 });
 
 test('a draft is kept after leaving the thread', async ({ page }) => {
@@ -196,9 +204,9 @@ test('blocking closes the composer until the contact is unblocked', async ({ pag
   await pressButton(page, 'Chat options');
   await pressButton(page, /^Block Priya/);
   await pressButton(page, 'Block');
-  await expect(getText(page, /^You have blocked Priya/)).toBeVisible();
+  await expect(getText(page, /^You have blocked this member/)).toBeVisible();
   await expect(getButton(page, 'Send')).toBeHidden();
-  await pressButton(page, 'Unblock Priya');
+  await pressButton(page, 'Unblock');
   await typeAndSend(page, 'Sorry');
 
   await expect(getMessage(page, 'Sorry', 'Delivered')).toBeVisible();
@@ -243,7 +251,7 @@ test('a changed key shows a notice in place of the composer', async ({ page, cha
   );
   await openThread(page, 'Priya');
 
-  await expect(getText(page, 'Priya’s security key has changed')).toBeVisible();
+  await expect(getText(page, 'This member’s security key has changed')).toBeVisible();
   await expect(getButton(page, 'Send')).toBeHidden();
   await pressButton(page, 'Continue with the new key');
 

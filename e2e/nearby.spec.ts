@@ -79,7 +79,7 @@ test('with location denied, a country without postcode areas finds members', asy
   await expect(getText(page, /^Alongside may not use your location/)).toBeVisible();
 
   await pressButton(page, /^Country/);
-  await fillField(page, 'Search countries', 'peru');
+  await page.getByRole('searchbox').fill('peru');
   await page.getByRole('radio', { name: 'Peru' }).click();
   await pressButton(page, 'Save');
 

@@ -168,6 +168,21 @@ test('a reply appears in the thread and in the count on the wall', async ({
   await expect(getPost(page, text)).toContainText('1 reply');
 });
 
+test('the thread scrolls to a new reply', async ({ family, priya, openWall }) => {
+  const text = generateText();
+  const parentId = await priya.publishPost(text);
+  for (let index = 1; index <= 5; index++) await priya.publishPost(`No. ${index}`, { parentId });
+  const page = await openWall(family);
+  await getPost(page, text).getByRole('button', { name: '5 replies' }).click();
+  await expect(getPost(page, 'No. 5')).toBeVisible();
+  await page.context().setOffline(true);
+
+  await fillField(page, 'Your reply', 'Same for us');
+  await pressButton(page, 'Send reply');
+
+  await expect(getPost(page, 'Same for us')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('scrolling loads the next page', async ({ family, priya, openWall }) => {
   const text = generateText();
   const parentId = await priya.publishPost(text);

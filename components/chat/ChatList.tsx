@@ -20,12 +20,11 @@ import { ConversationRow } from './ConversationRow';
 interface Props {
   /** Scrolls with the list, above it. */
   header: ReactElement;
-  /** The empty state's button, which leads to where members can be found. */
-  emptyAction?: { label: string; onPress(): void };
+  onFindMembers(): void;
 }
 
 /** The active profile's chats, as a whole tab. */
-export function ChatList({ header, emptyAction }: Props): ReactNode {
+export function ChatList({ header, onFindMembers }: Props): ReactNode {
   const { t } = useTranslation();
   const { resume } = useAccount();
   const { activeProfile } = useActiveProfile();
@@ -41,7 +40,7 @@ export function ChatList({ header, emptyAction }: Props): ReactNode {
         icon="chatbubbles-outline"
         title={t('chat.emptyTitle')}
         message={t('chat.emptyMessage')}
-        action={emptyAction}
+        action={{ label: t('community.findMembers'), onPress: onFindMembers }}
       />
     </Card>
   );

@@ -32,7 +32,7 @@ export function ChatOptionsSheet({ thread, onClose }: Props): ReactNode {
         />
         {blockedBy !== 'self' && (
           <ListRow
-            title={t('chat.block', { name: contact.displayName })}
+            title={t('blocks.blockNamed', { name: contact.displayName })}
             subtitle={t('chat.blockHint')}
             leading={<IconBadge icon="ban" color="red" />}
             onPress={() => setOpenSheet('block')}

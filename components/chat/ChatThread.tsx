@@ -3,19 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
 import { useActiveProfile } from '@/context/ProfilesContext';
+import { useTheme } from '@/context/ThemeContext';
 import type { Thread } from '@/domain/chat/conversations';
 import { useMarkThreadRead, useThread } from '@/hooks/useChat';
-import { useContentStyle } from '@/hooks/useContentStyle';
-import { createStyleHook } from '@/hooks/useStyles';
 
 import { Screen } from '../navigation/Screen';
 import { navigateBack, QueryScreen, SubScreen } from '../navigation/SubScreen';
 import { IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/States';
 import { ChatOptionsSheet } from './ChatOptionsSheet';
-import { ConnectionNotice } from './ConnectionNotice';
 import { MessageList } from './MessageList';
 import { ThreadFooter } from './ThreadFooter';
 
@@ -35,8 +32,7 @@ function EndedChat(): ReactNode {
 
 function OpenThread(props: { thread: Thread; onLoadEarlier(): void }): ReactNode {
   const { t } = useTranslation();
-  const contentStyle = useContentStyle();
-  const styles = useStyles();
+  const { colors } = useTheme();
   const { conversation } = props.thread;
   const [isOptionsOpen, setIsOptionsOpen] = useState(false);
   useMarkThreadRead(props.thread);
@@ -54,10 +50,7 @@ function OpenThread(props: { thread: Thread; onLoadEarlier(): void }): ReactNode
       }
       footer={<ThreadFooter thread={props.thread} />}
     >
-      <View style={[contentStyle, styles.notice]}>
-        <ConnectionNotice />
-      </View>
-      <View style={styles.rule} />
+      <View style={{ height: 1, backgroundColor: colors.border }} />
       <MessageList {...props} />
       {isOptionsOpen && (
         <ChatOptionsSheet thread={props.thread} onClose={() => setIsOptionsOpen(false)} />
@@ -78,8 +71,3 @@ export function ChatThread({ conversationId }: { conversationId: string }): Reac
     </QueryScreen>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  notice: { paddingBottom: SPACING.xs },
-  rule: { height: 1, backgroundColor: colors.border },
-}));

@@ -26,17 +26,19 @@ export function MessageAlert(): ReactNode {
   const { activeProfile } = useProfiles();
   const { conversation, dismissAlert } = useMessageAlert();
   const profile = useProfile(conversation?.profileId);
-  const title = conversation && t('chat.alertTitle', { name: conversation.contact.displayName });
+  const announcement =
+    conversation && t('chat.alertAnnouncement', { name: conversation.contact.displayName });
 
   useEffect(() => {
-    if (title) AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
-  if (!title || !profile) return null;
+  if (!conversation || !profile) return null;
   const isForActiveProfile = profile.id === activeProfile?.id;
-  const hint = isForActiveProfile
-    ? t('chat.alertHint')
-    : t('chat.alertForProfile', { name: profile.displayName });
+  const name = conversation.contact.displayName;
+  const detail = isForActiveProfile
+    ? t('chat.alertSender', { name })
+    : t('chat.alertSenderAndProfile', { name, profileName: profile.displayName });
 
   const openAlert = (): void => {
     dismissAlert();
@@ -50,9 +52,8 @@ export function MessageAlert(): ReactNode {
     >
       <Card isFlush style={{ borderColor: colors.accent }}>
         <ListRow
-          aria-label={isForActiveProfile ? title : `${title}. ${hint}`}
-          title={conversation.contact.displayName}
-          subtitle={hint}
+          title={t('chat.alertTitle')}
+          subtitle={detail}
           leading={<Avatar profile={conversation.contact} />}
           accessory={<IconButton icon="close" label={t('common.dismiss')} onPress={dismissAlert} />}
           onPress={openAlert}

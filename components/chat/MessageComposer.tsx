@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useAccount } from '@/context/SessionContext';
 import {
@@ -16,19 +15,34 @@ import { useFontScale } from '@/hooks/useFontScale';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { useMessages } from '@/hooks/useMessages';
 
-import { IconButton } from '../ui/Button';
 import { Chip } from '../ui/Choices';
 import { ErrorText } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
+import { SendField } from '../ui/SendField';
 import { Text } from '../ui/Text';
-import { Input } from '../ui/TextField';
 
-const CONTROL_SIZE = 52;
 const COUNTER_THRESHOLD = 200;
-const MAX_WINDOW_SHARE = 0.2;
 const QUICK_REPLIES = ['yes', 'no', 'thanks'] as const;
-/** Below this, as in landscape, the quick replies would leave no room for the messages. */
-const MIN_QUICK_REPLY_WINDOW_HEIGHT = 500;
+/** At the default text size: the quick replies need this height above the field, or width beside. */
+const MIN_HEIGHT_FOR_REPLIES = 400;
+const MIN_WIDTH_FOR_REPLIES = 600;
+
+function QuickReplies({ onChoose }: { onChoose(text: string): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row
+      role="group"
+      aria-label={t('chat.quickRepliesLabel')}
+      wraps
+      justify="flex-end"
+      style={{ minHeight: 52 }}
+    >
+      {QUICK_REPLIES.map((name) => t(`chat.quickReplies.${name}`)).map((reply) => (
+        <Chip key={reply} label={reply} onPress={() => onChoose(reply)} />
+      ))}
+    </Row>
+  );
+}
 
 interface Props {
   conversation: Conversation;
@@ -42,13 +56,15 @@ export function MessageComposer({ conversation, senderName, isAwaitingReply }: P
   const { chat } = useAccount();
   const { haptics } = useAdapters();
   const { describeIssue } = useMessages();
-  const { height: windowHeight } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
   const [text, setText] = useMessageDraft(conversation);
   const parsed = messageTextSchema.safeParse(text);
   const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(text.trim());
   const lengthError = remainingCount < 0 ? describeIssue(parsed.error?.issues[0]?.message) : null;
-  const hasRoom = windowHeight / fontScale >= MIN_QUICK_REPLY_WINDOW_HEIGHT;
+  const quickReplies = isAwaitingReply && !text && <QuickReplies onChoose={setText} />;
+  const hasRoomAbove = height / fontScale >= MIN_HEIGHT_FOR_REPLIES;
+  const hasRoomBeside = width / fontScale >= MIN_WIDTH_FOR_REPLIES;
 
   const sending = useAction(async (message: string) => {
     // Cleared first, so that what is typed during the write is kept.
@@ -68,49 +84,18 @@ export function MessageComposer({ conversation, senderName, isAwaitingReply }: P
       {remainingCount >= 0 && remainingCount <= COUNTER_THRESHOLD && (
         <Text variant="small">{t('chat.remaining', { count: remainingCount })}</Text>
       )}
-      {isAwaitingReply && hasRoom && !text && (
-        <Row
-          role="group"
-          aria-label={t('chat.quickRepliesLabel')}
-          wraps
-          style={styles.quickReplies}
-        >
-          {QUICK_REPLIES.map((name) => t(`chat.quickReplies.${name}`)).map((reply) => (
-            <Chip key={reply} label={reply} onPress={() => setText(reply)} />
-          ))}
-        </Row>
-      )}
-      <Row align="flex-end">
-        <Input
-          multiline
-          rows={text ? undefined : 1}
-          label={t('chat.composerLabel')}
-          placeholder={t('chat.writingAs', { name: senderName })}
-          value={text}
-          onChangeText={setText}
-          isInvalid={remainingCount < 0}
-          style={[styles.input, { maxHeight: windowHeight * MAX_WINDOW_SHARE }]}
-        />
-        <IconButton
-          variant="primary"
-          icon="arrow-up"
-          size={CONTROL_SIZE}
-          label={t('chat.send')}
-          disabled={!parsed.success}
-          onPress={() => parsed.success && sending.run(parsed.data)}
-        />
-      </Row>
+      {hasRoomAbove && !hasRoomBeside && quickReplies}
+      <SendField
+        leading={hasRoomBeside && quickReplies}
+        label={t('chat.composerLabel')}
+        placeholder={t('chat.writingAs', { name: senderName })}
+        value={text}
+        onChangeText={setText}
+        isInvalid={remainingCount < 0}
+        sendLabel={t('chat.send')}
+        canSend={parsed.success}
+        onSend={() => parsed.success && sending.run(parsed.data)}
+      />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  quickReplies: { justifyContent: 'flex-end', paddingBottom: SPACING.xs },
-  input: {
-    flex: 1,
-    minHeight: CONTROL_SIZE,
-    paddingVertical: 13,
-    borderRadius: CONTROL_SIZE / 2,
-    lineHeight: 22,
-  },
-});

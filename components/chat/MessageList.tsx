@@ -16,22 +16,23 @@ import { Button, IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { ConnectionNotice } from './ConnectionNotice';
 import { MessageBubble } from './MessageBubble';
 
 /** Within this distance of the latest message, the list follows new ones. */
 const FOLLOW_DISTANCE = 160;
 const MIN_INITIAL_ROW_COUNT = 20;
 
-function Separator({ label, isAccented }: { label: string; isAccented?: boolean }): ReactNode {
+function UnreadDivider(): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const rule = <View style={[styles.rule, isAccented && styles.accentedRule]} />;
   return (
     <Row style={styles.separator}>
-      {rule}
-      <Text role="heading" variant="smallStrong" color={isAccented ? 'accent' : 'secondaryText'}>
-        {label}
+      <View style={styles.rule} />
+      <Text role="heading" variant="smallStrong" color="accent">
+        {t('chat.firstUnread')}
       </Text>
-      {rule}
+      <View style={styles.rule} />
     </Row>
   );
 }
@@ -104,8 +105,18 @@ export function MessageList({ thread, onLoadEarlier }: Props): ReactNode {
     const { id, state } = row.message;
     return (
       <View onLayout={row.isFirstUnread ? scrollToFirstUnread : undefined}>
-        {row.separatorDate && <Separator label={describeDate(row.separatorDate, today)} />}
-        {row.isFirstUnread && <Separator isAccented label={t('chat.firstUnread')} />}
+        {row.separatorDate && (
+          <Text
+            role="heading"
+            variant="smallStrong"
+            color="secondaryText"
+            isCentered
+            style={styles.separator}
+          >
+            {describeDate(row.separatorDate, today)}
+          </Text>
+        )}
+        {row.isFirstUnread && <UnreadDivider />}
         <MessageBubble
           conversation={conversation}
           row={row}
@@ -128,6 +139,8 @@ export function MessageList({ thread, onLoadEarlier }: Props): ReactNode {
         onScrollToIndexFailed={({ averageItemLength, index }) =>
           list.current?.scrollToOffset({ offset: averageItemLength * index, animated: false })
         }
+        ListHeaderComponent={<ConnectionNotice />}
+        ListHeaderComponentStyle={styles.notice}
         ListFooterComponent={
           hasEarlierMessages ? (
             <Button variant="plain" label={t('chat.showEarlier')} onPress={onLoadEarlier} />
@@ -163,13 +176,13 @@ export function MessageList({ thread, onLoadEarlier }: Props): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  content: { flexGrow: 1, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1 },
+  notice: { paddingVertical: SPACING.xs },
   top: { flexGrow: 1, justifyContent: 'center' },
   introduction: { paddingVertical: SPACING.md },
   privacy: { maxWidth: 280 },
   separator: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  rule: { flex: 1, height: 1, backgroundColor: colors.border },
-  accentedRule: { backgroundColor: colors.accent },
+  rule: { flex: 1, height: 1, backgroundColor: colors.accent },
   latestRow: { position: 'absolute', bottom: SPACING.sm, alignItems: 'flex-end' },
   latestButton: {
     borderWidth: 1,

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useAccount } from '@/context/SessionContext';
@@ -9,6 +10,18 @@ import { useBlockActions, useMembership } from '@/hooks/useMembership';
 
 import { Banner } from '../ui/Banner';
 import { MessageComposer } from './MessageComposer';
+
+const MAX_NOTICE_WINDOW_SHARE = 0.5;
+
+/** Scrolls, so that large text cannot push the notice's action off the screen. */
+function Notice(props: ComponentProps<typeof Banner>): ReactNode {
+  const maxHeight = useWindowDimensions().height * MAX_NOTICE_WINDOW_SHARE;
+  return (
+    <ScrollView focusable style={{ maxHeight }}>
+      <Banner tone="warning" {...props} />
+    </ScrollView>
+  );
+}
 
 /** The composer, or the reason why nothing can be sent. */
 export function ThreadFooter({ thread }: { thread: Thread }): ReactNode {
@@ -27,33 +40,31 @@ export function ThreadFooter({ thread }: { thread: Thread }): ReactNode {
     async () => {
       await unblockMember(conversation.contact.id);
       await sync.synchronize();
-      confirmSave(t('chat.unblocked', { name }));
+      confirmSave(t('blocks.unblocked', { name }));
     },
     { showsErrorToast: true },
   );
 
   if (status === 'suspended') {
-    return <Banner tone="warning" message={t('errors.community_suspended')} />;
+    return <Notice message={t('errors.community_suspended')} />;
   }
   if (conversation.blockedBy === 'self') {
     return (
-      <Banner
-        tone="warning"
+      <Notice
         icon="ban"
-        message={t('chat.blockedBySelf', { name })}
-        action={{ label: t('chat.unblock', { name }), onPress: unblocking.run }}
+        message={t('chat.blockedBySelf')}
+        action={{ label: t('blocks.unblock'), onPress: unblocking.run }}
       />
     );
   }
   if (conversation.blockedBy === 'contact') {
-    return <Banner tone="warning" icon="ban" message={t('chat.blockedByContact')} />;
+    return <Notice icon="ban" message={t('chat.blockedByContact')} />;
   }
   if (hasUnconfirmedKey(conversation)) {
     return (
-      <Banner
-        tone="warning"
+      <Notice
         icon="key"
-        title={t('chat.keyChangedTitle', { name })}
+        title={t('chat.keyChangedTitle')}
         message={t('chat.keyChangedMessage')}
         action={{ label: t('chat.acceptKey'), onPress: acceptance.run }}
       />

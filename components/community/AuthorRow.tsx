@@ -1,12 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { RADIUS, SPACING } from '@/constants/theme';
-import { useTheme } from '@/context/ThemeContext';
 import type { Member } from '@/services/community/membership';
 
 import { Avatar } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
@@ -16,7 +12,7 @@ interface Props {
   detail: string;
 }
 
-/** Who wrote a post. `children` are controls at its right. */
+/** A member's name and a line about them. `children` are controls at its right. */
 export function AuthorRow({
   author,
   title,
@@ -27,31 +23,12 @@ export function AuthorRow({
     <Row style={{ gap: 12 }}>
       <Avatar profile={author} />
       <Column gap="none" isFlexible>
-        <Text variant="bodyStrong">{title ?? author.displayName}</Text>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {title ?? author.displayName}
+        </Text>
         <Text variant="small">{detail}</Text>
       </Column>
       {children}
-    </Row>
-  );
-}
-
-export function QuestionTag(): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const style = {
-    alignSelf: 'flex-start',
-    paddingVertical: SPACING.xs,
-    paddingLeft: 6,
-    paddingRight: 10,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.accentTint,
-  } as const;
-  return (
-    <Row gap="xs" style={style}>
-      <Icon name="help-circle" size={18} color={colors.accent} />
-      <Text variant="smallStrong" color="accent">
-        {t('wall.question')}
-      </Text>
     </Row>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/api/client';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useAction, useSaveFeedback } from '@/hooks/useAction';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useBlockActions, useBlockedMembers } from '@/hooks/useMembership';
 
 import { SubScreen } from '../navigation/SubScreen';
@@ -11,11 +13,14 @@ import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card, ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/Icon';
+import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { EmptyState } from '../ui/States';
 import { Text } from '../ui/Text';
 import { MembersOnly } from './MembersOnly';
 import { MissingData, OutdatedNotice } from './ServerState';
+
+const MIN_SINGLE_ROW_WIDTH = 300;
 
 function BlockedRow({ memberId, member }: Schemas['BlockedMember']): ReactNode {
   const { t } = useTranslation();
@@ -29,21 +34,26 @@ function BlockedRow({ memberId, member }: Schemas['BlockedMember']): ReactNode {
     },
     { showsErrorToast: true },
   );
-  return (
-    <ListRow
-      leading={member ? <Avatar profile={member} /> : <IconBadge icon="person" />}
-      title={name}
-      subtitle={member ? t(`profiles.roles.${member.role}`) : undefined}
-      accessory={
-        <Button
-          variant="plain"
-          label={t('blocks.unblock')}
-          aria-label={t('blocks.unblockNamed', { name })}
-          isLoading={unblocking.isRunning}
-          onPress={unblocking.run}
-        />
-      }
+  const isStacked = useWindowDimensions().width / useFontScale() < MIN_SINGLE_ROW_WIDTH;
+  const button = (
+    <Button
+      variant="plain"
+      label={t('blocks.unblock')}
+      aria-label={t('blocks.unblockNamed', { name })}
+      isLoading={unblocking.isRunning}
+      onPress={unblocking.run}
     />
+  );
+  return (
+    <>
+      <ListRow
+        leading={member ? <Avatar profile={member} /> : <IconBadge icon="person" />}
+        title={name}
+        subtitle={member ? t(`profiles.roles.${member.role}`) : undefined}
+        accessory={isStacked ? undefined : button}
+      />
+      {isStacked && <Row justify="flex-end">{button}</Row>}
+    </>
   );
 }
 

@@ -60,6 +60,5 @@ export function Community(): ReactNode {
     </Column>
   );
   if (segment === 'wall') return <Wall key={memberId} header={header} />;
-  const emptyAction = { label: t('community.findMembers'), onPress: () => showSegment('nearby') };
-  return <ChatList header={header} emptyAction={emptyAction} />;
+  return <ChatList header={header} onFindMembers={() => showSegment('nearby')} />;
 }

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
 import { useImageUri } from '@/hooks/usePosts';
 import type { PostImage } from '@/services/community/posts';
@@ -9,6 +9,7 @@ import type { PostImage } from '@/services/community/posts';
 import { SubScreen } from '../navigation/SubScreen';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Layout';
+import { Overlay } from '../ui/Overlay';
 
 const ZOOM_SCALE = 2.5;
 const CONTROL_SIZE = 56;
@@ -107,14 +108,7 @@ export function ImageViewer({ images, initialIndex, onClose }: Props): ReactNode
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={describePosition(index)}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={describePosition(index)} onClose={onClose}>
       <SubScreen
         title={describePosition(index)}
         layout="list"
@@ -147,6 +141,6 @@ export function ImageViewer({ images, initialIndex, onClose }: Props): ReactNode
           </ScrollView>
         </View>
       </SubScreen>
-    </Modal>
+    </Overlay>
   );
 }

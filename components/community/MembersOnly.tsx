@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -70,6 +71,7 @@ export function MembersOnly({ children }: PropsWithChildren): ReactNode {
         icon="pause-circle-outline"
         title={t('community.suspendedTitle')}
         message={t('community.suspendedMessage')}
+        action={{ label: t('community.suspendedAction'), onPress: () => router.push('/settings') }}
       />
     </Card>
   );

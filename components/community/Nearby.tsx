@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveProfile } from '@/context/ProfilesContext';
+import { useTheme } from '@/context/ThemeContext';
 import { listSharedRegions } from '@/domain/community/members';
 import { decodePostcodeRegion, hasPostcodeAreas } from '@/domain/community/regions';
 import type { Profile } from '@/domain/profiles';
@@ -11,7 +12,7 @@ import { useStartChat } from '@/hooks/useStartChat';
 
 import { Avatar } from '../ui/Avatar';
 import { Card, ListCard } from '../ui/Card';
-import { IconBadge } from '../ui/Icon';
+import { Icon, IconBadge } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { EmptyState } from '../ui/States';
 import { Text } from '../ui/Text';
@@ -23,7 +24,7 @@ interface Props {
 }
 
 function editProfile(profile: Profile): void {
-  router.push(`/profiles/${profile.id}`);
+  router.push(`/profiles/${profile.id}?section=nearby`);
 }
 
 function AreaCard({ profile }: { profile: Profile }): ReactNode {
@@ -55,6 +56,7 @@ function AreaCard({ profile }: { profile: Profile }): ReactNode {
 
 function MemberList({ regions, onShowWall }: Props & { regions: string[] }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const query = useNearbyMembers(regions);
   const startChat = useStartChat();
   if (!query.data) return <MissingData query={query} />;
@@ -78,10 +80,10 @@ function MemberList({ regions, onShowWall }: Props & { regions: string[] }): Rea
               <ListRow
                 key={member.id}
                 aria-label={t('nearby.messageNamed', { name: member.displayName, role })}
-                leading={<Avatar profile={member} size={44} />}
+                leading={<Avatar profile={member} />}
                 title={member.displayName}
                 subtitle={role}
-                trailing={<IconBadge icon="chatbubble-outline" />}
+                trailing={<Icon name="chatbubble-outline" size={24} color={colors.accent} />}
                 onPress={() => startChat.run(member.id)}
               />
             );

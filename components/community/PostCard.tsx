@@ -13,10 +13,11 @@ import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { AuthorRow, QuestionTag } from './AuthorRow';
+import { AuthorRow } from './AuthorRow';
 import { getPostHref } from './communityRoutes';
 import { PostImages } from './PostImages';
 import { PostOptionsSheet } from './PostOptionsSheet';
+import { QuestionTag } from './QuestionTag';
 import { ReactionBar } from './ReactionBar';
 
 const PREVIEW_LINE_COUNT = 6;

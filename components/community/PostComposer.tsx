@@ -123,7 +123,7 @@ export function PostComposer({ queuedId, startsAsQuestion }: Props): ReactNode {
         name="text"
         label={t('composer.textLabel')}
         placeholder={t('composer.placeholder')}
-        hint={t('composer.counter', { count: countCharacters(text), max: MAX_POST_LENGTH })}
+        hint={t('composer.characterCount', { used: countCharacters(text), max: MAX_POST_LENGTH })}
         multiline
         style={{ minHeight: 160, maxHeight: 260 }}
       />

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
 import { useImageUri } from '@/hooks/usePosts';
@@ -60,6 +60,8 @@ export function PostImages({ images }: { images: PostImage[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
+  // In landscape, a grid of the card's width would be taller than the window.
+  const maxWidth = useWindowDimensions().height;
   const [first] = images;
   if (!first) return null;
 
@@ -76,7 +78,7 @@ export function PostImages({ images }: { images: PostImage[] }): ReactNode {
     />
   ));
   return (
-    <View style={[styles.grid, { aspectRatio: images.length === 1 ? ownRatio : 3 / 2 }]}>
+    <View style={[styles.grid, { maxWidth, aspectRatio: images.length === 1 ? ownRatio : 3 / 2 }]}>
       {COLUMNS[images.length]?.map((indexes) => (
         <View key={indexes.join()} style={styles.column}>
           {indexes.map((index) => thumbnails[index])}

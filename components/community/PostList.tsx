@@ -23,7 +23,7 @@ interface Props {
   /** Shown when the list has loaded and has no posts. */
   emptyState: ReactNode;
   contentStyle: ViewStyle;
-  onContentSizeChange?(): void;
+  onContentSizeChange?(width: number, height: number): void;
 }
 
 /** An endless list of posts or replies, with pull to refresh. */

@@ -20,9 +20,10 @@ import { ErrorText } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { AuthorRow, QuestionTag } from './AuthorRow';
+import { AuthorRow } from './AuthorRow';
 import { getComposerHref } from './communityRoutes';
 import { DraftPhotos } from './DraftPhotos';
+import { QuestionTag } from './QuestionTag';
 
 type SendState = 'sending' | 'offline' | 'signedOut' | 'failed';
 
@@ -70,18 +71,12 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
           {canEdit && (
             <Button
               variant="secondary"
-              icon="create-outline"
               label={t('postQueue.edit')}
               onPress={() => router.push(getComposerHref({ queuedId: post.id }))}
             />
           )}
           {state === 'failed' && (
-            <Button
-              variant="secondary"
-              icon="refresh"
-              label={t('common.tryAgain')}
-              onPress={retrying.run}
-            />
+            <Button variant="secondary" label={t('common.tryAgain')} onPress={retrying.run} />
           )}
         </Row>
       )}

@@ -64,7 +64,7 @@ export function ReactionBar({ post, onOpenReplies }: Props): ReactNode {
             aria-checked={isOwn}
             aria-label={t('wall.reactionLabel', { reaction, count })}
             icon={REACTION_ICONS[kind][isOwn ? 'own' : 'other']}
-            text={[showsNames && reaction, count].filter(Boolean).join(' ')}
+            text={[showsNames && reaction, count].filter(Boolean).join(' · ')}
             isActive={isOwn}
             onPress={() => setReaction({ kind, isOwn: !isOwn })}
           />

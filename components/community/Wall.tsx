@@ -2,12 +2,13 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SPACING } from '@/constants/theme';
 import { useFeed, useQueuedPosts } from '@/hooks/usePosts';
 
 import { TabFrame, useTabContentStyle } from '../navigation/TabScreen';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ChoiceChips } from '../ui/Choices';
+import { FilterChips } from '../ui/FilterChips';
 import { Column, Row } from '../ui/Layout';
 import { EmptyState } from '../ui/States';
 import { getComposerHref } from './communityRoutes';
@@ -50,15 +51,13 @@ export function Wall({ header }: { header: ReactElement }): ReactNode {
   const listHeader = (
     <Column>
       {header}
-      <Row gap="none">
-        <Column isFlexible>
-          <ChoiceChips
-            label={t('wall.filterLabel')}
-            options={FILTERS.map((value) => ({ value, label: t(`wall.filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        </Column>
+      <Row justify="space-between" style={{ marginVertical: -SPACING.sm }}>
+        <FilterChips
+          label={t('wall.filterLabel')}
+          options={FILTERS.map((value) => ({ value, label: t(`wall.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
         <IconButton
           icon="refresh"
           label={t('wall.refresh')}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { Article } from '@/domain/news';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -12,6 +13,8 @@ import { ArticleByline } from './ArticleByline';
 import { ArticleCover } from './ArticleCover';
 
 const THUMBNAIL_SIZE = 64;
+/** Larger text needs the thumbnail's room, or its words would break. */
+const MAX_THUMBNAIL_FONT_SCALE = 1.5;
 const FEATURED_COVER_HEIGHT = 132;
 
 function openArticle({ id }: Article): void {
@@ -24,6 +27,7 @@ interface RowProps {
 }
 
 export function ArticleRow({ article, showsSummary }: RowProps): ReactNode {
+  const showsThumbnail = useFontScale() <= MAX_THUMBNAIL_FONT_SCALE;
   return (
     <Touchable onPress={() => openArticle(article)} style={styles.row}>
       <Column gap="xs" isFlexible>
@@ -35,7 +39,13 @@ export function ArticleRow({ article, showsSummary }: RowProps): ReactNode {
         )}
         <ArticleByline article={article} />
       </Column>
-      <ArticleCover category={article.category} height={THUMBNAIL_SIZE} style={styles.thumbnail} />
+      {showsThumbnail && (
+        <ArticleCover
+          category={article.category}
+          height={THUMBNAIL_SIZE}
+          style={styles.thumbnail}
+        />
+      )}
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useNews, type News } from '@/hooks/useNews';
 
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card, ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/Icon';
@@ -19,14 +20,16 @@ const LATEST_ARTICLE_COUNT = 3;
 function ArticleCard({ news }: { news: News }): ReactNode {
   const { t } = useTranslation();
   if (news.isLoading) return <LoadingState />;
-  if (!news.list?.articles.length) {
+  if (!news.list) {
+    const action = { label: t('common.tryAgain'), onPress: news.refresh };
+    return <Banner tone="warning" message={t('news.unavailable')} action={action} />;
+  }
+  if (news.list.articles.length === 0) {
     return (
       <Card>
         <Row gap="md">
           <IconBadge icon="newspaper-outline" />
-          <Text color="secondaryText">
-            {t(news.list ? 'news.emptyMessage' : 'news.unavailable')}
-          </Text>
+          <Text color="secondaryText">{t('news.emptyMessage')}</Text>
         </Row>
       </Card>
     );

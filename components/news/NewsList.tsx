@@ -13,7 +13,7 @@ import { useNews, type News } from '@/hooks/useNews';
 import { SubScreen } from '../navigation/SubScreen';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ChoiceChips } from '../ui/Choices';
+import { FilterChips } from '../ui/FilterChips';
 import { Column } from '../ui/Layout';
 import { EmptyState } from '../ui/States';
 import { ArticleRow, FeaturedArticle } from './ArticleLinks';
@@ -44,7 +44,7 @@ function FilteredArticles({ news, articles }: { news: News; articles: Article[] 
   const header = (
     <Column gap="sm" style={[contentStyle, styles.header]}>
       <CachedCopyLabel news={news} />
-      <ChoiceChips<typeof selection>
+      <FilterChips<typeof selection>
         label={t('news.categoryLabel')}
         options={options}
         value={category}
@@ -103,6 +103,6 @@ export function NewsList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  header: { paddingBottom: SPACING.sm },
   item: { paddingBottom: 12 },
 });

@@ -37,7 +37,7 @@ test('chat with demo data', async ({ openPhone }) => {
   await captureScreen(page, 'chat-03-options');
   await pressButton(page, /^Report this chat/);
   await page.getByRole('checkbox').nth(1).click();
-  await captureScreen(page, 'chat-04-report');
+  await captureScreen(page, 'chat-04-report', page.getByRole('radio').last());
 });
 
 test('chat without messages', async ({ chat, openPhone }) => {
@@ -49,9 +49,9 @@ test('chat without messages', async ({ chat, openPhone }) => {
   await expect(getText(page, /^Say hello/)).toBeVisible();
   await captureScreen(page, 'chat-06-empty-thread');
   await page.goto('/');
-  await getButton(page, /^Chats, /).scrollIntoViewIfNeeded();
+  await expect(getButton(page, /^Chats, /)).toBeVisible();
   await sendTexts(chat.other, chat.otherConversation, GREETING);
-  await expect(getButton(page, /^New message from/)).toBeVisible();
+  await expect(getButton(page, /^New message From/)).toBeVisible();
   await captureScreen(page, 'chat-07-alert');
 });
 

@@ -1,10 +1,10 @@
 import { profileKind } from '@/domain/profiles';
 import { buildUpdate } from '@/storage/recordStore';
 
-import { fillField, getButton, getText, pressButton } from '../support/actions';
+import { getButton, getText, pressButton } from '../support/actions';
 import { choosePostOption, joinAsParent, LONG_NAME, openCommunity } from '../support/community';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, scrollDown } from './captureScreen';
+import { captureScreen } from './captureScreen';
 
 test('joining and leaving', async ({ family, openPhone }) => {
   const page = await openPhone(family, { profileName: 'Noah' });
@@ -35,6 +35,7 @@ test('blocks', async ({ family, createFamily, openPhone }) => {
   const other = await joinAsParent(await createFamily({ parent: LONG_NAME }));
   const page = await openPhone(family, { profileName: 'Maya' });
   await page.goto('/settings/blocked');
+  await expect(getText(page, 'Nobody is blocked')).toBeVisible();
   await captureScreen(page, 'members-05-nobody-blocked');
   await family.phone.account.membership.blockMember(maya.profile.id, other.id);
   await page.goto('/community');
@@ -43,6 +44,7 @@ test('blocks', async ({ family, createFamily, openPhone }) => {
   await pressButton(page, 'Block');
   await expect(getText(page, 'Jonas is blocked')).toBeVisible();
   await page.goto('/settings/blocked');
+  await expect(getButton(page, 'Unblock Jonas')).toBeVisible();
   await captureScreen(page, 'members-07-blocked');
 });
 
@@ -56,13 +58,12 @@ test('nearby set-up', async ({ family, openPhone }) => {
   await page.getByRole('switch', { name: 'Show in Nearby' }).click();
   await pressButton(page, 'Use my rough location');
   await pressButton(page, 'Save');
-  await scrollDown(page);
-  await captureScreen(page, 'nearby-03-location-denied');
+  await captureScreen(page, 'nearby-03-location-denied', getButton(page, /^Country/));
   await pressButton(page, /^Country/);
   await captureScreen(page, 'nearby-04-countries');
-  await fillField(page, 'Search countries', 'Ice');
+  await page.getByRole('searchbox').fill('Ice');
   await page.getByRole('radio', { name: 'Iceland' }).click();
-  await captureScreen(page, 'nearby-05-whole-country');
+  await captureScreen(page, 'nearby-05-whole-country', getButton(page, /^Country/));
   await pressButton(page, 'Save');
   await expect(getText(page, 'Nobody nearby yet')).toBeVisible();
   await captureScreen(page, 'nearby-06-empty');

@@ -12,7 +12,7 @@ import {
   TEXT_FILE,
 } from '../support/community';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, scrollDown } from './captureScreen';
+import { captureScreen } from './captureScreen';
 
 const QUESTION = 'Our son changes school';
 const FEED_URL = '**/posts?*';
@@ -22,8 +22,7 @@ test('wall with demo data', async ({ openPhone }) => {
   await openCommunity(page);
   await expect(getPost(page, QUESTION)).toBeVisible();
   await captureScreen(page, 'wall-01-feed');
-  await scrollDown(page, 420);
-  await captureScreen(page, 'wall-02-photos');
+  await captureScreen(page, 'wall-02-photos', getPost(page, 'Three days by the sea'));
   await pressButton(page, 'Photo 2 of 3');
   await captureScreen(page, 'wall-03-viewer');
 });
@@ -43,7 +42,7 @@ test('wall thread', async ({ family, openPhone }) => {
   await page.context().setOffline(true);
   await fillField(page, 'Your reply', 'We asked the school nurse to come along.');
   await pressButton(page, 'Send reply');
-  await captureScreen(page, 'wall-07-reply-offline');
+  await captureScreen(page, 'wall-07-reply-offline', getPost(page, 'school nurse'));
 });
 
 test('wall composer', async ({ family, openPhone }) => {
@@ -59,7 +58,7 @@ test('wall composer', async ({ family, openPhone }) => {
   await captureScreen(page, 'wall-09-composer');
   await page.context().setOffline(true);
   await pressButton(page, 'Post');
-  await captureScreen(page, 'wall-10-offline');
+  await captureScreen(page, 'wall-10-offline', getText(page, /^You are offline/));
 });
 
 test('wall without posts', async ({ family, openPhone }) => {
@@ -70,6 +69,7 @@ test('wall without posts', async ({ family, openPhone }) => {
   await captureScreen(page, 'wall-11-loading');
   await page.route(FEED_URL, (route) => route.fulfill({ status: 503, json: {} }));
   await page.reload();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'wall-12-error');
   await page.route(FEED_URL, (route) => route.fulfill({ json: { posts: [], nextCursor: null } }));
   await pressButton(page, 'Try again');
@@ -92,7 +92,7 @@ test('wall with a failed post', async ({ family, openPhone }) => {
   await fillField(page, 'Your post', 'Has anyone flown with a powerchair?');
   await pressButton(page, 'Post');
   await expect(getText(page, 'Not sent')).toBeVisible();
-  await captureScreen(page, 'wall-15-failed');
+  await captureScreen(page, 'wall-15-failed', getPost(page, 'Not sent'));
 });
 
 test('wall with a long name and a hidden post', async ({ createFamily, openPhone }) => {
@@ -114,5 +114,6 @@ test('wall with a long name and a hidden post', async ({ createFamily, openPhone
   await pressButton(page, 'Delete post');
   await expect(getText(page, 'Post deleted')).toBeVisible();
   await page.goto(`/post/${id}`);
+  await expect(getText(page, 'This post is no longer here')).toBeVisible();
   await captureScreen(page, 'wall-19-missing');
 });

@@ -13,7 +13,8 @@ export const community = {
     outdated: 'This may be out of date. {{reason}}',
     suspendedTitle: 'Community access is paused',
     suspendedMessage:
-      'Our moderators have paused this account’s access to the community. Your trackers and medicines work as usual. You can write to us through Get Involved.',
+      'Our moderators have paused this account’s access to the community. Trackers and medicines work as usual. If this seems wrong, contact us from Settings.',
+    suspendedAction: 'Open Settings',
   },
   joining: {
     title: 'Meet other Duchenne families',
@@ -80,7 +81,7 @@ export const community = {
   nearby: {
     optInTitle: 'Find members near you',
     optInMessage:
-      'Nearby is off for {{name}}. If you turn it on, members in the same area who have also turned it on see your name and role, and you see theirs. Nobody sees an address or an exact location.',
+      'Nearby is off for {{name}}. Members in one area who turn it on see each other’s name and role, never an address.',
     optInAction: 'Turn on in your profile',
     count_one: '{{count}} member near you',
     count_other: '{{count}} members near you',
@@ -92,8 +93,8 @@ export const community = {
     emptyMessage:
       'Duchenne is rare, so this is common. New members will appear here, and the wall reaches families everywhere.',
     emptyAction: 'Say hello on the wall',
-    addPostcodeHint: 'Add your country and area too, to find members who did not share a location.',
-    addLocationHint: 'Add your rough location too, to find members who only shared theirs.',
+    addPostcodeHint: 'Add your country and area too, to find more members.',
+    addLocationHint: 'Add your rough location too, to find more members.',
   },
   region: {
     caption: 'Nearby',
@@ -128,7 +129,7 @@ export const community = {
     newPost: 'New post',
     question: 'Question',
     justNow: 'Just now',
-    minutesAgo: '{{count}} min ago',
+    minutesAgo: '{{count}}\u00a0min\u00a0ago',
     byline: '{{role}} · {{time}}',
     empty: {
       all: { title: 'No posts yet', message: 'Be the first to share how things are going.' },
@@ -193,12 +194,12 @@ export const community = {
     audience: 'All members can read this post.',
     textLabel: 'Your post',
     placeholder: 'Share how things are going, or ask a question',
-    counter: '{{count, number}} / {{max, number}}',
+    characterCount: '{{used, number}} of {{max, number}} characters',
     empty: 'Write something or add a photo.',
     isQuestion: 'This is a question',
     isQuestionHint: 'It also appears under Questions',
     addPhotos: 'Add photos',
-    photoHint: 'Up to {{max}} photos. Where they were taken is removed.',
+    photoHint: 'Up to {{max}} photos. Their location details are removed.',
     removePhoto: 'Remove photo {{number}}',
     submit: 'Post',
     queued: 'Your post is on its way',

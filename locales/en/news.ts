@@ -23,7 +23,7 @@ export const news = {
     offlineTitle: 'You are offline',
     offlineMessage: 'Connect once, and the latest articles stay on this phone to read anywhere.',
     articleOfflineMessage: 'This article is not saved on this phone yet. Connect to read it.',
-    unavailable: 'News could not be loaded just now. Choose See all to try again.',
+    unavailable: 'News could not be loaded just now.',
     removedTitle: 'This article is no longer available',
     removedMessage: 'Our editors have taken it down.',
     disclaimer:
@@ -102,6 +102,6 @@ export const news = {
         description: 'Choose to share a key with your treatment team, or someone you trust.',
       },
     },
-    privacy: 'Alongside shares nothing with a clinic today, and will only do so if you choose to.',
+    privacy: 'Alongside shares nothing with a clinic today. Sharing will always be your choice.',
   },
 };
