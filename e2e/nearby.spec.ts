@@ -36,6 +36,16 @@ test('acceptance 10: without the opt-in, Nearby explains it and lists nobody', a
   await expect(getButton(page, /^Message /)).toHaveCount(0);
 });
 
+test('Nearby opens the profile at its opt-in', async ({ family, openPhone }) => {
+  const viewport = { width: 320, height: 568 };
+  const page = await openPhone(family, { profileName: 'Maya', viewport });
+  await openCommunity(page, 'Nearby');
+
+  await pressButton(page, 'Turn on in your profile');
+
+  await expect(page.getByRole('switch', { name: 'Show in Nearby' })).toBeInViewport();
+});
+
 test('with location denied, a typed postcode finds members', async ({
   family,
   createFamily,

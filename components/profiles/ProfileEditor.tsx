@@ -22,8 +22,14 @@ import { DeleteProfileSheet } from './DeleteProfileSheet';
 import { ProfileFields } from './ProfileFields';
 import { TimeZoneNotice } from './TimeZoneNotice';
 
-/** Edits `profile`, or creates a profile without it. */
-export function ProfileEditor({ profile }: { profile?: Profile }): ReactNode {
+interface Props {
+  /** The profile to edit. Without it, the screen creates one. */
+  profile?: Profile;
+  /** For a visit from Nearby. */
+  showsRegionFirst?: boolean;
+}
+
+export function ProfileEditor({ profile, showsRegionFirst }: Props): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const { profiles } = useProfiles();
@@ -58,8 +64,9 @@ export function ProfileEditor({ profile }: { profile?: Profile }): ReactNode {
   );
   return (
     <SubScreen title={t(profile ? 'profiles.editTitle' : 'profiles.newTitle')} footer={footer}>
+      {showsRegionFirst && <RegionFields form={form} />}
       <ProfileFields form={form} />
-      <RegionFields form={form} />
+      {!showsRegionFirst && <RegionFields form={form} />}
       {profile && <TimeZoneNotice profile={profile} />}
       {profile && <LeaveButton profile={profile} />}
       {profile && (

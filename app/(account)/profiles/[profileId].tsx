@@ -6,7 +6,11 @@ import { ProfileEditor } from '@/components/profiles/ProfileEditor';
 import { useProfile } from '@/hooks/useProfileQueries';
 
 export default function EditProfileRoute(): ReactNode {
-  const { profileId } = useLocalSearchParams<{ profileId: string }>();
+  const { profileId, section } = useLocalSearchParams<{ profileId: string; section?: string }>();
   const profile = useProfile(profileId);
-  return profile ? <ProfileEditor profile={profile} /> : <MissingScreen />;
+  return profile ? (
+    <ProfileEditor profile={profile} showsRegionFirst={section === 'nearby'} />
+  ) : (
+    <MissingScreen />
+  );
 }
