@@ -45,6 +45,11 @@ export class FaultProxy {
     if (!isOnline) this.sockets.forEach((socket) => socket.destroy());
   }
 
+  /** Leaves the open connections up but silent, as a lost mobile signal does. New ones work. */
+  stallConnections() {
+    this.sockets.forEach((socket) => socket.unpipe());
+  }
+
   close() {
     this.setOnline(false);
     this.server.close();

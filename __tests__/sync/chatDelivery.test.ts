@@ -113,6 +113,16 @@ test('a message fails after 3 attempts at an unreachable server, and a retry sen
   expect(await listTexts(recipient.phone, conversation)).toEqual(['Persistent']);
 });
 
+test('a message is sent over a new socket when the first one stalls', async () => {
+  const { sender, conversation } = await createChat();
+  sender.phone.proxy.stallConnections();
+
+  await sendTexts(sender.phone, conversation, 'Hello');
+
+  const message = await waitForState(sender.phone, conversation, 'delivered', 'failed');
+  expect(message.state).toBe('delivered');
+});
+
 test('a message whose acknowledgement was lost is stored once', async () => {
   const { sender, recipient, conversation } = await createChat();
   await deliverTexts(sender.phone, conversation, 'Once');

@@ -50,7 +50,11 @@ export function startSendQueue(core: AccountCore, onChange: () => void): QueueRu
     const ack: SendAck = await socket
       .timeout(ACK_TIMEOUT_MS)
       .emitWithAck('message:send', { conversationId, ciphertext, nonce, clientId })
-      .catch(() => Promise.reject(new AppError('unreachable')));
+      .catch(() => {
+        // A stalled socket counts as connected until its heartbeat times out, after the last attempt.
+        if (socket.connected) socket.disconnect();
+        throw new AppError('unreachable');
+      });
     if ('message' in ack) return ack.message;
     throw new AppError(ack.error.code, { retryAfterSeconds: ack.error.retryAfterSeconds ?? 0 });
   }
