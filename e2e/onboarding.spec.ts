@@ -1,4 +1,5 @@
-import { generateLogin } from '@/dev/headlessPhone';
+import { resetKey } from '@/__tests__/support/keyReset';
+import { generateLogin, HeadlessPhone } from '@/dev/headlessPhone';
 
 import {
   enterEmailedCode,
@@ -11,7 +12,10 @@ import {
   readPhraseWords,
   signIn,
 } from './support/actions';
+import { API_URL } from './support/environment';
+import { simulateDatabaseRestore, startFirstDownload } from './support/firstDownload';
 import { expect, test } from './support/fixtures';
+import { expireSession } from './support/settings';
 
 test('acceptance 1: a wrong confirmation word does not continue and asks again', async ({
   openPhone,
@@ -30,6 +34,19 @@ test('acceptance 1: a wrong confirmation word does not continue and asks again',
   await fillChallengeWords(page, words);
   await pressButton(page, 'Confirm');
   await expect(getText(page, 'Who is Alongside for?')).toBeVisible();
+});
+
+test('the return key moves to the next confirmation word', async ({ openPhone }) => {
+  const page = await openPhone(null);
+  await signIn(page, generateLogin().email);
+  await pressButton(page, 'Show my phrase');
+  await pressButton(page, 'I have saved it');
+  const fields = page.getByRole('textbox', { name: /^Word/ });
+  await expect(fields.first()).toBeFocused();
+
+  await page.keyboard.press('Enter');
+
+  await expect(fields.nth(1)).toBeFocused();
 });
 
 test('key setup shows the same phrase after the app is restarted', async ({ openPhone }) => {
@@ -132,6 +149,70 @@ test('a pasted phrase opens the account', async ({ family, openPhone }) => {
   await pressButton(page, 'Open my data');
 
   await expect(getButton(page, /^Noah/)).toBeVisible();
+});
+
+test.describe('before the first download has finished', () => {
+  test('an expired session is renewed without the phrase', async ({ family, openPhone }) => {
+    const page = await openPhone(null);
+    const resumeDownload = await startFirstDownload(page, family.login);
+    await expireSession(page);
+    resumeDownload();
+
+    await pressButton(page, 'Sign in again');
+    await pressButton(page, 'Email me a code');
+    await enterEmailedCode(page, family.login.email);
+
+    await expect(getButton(page, /^Noah/)).toBeVisible();
+  });
+
+  test('a key reset elsewhere leads to the new phrase', async ({ family, openPhone }) => {
+    const page = await openPhone(null);
+    const resumeDownload = await startFirstDownload(page, family.login);
+    const newLogin = await resetKey(API_URL, family.login);
+    await (await new HeadlessPhone(API_URL).signIn(newLogin)).dispose();
+    resumeDownload();
+
+    await pressButton(page, 'Enter the new phrase');
+    await fillField(page, 'Recovery phrase', newLogin.phrase);
+    await pressButton(page, 'Open my data');
+
+    await expect(getText(page, 'Who is Alongside for?')).toBeVisible();
+  });
+
+  test('an unfinished key reset leads to Key Setup', async ({ family, openPhone }) => {
+    const page = await openPhone(null);
+    const resumeDownload = await startFirstDownload(page, family.login);
+    await resetKey(API_URL, family.login);
+    resumeDownload();
+
+    await pressButton(page, 'Set up the new phrase here');
+
+    await expect(getText(page, 'Your security key')).toBeVisible();
+  });
+
+  test('the phone does not offer to restore the account', async ({ family, openPhone }) => {
+    const page = await openPhone(null);
+    const resumeDownload = await startFirstDownload(page, family.login);
+    await simulateDatabaseRestore(page);
+    await resetKey(API_URL, family.login);
+
+    resumeDownload();
+
+    await expect(getText(page, 'Another phone has the latest copy')).toBeVisible();
+    await expect(getButton(page, 'Restore from this phone')).toHaveCount(0);
+  });
+});
+
+test('signing in again returns to Home without its notice', async ({ family, openPhone }) => {
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await expireSession(page);
+
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Email me a code');
+  await enterEmailedCode(page, family.login.email);
+
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+  await expect(getText(page, /^Sign in again/)).toHaveCount(0);
 });
 
 test('signing out returns to Welcome and asks for the phrase next time', async ({

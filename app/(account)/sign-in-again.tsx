@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { navigateBack } from '@/components/navigation/SubScreen';
-import { SignIn } from '@/components/onboarding/SignIn';
-import { useAccount } from '@/context/SessionContext';
+import { SignInAgain } from '@/components/onboarding/SignInAgain';
 
 export default function SignInAgainRoute(): ReactNode {
-  return <SignIn fixedEmail={useAccount().email} onSignedIn={navigateBack} />;
+  return <SignInAgain onClose={navigateBack} />;
 }

@@ -15,6 +15,7 @@ import { SubScreen } from '../navigation/SubScreen';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/Field';
+import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { FormTextField } from '../ui/TextField';
 
@@ -54,11 +55,15 @@ export function CodeScreen(props: Props): ReactNode {
         />
       }
     >
-      <Text color="secondaryText">{t('signIn.codeMessage', { email })}</Text>
+      <Column accessible gap="none">
+        <Text color="secondaryText">{t('signIn.codeMessage')}</Text>
+        <Text variant="bodyStrong">{email}</Text>
+      </Column>
       <FormTextField
         control={form.control}
         name="code"
         label={t('signIn.codeLabel')}
+        hint={t('signIn.codeHint')}
         error={submission.errorMessage}
         autoFocus
         inputMode="numeric"

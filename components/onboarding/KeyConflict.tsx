@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount, useSessionService } from '@/context/SessionContext';
+import { useAction } from '@/hooks/useAction';
 import { useDataExport } from '@/hooks/useDataExport';
 import { useMessages } from '@/hooks/useMessages';
 import { useSyncSelector } from '@/hooks/useSession';
@@ -19,12 +20,13 @@ import { ErrorText } from '../ui/Field';
 import { EmptyState, ErrorState, LoadingState } from '../ui/States';
 import { KeyRestore } from './KeyRestore';
 
-/** While the new phrase is being set up on another phone, this screen watches for it. */
+/** While another phone has the next step, the server is polled for its result. */
 const POLL_INTERVAL_MS = 10_000;
 
 const ICONS = {
   newKey: 'key-outline',
   awaitingNewKey: 'hourglass-outline',
+  awaitingRestore: 'hourglass-outline',
   serverBehind: 'cloud-upload-outline',
 } as const;
 
@@ -60,14 +62,20 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
   const session = useSessionService();
   const { describeError } = useMessages();
   const dataExport = useDataExport();
+  const keySetup = useAction(session.startKeySetup, { showsErrorToast: true });
   const hasData = useSyncSelector((status) => status.lastSyncedAt !== null);
   const [step, setStep] = useState<'overview' | 'resolve' | 'signOut'>('overview');
   const showOverview = (): void => setStep('overview');
   const query = useQuery({
     queryKey: ['keyConflict'],
-    queryFn: session.checkKeyConflict,
+    async queryFn() {
+      const cause = await session.checkKeyConflict();
+      // Reinstating the key from a phone without data would leave the account empty.
+      return cause === 'serverBehind' && !hasData ? 'awaitingRestore' : cause;
+    },
     gcTime: 0,
-    refetchInterval: ({ state }) => state.data === 'awaitingNewKey' && POLL_INTERVAL_MS,
+    refetchInterval: ({ state: { data } }) =>
+      (data === 'awaitingNewKey' || data === 'awaitingRestore') && POLL_INTERVAL_MS,
   });
   const conflict = query.data;
 
@@ -96,11 +104,13 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
           onPress={() => dataExport.run('everything')}
         />
       )}
-      {conflict && (
+      {conflict && conflict !== 'awaitingRestore' && (
         <Button
           variant={isExportAdvised ? 'secondary' : 'primary'}
           label={t(`keyConflict.${conflict}.action`)}
-          onPress={() => setStep('resolve')}
+          onPress={
+            conflict === 'awaitingNewKey' && !hasData ? keySetup.run : () => setStep('resolve')
+          }
         />
       )}
     </>
@@ -112,7 +122,13 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
       <LoadingState />
     );
   return (
-    <SubScreen title={t('keyConflict.title')} subtitle={email} onBack={onClose} footer={footer}>
+    <SubScreen
+      title={t('keyConflict.title')}
+      subtitle={email}
+      layout="centered"
+      onBack={onClose}
+      footer={footer}
+    >
       {conflict ? (
         <EmptyState
           icon={ICONS[conflict]}
@@ -125,7 +141,7 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
       {hasData && conflict && conflict !== 'serverBehind' && (
         <Banner tone="warning" message={t('keyConflict.exportAdvice')} />
       )}
-      <Button variant="plain" label={t('signOut.action')} onPress={() => setStep('signOut')} />
+      <Button variant="neutral" label={t('signOut.action')} onPress={() => setStep('signOut')} />
       {step === 'signOut' && (
         <SignOutSheet
           warning={hasData ? t('keyConflict.onlyCopy') : undefined}

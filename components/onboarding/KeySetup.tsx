@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { AppError } from '@/api/errors';
 import { PHRASE_INPUT_PROPS } from '@/constants/inputs';
@@ -28,6 +29,7 @@ export function KeySetup({ email, entropy }: { email: string; entropy: Uint8Arra
   const [stepIndex, setStepIndex] = useState(0);
   const [challengeIndexes] = useState(pickChallengeIndexes);
   const [answers, setAnswers] = useState<Record<number, string>>({});
+  const inputs = useRef<(ComponentRef<typeof TextInput> | null)[]>([]);
   const words = listPhraseWords(entropy);
   const step = { stepIndex, stepCount: STEP_COUNT };
 
@@ -89,15 +91,25 @@ export function KeySetup({ email, entropy }: { email: string; entropy: Uint8Arra
       onBack={() => setStepIndex(1)}
       onNext={confirmation.run}
     >
-      {challengeIndexes.map((index) => (
-        <TextField
-          key={index}
-          {...PHRASE_INPUT_PROPS}
-          label={t('keySetup.wordLabel', { number: index + 1 })}
-          value={answers[index] ?? ''}
-          onChangeText={(text) => setAnswers({ ...answers, [index]: text })}
-        />
-      ))}
+      {challengeIndexes.map((wordIndex, inputIndex) => {
+        const isLast = inputIndex === challengeIndexes.length - 1;
+        return (
+          <TextField
+            key={wordIndex}
+            ref={(input) => void (inputs.current[inputIndex] = input)}
+            {...PHRASE_INPUT_PROPS}
+            label={t('keySetup.wordLabel', { number: wordIndex + 1 })}
+            value={answers[wordIndex] ?? ''}
+            onChangeText={(text) => setAnswers({ ...answers, [wordIndex]: text })}
+            autoFocus={inputIndex === 0}
+            enterKeyHint={isLast ? 'done' : 'next'}
+            submitBehavior="submit"
+            onSubmitEditing={() =>
+              isLast ? confirmation.run() : inputs.current[inputIndex + 1]?.focus()
+            }
+          />
+        );
+      })}
     </WizardScreen>
   );
 }

@@ -14,19 +14,13 @@ import { Text } from '../ui/Text';
 import { FormTextField } from '../ui/TextField';
 import { CodeScreen } from './CodeScreen';
 
-interface Props {
-  /** Set when an expired session is renewed: the address cannot be changed then. */
-  fixedEmail?: string;
-  onSignedIn?(): void;
-}
-
-export function SignIn({ fixedEmail, onSignedIn }: Props): ReactNode {
+export function SignIn(): ReactNode {
   const { t } = useTranslation();
   const session = useSessionService();
   const [recipient, setRecipient] = useState<string | null>(null);
   const form = useForm({
     resolver: zodResolver(emailFormSchema),
-    defaultValues: { email: fixedEmail ?? '' },
+    defaultValues: { email: '' },
   });
   const request = useAction(() =>
     form.handleSubmit(async ({ email }) => {
@@ -40,7 +34,7 @@ export function SignIn({ fixedEmail, onSignedIn }: Props): ReactNode {
       <CodeScreen
         email={recipient}
         submitLabel={t('signIn.submit')}
-        onSubmit={(code) => session.signIn(recipient, code).then(onSignedIn)}
+        onSubmit={(code) => session.signIn(recipient, code)}
         onBack={() => setRecipient(null)}
       />
     );
@@ -51,14 +45,13 @@ export function SignIn({ fixedEmail, onSignedIn }: Props): ReactNode {
       title={t('signIn.title')}
       footer={<Button label={buttonLabel} isLoading={request.isRunning} onPress={request.run} />}
     >
-      <Text color="secondaryText">{t(fixedEmail ? 'signIn.renewMessage' : 'signIn.message')}</Text>
+      <Text color="secondaryText">{t('signIn.message')}</Text>
       <FormTextField
         control={form.control}
         name="email"
         label={t('signIn.emailLabel')}
         error={request.errorMessage}
-        readOnly={fixedEmail !== undefined}
-        autoFocus={!fixedEmail}
+        autoFocus
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -66,13 +59,11 @@ export function SignIn({ fixedEmail, onSignedIn }: Props): ReactNode {
         enterKeyHint="send"
         onSubmitEditing={() => request.run()}
       />
-      {!fixedEmail && (
-        <Banner
-          icon="people"
-          title={t('signIn.secondParentTitle')}
-          message={t('signIn.secondParentMessage')}
-        />
-      )}
+      <Banner
+        icon="people"
+        title={t('signIn.secondParentTitle')}
+        message={t('signIn.secondParentMessage')}
+      />
     </SubScreen>
   );
 }

@@ -29,3 +29,12 @@ export async function chooseImportFile(page: Page, text: string): Promise<void> 
   const buffer = Buffer.from(text);
   await chooser.setFiles({ name: 'export.json', mimeType: 'application/json', buffer });
 }
+
+/** Restarts the app without its tokens, as after 180 idle days. */
+export async function expireSession(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const session = JSON.parse(localStorage.getItem('session') ?? '{}');
+    localStorage.setItem('session', JSON.stringify({ ...session, tokens: null }));
+  });
+  await page.reload();
+}

@@ -2,10 +2,11 @@ export const onboarding = {
   welcome: {
     tagline: 'Duchenne care, together',
     continue: 'Continue with email',
-    revoked: 'This phone was signed out from elsewhere, and its data has been removed.',
+    revoked:
+      'This phone was signed out from elsewhere, so its data and reminders have been removed.',
     track: {
       title: 'Keep track of each day',
-      message: 'Symptoms and health, even without a signal.',
+      message: 'Medicines and symptoms, even offline.',
     },
     family: {
       title: 'Made for the whole family',
@@ -16,7 +17,6 @@ export const onboarding = {
   signIn: {
     title: 'Sign in or sign up',
     message: 'We will email you a 6-digit code. There is no password to remember.',
-    renewMessage: 'We will email you a 6-digit code. Everything on this phone stays as it is.',
     emailLabel: 'Email address',
     invalidEmail: 'Enter an email address, like name@example.org.',
     sendCode: 'Send code',
@@ -24,12 +24,20 @@ export const onboarding = {
     secondParentMessage:
       'A second parent signs in with the family’s email address and recovery phrase, then chooses their own profile.',
     codeTitle: 'Check your email',
-    codeMessage: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    codeMessage: 'We sent a 6-digit code to',
     codeLabel: 'Code',
+    codeHint: 'It works for 10 minutes. If it does not arrive, look in your spam folder.',
     invalidCodeFormat: 'Enter the 6 digits from the email.',
     submit: 'Sign in',
     resend: 'Send a new code',
     codeSent: 'New code sent',
+  },
+  signInAgain: {
+    title: 'Sign in again',
+    explanation: {
+      title: 'Nothing on this phone is lost',
+      message: 'Syncing continues where it stopped. You do not need your recovery phrase.',
+    },
   },
   signOut: {
     action: 'Sign out',
@@ -148,6 +156,11 @@ export const onboarding = {
         'Alongside does not have this phone’s data, for example after going back to a backup. Nothing on this phone is lost.',
       action: 'Restore from this phone',
     },
+    awaitingRestore: {
+      title: 'Another phone has the latest copy',
+      message:
+        'Alongside went back to an earlier backup. On a phone that has your data, choose “Restore from this phone”. This one then continues by itself.',
+    },
     export: 'Export this phone’s data',
     exportAdvice:
       'This phone may have the only copy of your earlier data. Export it first, and import it in Settings afterwards.',
@@ -164,5 +177,6 @@ export const onboarding = {
   firstDownload: {
     title: 'Getting your data ready',
     message: 'We are bringing your history to this phone. Please keep the app open.',
+    failedTitle: 'Your data has not all arrived yet',
   },
 };
