@@ -1,4 +1,4 @@
-import { exportJson } from '@/__tests__/support/exports';
+import { addDailyMedication, exportJson } from '@/__tests__/support/exports';
 import { resetKey } from '@/__tests__/support/keyReset';
 import { addEntry, addTracker } from '@/__tests__/support/trackers';
 import {
@@ -122,6 +122,20 @@ test('an import sends each profile where the user chose', async ({ createFamily,
   await expect(getText(page, '2 items were added.')).toBeVisible();
   await page.goto('/');
   await expect(getButton(page, /^Log Fatigue for Noah/)).toContainText('7');
+});
+
+test('an import says which medicine the profile already has', async ({
+  createFamily,
+  openPhone,
+}) => {
+  const [source, target] = [await createFamily(), await createFamily()];
+  for (const { phone, patient } of [source, target]) await addDailyMedication(phone, patient);
+  const page = await openPhone(target, { profileName: 'Maya' });
+  await openSetting(page, 'Import data');
+
+  await chooseImportFile(page, await exportJson(source.phone));
+
+  await expect(getText(page, 'Noah already has Deflazacort')).toBeVisible();
 });
 
 test('a cut-off file gets a message that names the cause', async ({ family, openPhone }) => {

@@ -14,6 +14,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { SubScreen } from '../navigation/SubScreen';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Choices';
+import { ErrorText } from '../ui/Field';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
@@ -62,6 +63,7 @@ export function KeyRestore({ email, onBack }: Props): ReactNode {
           />
         ))}
       </ScrollView>
+      <ErrorText message={restoration.errorMessage} />
       <Button
         label={t('keyRestore.submit')}
         isLoading={restoration.isRunning}
@@ -85,7 +87,7 @@ export function KeyRestore({ email, onBack }: Props): ReactNode {
         multiline
         label={t('keyRestore.label')}
         hint={t('keyRestore.wordCount', { typed: wordCount, total: PHRASE_WORD_COUNT })}
-        error={restoration.errorMessage}
+        isInvalid={restoration.errorMessage !== null}
         value={phrase}
         onChangeText={setPhrase}
         style={styles.phrase}
@@ -111,6 +113,6 @@ export function KeyRestore({ email, onBack }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  phrase: { minHeight: 168, lineHeight: 24 },
+  phrase: { minHeight: 148, lineHeight: 24 },
   suggestions: { gap: SPACING.sm },
 });

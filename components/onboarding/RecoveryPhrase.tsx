@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useAction } from '@/hooks/useAction';
 import { useBlockScreenCapture } from '@/hooks/useBlockScreenCapture';
@@ -14,6 +15,10 @@ import { ErrorText } from '../ui/Field';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
+/** Fits a number and the widest word, "mushroom", with a share of the margins. */
+const MIN_COLUMN_WIDTH = 150;
+const NUMBER_WIDTH = 18;
+
 /** The numbered words, hidden from screenshots, and the button that prints them. */
 export function RecoveryPhrase({ email, words }: { email: string; words: string[] }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +26,10 @@ export function RecoveryPhrase({ email, words }: { email: string; words: string[
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
   const printing = useAction(() => printer.printHtml(buildRecoverySheetHtml(t, email, words)));
-  const columnCount = Math.max(1, Math.min(3, Math.floor(width / fontScale / 125)));
+  const columnCount = Math.max(
+    1,
+    Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / fontScale / MIN_COLUMN_WIDTH),
+  );
   useBlockScreenCapture();
 
   return (
@@ -36,7 +44,7 @@ export function RecoveryPhrase({ email, words }: { email: string; words: string[
               align="baseline"
               style={[styles.word, { width: `${Math.floor(100 / columnCount)}%` }]}
             >
-              <Text variant="small" style={styles.number}>
+              <Text variant="small" style={[styles.number, { minWidth: NUMBER_WIDTH * fontScale }]}>
                 {index + 1}
               </Text>
               <Text variant="bodyStrong">{word}</Text>
@@ -57,6 +65,6 @@ export function RecoveryPhrase({ email, words }: { email: string; words: string[
 }
 
 const styles = StyleSheet.create({
-  word: { gap: 6, paddingVertical: 10 },
-  number: { minWidth: 18, flexShrink: 0, textAlign: 'right' },
+  word: { paddingVertical: SPACING.sm },
+  number: { flexShrink: 0, textAlign: 'right' },
 });

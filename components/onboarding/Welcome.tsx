@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSessionState } from '@/hooks/useSession';
 import { createStyleHook } from '@/hooks/useStyles';
 
@@ -26,19 +27,28 @@ export function Welcome(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const session = useSessionState();
+  const isShortWindow = useIsShortWindow();
   return (
     <Screen
       layout="centered"
       footer={<Button label={t('welcome.continue')} onPress={() => router.push('/sign-in')} />}
     >
-      <Column align="center" gap="xs" style={styles.hero}>
-        <Column align="center" justify="center" style={styles.logo}>
-          <Logo size={76} />
+      <Column
+        align="center"
+        justify="center"
+        style={isShortWindow ? styles.shortHero : styles.hero}
+      >
+        <Column align="center" justify="center" style={!isShortWindow && styles.logo}>
+          <Logo size={isShortWindow ? 56 : 76} />
         </Column>
-        <Text role="heading" variant="display">
-          {t('common.appName')}
-        </Text>
-        <Text color="secondaryText">{t('welcome.tagline')}</Text>
+        <Column gap="xs">
+          <Text role="heading" variant="display" isCentered={!isShortWindow}>
+            {t('common.appName')}
+          </Text>
+          <Text color="secondaryText" isCentered={!isShortWindow}>
+            {t('welcome.tagline')}
+          </Text>
+        </Column>
       </Column>
       {session.status === 'signedOut' && session.wasRevoked && (
         <Banner tone="warning" message={t('welcome.revoked')} />
@@ -58,11 +68,11 @@ export function Welcome(): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  hero: { paddingVertical: SPACING.lg },
+  hero: { paddingVertical: SPACING.md },
+  shortHero: { flexDirection: 'row' },
   logo: {
     width: 128,
     height: 128,
-    marginBottom: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentTint,
   },

@@ -3,10 +3,11 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PROFILE_ROLES } from '@/domain/profiles';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ProfileForm } from '@/hooks/useProfileForm';
 
 import { Avatar } from '../ui/Avatar';
-import { SegmentedControl } from '../ui/Choices';
+import { ChoiceChips } from '../ui/Choices';
 import { ColorSwatches } from '../ui/ColorSwatches';
 import { Field } from '../ui/Field';
 import { Column } from '../ui/Layout';
@@ -19,6 +20,7 @@ interface Props {
 
 export function ProfileFields({ form: { control }, showsRole = true }: Props): ReactNode {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const [displayName, avatarColor, role] = useWatch({
     control,
     name: ['displayName', 'avatarColor', 'role'],
@@ -29,14 +31,18 @@ export function ProfileFields({ form: { control }, showsRole = true }: Props): R
   }));
   return (
     <>
-      <Column align="center">
-        <Avatar profile={{ displayName, avatarColor }} size={80} />
-      </Column>
+      {!isShortWindow && (
+        <Column align="center">
+          <Avatar profile={{ displayName, avatarColor }} size={80} />
+        </Column>
+      )}
       <FormTextField
         control={control}
         name="displayName"
         label={t('profiles.nameLabel')}
         hint={t('profiles.nameHint')}
+        autoFocus={displayName === ''}
+        autoCorrect={false}
         autoCapitalize="words"
         autoComplete="off"
       />
@@ -46,7 +52,7 @@ export function ProfileFields({ form: { control }, showsRole = true }: Props): R
             control={control}
             name="role"
             render={({ field: { value, onChange } }) => (
-              <SegmentedControl
+              <ChoiceChips
                 label={t('profiles.roleLabel')}
                 options={roleOptions}
                 value={value}

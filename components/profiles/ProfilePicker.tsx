@@ -21,19 +21,15 @@ export function ProfilePicker(): ReactNode {
   const { colors } = useTheme();
   const { profiles, activeProfile } = useProfiles();
   const openProfile = useOpenProfile();
-  const footer =
-    profiles.length < MAX_PROFILE_COUNT ? (
-      <Button
-        variant="secondary"
-        icon="add"
-        label={t('profiles.add')}
-        onPress={() => router.push('/profiles/new')}
-      />
-    ) : (
-      <Text variant="small" isCentered>
-        {t('errors.profile_limit_reached')}
-      </Text>
-    );
+  const isFull = profiles.length >= MAX_PROFILE_COUNT;
+  const footer = !isFull && (
+    <Button
+      variant="secondary"
+      icon="add"
+      label={t('profiles.add')}
+      onPress={() => router.push('/profiles/new')}
+    />
+  );
 
   return (
     <SubScreen
@@ -72,6 +68,11 @@ export function ProfilePicker(): ReactNode {
           </Card>
         );
       })}
+      {isFull && (
+        <Text variant="small" isCentered>
+          {t('errors.profile_limit_reached')}
+        </Text>
+      )}
     </SubScreen>
   );
 }

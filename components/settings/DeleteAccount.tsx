@@ -50,7 +50,7 @@ export function DeleteAccount({ email, onExport, onBack }: Props): ReactNode {
       />
       {onExport && (
         <Banner
-          icon="download"
+          icon="share"
           message={t('deleteAccount.exportHint')}
           action={{ label: t('deleteAccount.exportFirst'), onPress: onExport }}
         />

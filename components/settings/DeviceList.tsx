@@ -1,22 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTheme } from '@/context/ThemeContext';
 import { useSaveFeedback } from '@/hooks/useAction';
 import { useDateLabels } from '@/hooks/useDateLabels';
 import { useDevices, type SignedInDevice } from '@/hooks/useDevices';
 import { useMessages } from '@/hooks/useMessages';
 
 import { SubScreen } from '../navigation/SubScreen';
-import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { IconBadge } from '../ui/Icon';
+import { Icon, IconBadge } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { EmptyState, ErrorState, LoadingState } from '../ui/States';
 import { Text } from '../ui/Text';
 
 export function DeviceList(): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { describeError } = useMessages();
   const { describeInstant } = useDateLabels();
   const confirmSave = useSaveFeedback();
@@ -25,6 +26,8 @@ export function DeviceList(): ReactNode {
   const getName = (device: SignedInDevice): string => device.name ?? t('devices.unnamed');
   const describeSignIn = (device: SignedInDevice): string =>
     t('devices.signedIn', { time: describeInstant(Date.parse(device.signedInAt)) });
+  const describeActivity = (device: SignedInDevice): string =>
+    t('devices.lastActive', { time: describeInstant(Date.parse(device.lastActiveAt)) });
 
   async function signOutDevice(device: SignedInDevice): Promise<void> {
     await revokeDevice(device.id);
@@ -70,17 +73,10 @@ export function DeviceList(): ReactNode {
                 key={device.id}
                 leading={<IconBadge icon="phone-portrait-outline" color="blue" />}
                 title={getName(device)}
-                subtitle={t('devices.lastActive', {
-                  time: describeInstant(Date.parse(device.lastActiveAt)),
-                })}
-                accessory={
-                  <Button
-                    variant="plainDanger"
-                    label={t('signOut.action')}
-                    aria-label={t('devices.signOutNamed', { name: getName(device) })}
-                    onPress={() => setSelected(device)}
-                  />
-                }
+                subtitle={describeActivity(device)}
+                aria-label={`${t('devices.signOutNamed', { name: getName(device) })}, ${describeActivity(device)}`}
+                trailing={<Icon name="log-out-outline" size={24} color={colors.danger} />}
+                onPress={() => setSelected(device)}
               />
             ))}
           </ListCard>

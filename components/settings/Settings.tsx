@@ -5,6 +5,7 @@ import { useAccount } from '@/context/SessionContext';
 import { useAppearance } from '@/context/ThemeContext';
 
 import { SubScreen } from '../navigation/SubScreen';
+import { ReminderBanner } from '../reminders/ReminderBanner';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { SyncNotices } from '../sync/SyncNotices';
 import { ListCard } from '../ui/Card';
@@ -24,6 +25,7 @@ export function Settings(): ReactNode {
     <SubScreen title={t('menu.settings')}>
       <SyncNotices />
       <ReminderRows />
+      <ReminderBanner showsOffState={false} />
       <ListCard>
         <LinkRow
           page="appearance"

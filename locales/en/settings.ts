@@ -123,7 +123,7 @@ export const settings = {
     lastActive: 'Last active: {{time}}',
     emptyTitle: 'No other phones',
     emptyMessage: 'Only this phone is signed in to your account.',
-    hint: 'Lost a phone, or do not know one of these? Sign it out, and change your email password.',
+    hint: 'Lost a phone, or do not know one of these? Tap it to sign it out, and change your email password.',
     signOutNamed: 'Sign out {{name}}',
     confirmTitle: 'Sign out {{name}}?',
     confirmMessage:
