@@ -24,6 +24,7 @@ export type Query<Data> = QueryResult<Data> & { retry(): void };
 export function useRecordQuery<Data>(
   load: (records: RecordReader) => Promise<Data>,
   kinds: readonly { name: string }[],
+  { coveredDelayMs = COVERED_RELOAD_DELAY_MS } = {},
 ): Query<Data> {
   const { records } = useAccount();
   const navigation = useNavigation();
@@ -49,8 +50,8 @@ export function useRecordQuery<Data>(
     const subscriptions = [
       records.subscribe(({ kindNames }) => {
         if (!kindKey.split(',').some((name) => kindNames.has(name))) return;
-        if (navigation.isFocused()) reloadNow();
-        else reloadTimer ??= setTimeout(reloadNow, COVERED_RELOAD_DELAY_MS);
+        if (navigation.isFocused() || coveredDelayMs === 0) reloadNow();
+        else reloadTimer ??= setTimeout(reloadNow, coveredDelayMs);
       }),
       navigation.addListener('focus', () => {
         if (reloadTimer) reloadNow();
@@ -62,7 +63,7 @@ export function useRecordQuery<Data>(
       clearTimeout(reloadTimer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
     };
-  }, [records, navigation, load, kindKey, attemptCount]);
+  }, [records, navigation, load, kindKey, coveredDelayMs, attemptCount]);
 
   return { ...result, retry };
 }

@@ -95,7 +95,8 @@ export function useTrackerHistory(
     },
     [tracker, overlayTracker, startDate, endDate, today],
   );
-  return useRecordQuery(load, [entryKind]);
+  // Log Entry returns to this history, which must already show the saved entry.
+  return useRecordQuery(load, [entryKind], { coveredDelayMs: 0 });
 }
 
 export function useFirstEntryDate(trackerId: string): LocalDate | undefined {

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { VictoryAxis, VictoryLine } from 'victory-native';
 
 import { FONTS } from '@/constants/theme';
@@ -104,7 +104,12 @@ export const ChartPlot = memo(function ChartPlot({ model, layout }: Props): Reac
     };
     return (
       data.length > 0 && (
-        <VictoryLine {...getFrame(series.axis)} data={data} style={{ data: stroke }} />
+        <VictoryLine
+          {...getFrame(series.axis)}
+          data={data}
+          groupComponent={<G />}
+          style={{ data: stroke }}
+        />
       )
     );
   }

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import type { LocalDate } from '@/domain/time';
 import type { Entry, Tracker } from '@/domain/trackers/records';
-import type { DailyPoint } from '@/domain/trackers/series';
+import { buildDailySeries } from '@/domain/trackers/series';
 import { useDateLabels } from '@/hooks/useDateLabels';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 
@@ -20,21 +20,31 @@ import { getEntryHref } from './trackerRoutes';
 interface Props {
   tracker: Tracker;
   date: LocalDate;
-  /** Absent if every entry of the day is UNABLE. */
-  point: DailyPoint | undefined;
   entries: Entry[];
   today: LocalDate;
   /** The overlaid tracker's value on this day, in words. */
   overlayText: string | undefined;
 }
 
+/** Each reload builds new arrays, but an unchanged entry stays the same object. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    previous.tracker === next.tracker &&
+    previous.today === next.today &&
+    previous.overlayText === next.overlayText &&
+    previous.entries.length === next.entries.length &&
+    previous.entries.every((entry, index) => entry === next.entries[index])
+  );
+}
+
 /** One day of the chart as text: its plotted value and its entries. */
 export const DayEntries = memo(function DayEntries(props: Props): ReactNode {
-  const { tracker, date, point, entries, today, overlayText } = props;
+  const { tracker, date, entries, today, overlayText } = props;
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { describeDate } = useDateLabels();
   const { formatValue, describeDay } = useTrackerLabels();
+  const [point] = buildDailySeries(entries);
   const dayTexts = [point && point.entryCount > 1 && describeDay(tracker, point), overlayText];
   return (
     <Column gap="sm" style={{ paddingTop: SPACING.md }}>
@@ -71,4 +81,4 @@ export const DayEntries = memo(function DayEntries(props: Props): ReactNode {
       </ListCard>
     </Column>
   );
-});
+}, arePropsEqual);

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { CARD_SHADOW, RADIUS, SPACING, type IconName } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
@@ -66,6 +66,11 @@ export function HistoryChart({ history, doseChanges, chartStyle, summary }: Prop
   if (history.overlay && model.overlay)
     shownSeries.push({ ...history.overlay, color: model.overlay.color });
 
+  function updateWidth({ nativeEvent: { layout: panel } }: LayoutChangeEvent): void {
+    // A covered screen can report no size. Keeping the plot saves drawing it again on return.
+    if (panel.width > 0) setWidth(panel.width - 2 * PANEL_BORDER_WIDTH);
+  }
+
   function selectDay(locationX: number): void {
     const getDistance = (dayIndex: number): number => Math.abs(layout.getX(dayIndex) - locationX);
     const nearMarkers = markerIndexes.filter((index) => getDistance(index) <= MARKER_SNAP_DISTANCE);
@@ -128,7 +133,7 @@ export function HistoryChart({ history, doseChanges, chartStyle, summary }: Prop
         accessible
         role="img"
         aria-label={summary}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * PANEL_BORDER_WIDTH)}
+        onLayout={updateWidth}
         onStartShouldSetResponder={() => true}
         onResponderRelease={({ nativeEvent }) =>
           selectDay(nativeEvent.locationX - PANEL_BORDER_WIDTH)

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/context/AdaptersContext';
@@ -12,19 +12,15 @@ import { buildEntryFormSchema, formatValueForInput } from '@/domain/trackers/for
 import { entryKind, type Entry, type Tracker } from '@/domain/trackers/records';
 import { useAction, useSaveFeedback } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useMessages } from '@/hooks/useMessages';
-import { useLocalNow } from '@/hooks/useNow';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 import { buildDeletion, buildSave } from '@/storage/recordStore';
 
 import { SubScreen } from '../navigation/SubScreen';
 import { Button } from '../ui/Button';
 import { DiscardSheet } from '../ui/ConfirmSheet';
-import { DateTimeField } from '../ui/DateTimeField';
 import { ErrorText } from '../ui/Field';
-import { FormTextField } from '../ui/TextField';
+import { EntryFields } from './EntryFields';
 import { getHistoryHref } from './trackerRoutes';
-import { ValueInput } from './ValueInput';
 
 interface Props {
   profile: Profile;
@@ -39,11 +35,9 @@ export function LogEntry({ profile, tracker, latestEntry, entry }: Props): React
   const { records } = useAccount();
   const { getNow } = useAdapters().clock;
   const { decimalSeparator } = useFormatter();
-  const { describeIssue } = useMessages();
   const { getTrackerName } = useTrackerLabels();
   const confirmSave = useSaveFeedback();
   const { timeZone } = profile;
-  const localNow = useLocalNow(timeZone);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       buildEntryFormSchema({ tracker, timeZone, getNow, original: entry ?? undefined }),
@@ -94,33 +88,12 @@ export function LogEntry({ profile, tracker, latestEntry, entry }: Props): React
       subtitle={t('common.forProfile', { name: profile.displayName })}
       footer={footer}
     >
-      <Controller
+      <EntryFields
         control={control}
-        name="value"
-        render={({ field, fieldState }) => (
-          <ValueInput
-            tracker={tracker}
-            latestValue={latestEntry?.value}
-            text={field.value}
-            error={describeIssue(fieldState.error?.message)}
-            onChange={field.onChange}
-          />
-        )}
+        tracker={tracker}
+        latestValue={latestEntry?.value}
+        timeZone={timeZone}
       />
-      <Controller
-        control={control}
-        name="pickedTime"
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            label={t('entries.when')}
-            value={field.value ?? localNow}
-            today={localNow.date}
-            error={describeIssue(fieldState.error?.message)}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <FormTextField control={control} name="note" label={t('entries.noteLabel')} multiline />
       {entry && (
         <Button
           variant="plainDanger"

@@ -83,7 +83,6 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
         <DayEntries
           tracker={tracker}
           date={date}
-          point={primary?.points.find((point) => point.date === date)}
           entries={entriesByDate.get(date) ?? []}
           today={today}
           overlayText={

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -121,7 +121,7 @@ function NumberInput({ tracker, latestValue, text, error, onChange }: Props): Re
   );
 }
 
-export function ValueInput(props: Props): ReactNode {
+export const ValueInput = memo(function ValueInput(props: Props): ReactNode {
   const { tracker, text, error, onChange } = props;
   const { t } = useTranslation();
   const { getPrompt } = useTrackerLabels();
@@ -158,7 +158,7 @@ export function ValueInput(props: Props): ReactNode {
       <ErrorText message={error} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   value: {

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@/domain/time';
 import type { Database } from '@/storage/database';
 import { readSetting, writeSetting, type Setting } from '@/storage/settings';
 import type { SyncStore } from '@/storage/syncStore';
-import { calculateBackoffMs, coalesceRuns, sleepMs } from '@/utils/async';
+import { calculateBackoffMs, coalesceRuns } from '@/utils/async';
 import { createObservable, type Observable } from '@/utils/observable';
 
 import { TRANSFER_TIMEOUT_MS, uploadPendingRecords } from './upload';
@@ -191,7 +191,7 @@ export async function createSyncService(options: SyncServiceOptions): Promise<Sy
     synchronize,
     handleLocalWrite() {
       // A run in progress may be waiting on the network, so the count cannot wait for the next.
-      void Promise.allSettled([updatePendingCount(), sleepMs(UPLOAD_DELAY_MS).then(synchronize)]);
+      setTimeout(() => Promise.allSettled([updatePendingCount(), synchronize()]), UPLOAD_DELAY_MS);
     },
     async handleRemoteChange({ revision }) {
       await currentRun;
