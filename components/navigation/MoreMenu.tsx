@@ -9,6 +9,7 @@ import { CARD_SHADOW, RADIUS, SPACING, TAB_BAR_HEIGHT, type IconName } from '@/c
 import { useTheme } from '@/context/ThemeContext';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useFontScale } from '@/hooks/useFontScale';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createStyleHook } from '@/hooks/useStyles';
 
 import { Divider } from '../ui/Card';
@@ -16,7 +17,7 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Overlay } from '../ui/Overlay';
 
-const MENU_WIDTH = 248;
+const COLUMN_WIDTH = 248;
 
 const MENU_ITEMS: { labelKey: ParseKeys; icon: IconName; href: Href }[] = [
   { labelKey: 'menu.switchProfile', icon: 'people-outline', href: '/profiles' },
@@ -34,7 +35,9 @@ export function MoreMenu({ onClose }: { onClose(): void }): ReactNode {
   const { colors } = useTheme();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
-  const width = MENU_WIDTH * useFontScale();
+  // In one column, a short window would hide the last items.
+  const columnCount = useIsShortWindow() ? 2 : 1;
+  const width = COLUMN_WIDTH * columnCount * useFontScale();
   const verticalPadding = {
     paddingTop: insets.top + SPACING.md,
     paddingBottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.md,
@@ -49,10 +52,10 @@ export function MoreMenu({ onClose }: { onClose(): void }): ReactNode {
       />
       <View pointerEvents="box-none" style={[contentStyle, styles.anchor, verticalPadding]}>
         <View style={[styles.menu, { width }]}>
-          <ScrollView>
+          <ScrollView contentContainerStyle={styles.items}>
             {MENU_ITEMS.map(({ labelKey, icon, href }, index) => (
-              <View key={labelKey}>
-                {index > 0 && <Divider />}
+              <View key={labelKey} style={{ width: `${100 / columnCount}%` }}>
+                {index >= columnCount && <Divider />}
                 <ListRow
                   title={t(labelKey)}
                   leading={<Icon name={icon} color={colors.accent} />}
@@ -72,14 +75,15 @@ export function MoreMenu({ onClose }: { onClose(): void }): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.12)' },
+  backdrop: { backgroundColor: colors.backdrop, opacity: 0.6 },
+  items: { flexDirection: 'row', flexWrap: 'wrap' },
   anchor: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
   menu: {
     maxWidth: '100%',
     flexShrink: 1,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.card,
     boxShadow: CARD_SHADOW,
   },

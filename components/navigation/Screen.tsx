@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 import { createStyleHook } from '@/hooks/useStyles';
 import { useToastClearance } from '@/hooks/useToastClearance';
 
@@ -17,20 +18,24 @@ export interface ScreenProps {
   layout?: 'scroll' | 'centered' | 'list';
 }
 
-function Footer({ children }: PropsWithChildren): ReactNode {
+function Footer({ hasDivider, children }: PropsWithChildren<{ hasDivider: boolean }>): ReactNode {
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   useToastClearance(height);
   return (
-    <Column
-      gap="sm"
+    <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[contentStyle, styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+      style={[styles.footer, hasDivider && styles.divided]}
     >
-      {children}
-    </Column>
+      <Column
+        gap="sm"
+        style={[contentStyle, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+      >
+        {children}
+      </Column>
+    </View>
   );
 }
 
@@ -39,6 +44,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const bottomPadding = { paddingBottom: footer ? SPACING.md : insets.bottom + SPACING.lg };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -56,11 +62,12 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactNode {
             bottomPadding,
             layout === 'centered' && styles.centered,
           ]}
+          {...scrollViewProps}
         >
           {children}
         </ScrollView>
       )}
-      {footer && <Footer>{footer}</Footer>}
+      {footer && <Footer hasDivider={isOverflowing || layout === 'list'}>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
@@ -70,5 +77,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   list: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm },
   centered: { justifyContent: 'center' },
-  footer: { paddingTop: SPACING.sm },
+  footer: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: 'transparent' },
+  divided: { borderColor: colors.border },
 }));

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CARD_SHADOW, FONTS, SPACING, TAB_BAR_HEIGHT, type IconName } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
@@ -14,6 +14,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { FrostedFill } from './FrostedFill';
 import { MoreMenu } from './MoreMenu';
+
+const MIN_WIDTH_FOR_FULL_LABELS = 350;
 
 export interface Tab {
   routeName: string;
@@ -33,6 +35,7 @@ function TabButton(props: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const fontSize = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_LABELS ? 10 : 11;
   const color = isActive ? 'accent' : 'secondaryText';
   return (
     <Touchable
@@ -48,7 +51,12 @@ function TabButton(props: TabButtonProps): ReactNode {
         <Icon name={isActive ? activeIcon : icon} size={24} color={colors[color]} />
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>
-      <Text color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
+      <Text
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[styles.label, { fontSize }]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -109,6 +117,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     overflow: 'hidden',
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 1 },
-  label: { fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 14 },
+  label: { fontFamily: FONTS.semibold, lineHeight: 14 },
   badge: { position: 'absolute', top: -4, left: 15 },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING, type IconName } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
-import { Icon } from './Icon';
+import { LineIcon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,7 +28,11 @@ export function Banner({ tone = 'info', icon, title, message, action }: Props): 
   const { color, tint, icon: defaultIcon } = TONES[tone];
   return (
     <Row align="flex-start" style={[styles.banner, { backgroundColor: colors[tint] }]}>
-      <Icon name={icon ?? defaultIcon} color={colors[color]} />
+      <LineIcon
+        lineHeight={styles.message.lineHeight}
+        name={icon ?? defaultIcon}
+        color={colors[color]}
+      />
       <Column gap="none" isFlexible>
         {title && (
           <Text variant="bodyStrong" color={color}>
@@ -51,6 +55,6 @@ export function Banner({ tone = 'info', icon, title, message, action }: Props): 
 const styles = StyleSheet.create({
   banner: { gap: 12, padding: SPACING.md, borderRadius: RADIUS.lg },
   message: { fontSize: 15, lineHeight: 22 },
-  action: { marginBottom: -12 },
+  action: { marginBottom: -12, paddingVertical: 12 },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    maxWidth: '100%',
     minHeight: 52,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

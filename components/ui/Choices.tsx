@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACING, type IconName } from '@/constants/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  type IconName,
+} from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { createStyleHook } from '@/hooks/useStyles';
 
@@ -45,7 +51,7 @@ export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactNode {
             <Text
               variant="bodyStrong"
               color={isSelected ? 'onAccent' : 'secondaryText'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               isCentered
               style={styles.segmentLabel}
             >
@@ -111,7 +117,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  segment: { flex: 1, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.sm + 1 },
+  // Widths follow the labels, so that the longest word stays whole.
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.sm + 1,
+  },
   selectedSegment: { backgroundColor: colors.accent },
   segmentLabel: { fontSize: 15 },
   chip: {
@@ -120,7 +132,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.pill,
+    paddingVertical: SPACING.xs,
+    borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1.5,
     borderColor: colors.controlBorder,
     backgroundColor: colors.card,

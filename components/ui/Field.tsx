@@ -1,9 +1,10 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
-import { Icon } from './Icon';
+import { LineIcon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -21,7 +22,12 @@ export function ErrorText({ message }: { message: string | null | undefined }): 
   if (!message) return null;
   return (
     <Row role="alert" gap="xs" align="flex-start">
-      <Icon name="alert-circle" size={18} color={colors.danger} />
+      <LineIcon
+        lineHeight={TYPOGRAPHY.smallStrong.lineHeight}
+        name="alert-circle"
+        size={18}
+        color={colors.danger}
+      />
       <Text variant="smallStrong" color="danger">
         {message}
       </Text>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { AccentName, IconName } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useFontScale } from '@/hooks/useFontScale';
 
 interface IconProps {
   name: IconName;
@@ -16,6 +17,15 @@ interface IconProps {
 export function Icon({ name, size = 22, color }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? colors.secondaryText} />;
+}
+
+/** An icon that stays centred on the first line of the text beside it, at any text size. */
+export function LineIcon({ lineHeight, ...props }: IconProps & { lineHeight: number }): ReactNode {
+  return (
+    <View style={{ minHeight: lineHeight * useFontScale(), justifyContent: 'center' }}>
+      <Icon {...props} />
+    </View>
+  );
 }
 
 interface IconBadgeProps {

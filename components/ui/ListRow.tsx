@@ -58,22 +58,23 @@ interface SwitchRowProps extends Pick<Props, 'title' | 'subtitle' | 'leading' | 
 /** The whole row is the switch: a native one is below the minimum target size. */
 export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
-  const track = {
-    backgroundColor: value ? colors.accent : colors.secondaryText,
-    alignItems: value ? 'flex-end' : 'flex-start',
-  } as const;
+  const toggle = value ? (
+    <View style={[styles.track, styles.trackOn, { backgroundColor: colors.accent }]}>
+      <View style={[styles.thumbOn, { backgroundColor: colors.onAccent }]}>
+        <Icon name="checkmark" size={16} color={colors.accent} />
+      </View>
+    </View>
+  ) : (
+    <View style={[styles.track, styles.trackOff, { borderColor: colors.secondaryText }]}>
+      <View style={[styles.thumbOff, { backgroundColor: colors.secondaryText }]} />
+    </View>
+  );
   return (
     <ListRow
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
-      trailing={
-        <View style={[styles.track, track]}>
-          <View style={[styles.thumb, { backgroundColor: colors.onAccent }]}>
-            {value && <Icon name="checkmark" size={16} color={colors.accent} />}
-          </View>
-        </View>
-      }
+      trailing={toggle}
       {...props}
     />
   );
@@ -90,8 +91,11 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   withAccessory: { paddingRight: SPACING.sm },
-  track: { width: 52, height: 32, borderRadius: 16, padding: 3 },
-  thumb: {
+  track: { width: 52, height: 32, borderRadius: 16, justifyContent: 'center' },
+  trackOn: { alignItems: 'flex-end', padding: 3 },
+  trackOff: { borderWidth: 1.5, paddingHorizontal: 6 },
+  thumbOff: { width: 16, height: 16, borderRadius: 8 },
+  thumbOn: {
     width: 26,
     height: 26,
     borderRadius: 13,

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 import { createStyleHook } from '@/hooks/useStyles';
 
 import { IconButton } from './Button';
@@ -30,6 +31,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const maxHeight = useIsShortWindow() ? '97%' : '85%';
   return (
     <Overlay label={title} onClose={onClose}>
@@ -61,11 +63,12 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
             focusable
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            {...scrollViewProps}
           >
             {children}
           </ScrollView>
           {footer && (
-            <Column gap="sm" style={styles.footer}>
+            <Column gap="sm" style={[styles.footer, isOverflowing && styles.divided]}>
               {footer}
             </Column>
           )}
@@ -92,5 +95,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingBottom: SPACING.sm,
   },
   content: { gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },
-  footer: { padding: SPACING.md, paddingTop: SPACING.sm },
+  footer: {
+    padding: SPACING.md,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  divided: { borderColor: colors.border },
 }));

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { SPACING, type IconName } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { Query } from '@/hooks/useRecordQuery';
 
 import { Button } from './Button';
@@ -20,9 +21,10 @@ interface EmptyStateProps {
 
 export function EmptyState(props: PropsWithChildren<EmptyStateProps>): ReactNode {
   const { icon, title, message, action, children } = props;
+  const isShort = useIsShortWindow();
   return (
-    <Column align="center" style={styles.state}>
-      <IconBadge icon={icon} size={72} />
+    <Column align="center" gap={isShort ? 'sm' : 'md'} style={!isShort && styles.state}>
+      <IconBadge icon={icon} size={isShort ? 44 : 72} />
       <Column gap="xs" style={styles.text}>
         <Text role="heading" variant="heading" isCentered>
           {title}

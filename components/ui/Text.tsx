@@ -25,7 +25,7 @@ export function Text({ variant = 'body', color, isCentered, style, ...props }: P
       maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color ?? defaultColor], flexShrink: 1 },
+        { color: colors[color ?? defaultColor], flexShrink: 1, minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}
