@@ -284,7 +284,7 @@ test('Home asks for a new confirmation once a steroid is added', async ({ family
   await expect(getText(page, /^Steroids have changed/)).toBeVisible();
 
   await openCard(page);
-  await pressButton(page, 'Edit the card');
+  await pressButton(page, 'Confirm steroids');
   await page.getByRole('radio', { name: 'Yes, takes steroids now' }).click();
   await pressButton(page, 'Save the card');
   await expect(getButton(page, 'Share as PDF')).toBeVisible();

@@ -9,6 +9,7 @@ import { UNABLE, type Entry, type Tracker } from '@/domain/trackers/records';
 import { buildDailySeries, buildTrackerSeries } from '@/domain/trackers/series';
 import { getBucketDayCount, listChartBuckets } from '@/domain/visitReport/chartPoints';
 import { summarizeAdherence, summarizeAsNeededUse } from '@/domain/visitReport/doseSummary';
+import { questionFormSchema } from '@/domain/visitReport/questions';
 import { buildFileName, shareDocument, type PdfDocument } from '@/services/documents/pdfDocument';
 import { renderPlannedChanges } from '@/services/visitReport/medicineSections';
 import { renderTrackers } from '@/services/visitReport/trackerSections';
@@ -102,6 +103,13 @@ test('a paused medicine has no planned changes', () => {
   expect(renderPlannedChanges([paused], { date: '2027-03-10', time: '12:00' }, LABELS)).toBe(false);
 });
 
+test.each([
+  [300, true],
+  [301, false],
+])('a question of %d characters is accepted: %s', (length, expected) => {
+  expect(questionFormSchema.safeParse({ text: 'x'.repeat(length) }).success).toBe(expected);
+});
+
 describe('a chart', () => {
   const year = getRangeEndingOn('2027-12-31', 365);
   const buildPoints = (dayIndexes: number[]) =>
@@ -172,6 +180,10 @@ describe('a document', () => {
     expect(
       buildMarkup`<p title="${typed}">${[buildMarkup`<b>${typed}</b>`, false, 0]}</p>`.html,
     ).toBe('<p title="&quot;&gt;&lt;img src=x&gt;"><b>&quot;&gt;&lt;img src=x&gt;</b>0</p>');
+  });
+
+  test('has a file name of at most 60 characters before its extension', () => {
+    expect(buildFileName('x'.repeat(61))).toBe(`${'x'.repeat(60)}.pdf`);
   });
 
   test('has a file name without path characters', () => {

@@ -131,6 +131,15 @@ test('a seventh contact is refused', async () => {
   });
 });
 
+test('a 31st open question is refused', async () => {
+  const { phoneA, patient } = await createOfflineFamily();
+  for (let index = 0; index < 30; index++) await addQuestion(phoneA.account, patient.id, 'Why?');
+
+  await expect(addQuestion(phoneA.account, patient.id, 'Why?')).rejects.toMatchObject({
+    code: 'too_many_questions',
+  });
+});
+
 test('deleting a profile removes its card, plan, contacts and questions from the other phone', async () => {
   const { phoneA, phoneB, patient } = await createFamily();
   await addOneOfEachKind(phoneA, patient.id);

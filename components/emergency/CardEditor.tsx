@@ -51,7 +51,8 @@ function CardForm({ profile, state }: { profile: Profile; state: CardSetupState 
   );
   const name = profile.displayName;
   const fieldsProps = { profile, control, steroidStatus: state.steroidStatus };
-  const hasFieldErrors = formState.isSubmitted && Object.keys(formState.errors).length > 0;
+  const hasFieldErrors =
+    (isFirstSetup || formState.isSubmitted) && Object.keys(formState.errors).length > 0;
   const errorMessage = hasFieldErrors ? t('cardForm.hasErrors') : saving.errorMessage;
 
   if (isFirstSetup) {

@@ -15,6 +15,9 @@ import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
+/** A longer name in the largest type would push the warnings off the screen. */
+const MAX_LARGE_NAME_LENGTH = 30;
+
 interface Props {
   content: CardContent;
 }
@@ -41,7 +44,11 @@ export function CardIdentity({
   return (
     <View style={styles.identity}>
       <View style={styles.nameBand}>
-        <Text role="heading" variant="display" color="onAccent">
+        <Text
+          role="heading"
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
+          color="onAccent"
+        >
           {name}
         </Text>
         <Text variant="heading" color="onAccent">

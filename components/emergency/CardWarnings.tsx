@@ -85,7 +85,7 @@ export function CardWarnings({ warnings, steroidRecord }: WarningsProps): ReactN
     <View role="list" aria-label={t('emergencyCard.forStaff')} style={styles.panel}>
       {warnings.map(({ topic, title, text }, index) => (
         <View key={topic} role="listitem" style={[styles.warning, index > 0 && styles.divided]}>
-          <Text role="heading" color="danger" style={styles.title}>
+          <Text role="heading" variant="title" color="danger" style={styles.title}>
             {title}
           </Text>
           <Text style={styles.text}>{text}</Text>

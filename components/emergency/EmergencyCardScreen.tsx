@@ -9,14 +9,15 @@ import { useDocumentLabels, useShareDocument } from '@/hooks/useDocuments';
 import { useEmergencyCard } from '@/hooks/useEmergencyCard';
 import { useNow } from '@/hooks/useNow';
 import { useSyncSelector } from '@/hooks/useSession';
-import { buildCardContent, listGeneralWarnings } from '@/services/emergency/cardContent';
+import { buildCardContent, listWarnings } from '@/services/emergency/cardContent';
 import { buildCardDocument } from '@/services/emergency/cardDocument';
 import type { EmergencyCard } from '@/services/emergency/loadCard';
 
 import { SubScreen } from '../navigation/SubScreen';
+import { Banner } from '../ui/Banner';
 import { Button, IconButton } from '../ui/Button';
 import { ErrorText } from '../ui/Field';
-import { QueryView } from '../ui/States';
+import { LoadingState } from '../ui/States';
 import { CallList } from './CallList';
 import { CardCare, CardIdentity, CardMedicines, CardSources } from './CardSections';
 import { CardWarnings, SteroidRecord } from './CardWarnings';
@@ -42,6 +43,9 @@ export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNod
   const footer = card?.details ? (
     <>
       <ErrorText message={sharing.errorMessage} />
+      {!card.steroidStatus.isConfirmed && (
+        <Button label={t('emergencyCard.confirmSteroids')} onPress={openEditor} />
+      )}
       <Button
         variant="secondary"
         icon="share-outline"
@@ -78,8 +82,15 @@ export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNod
       ) : (
         <>
           <CardIdentity name={profile.displayName} keyFacts={[]} />
-          <QueryView query={query}>{() => null}</QueryView>
-          <CardWarnings warnings={listGeneralWarnings(labels)} />
+          {query.status === 'error' && (
+            <Banner
+              tone="warning"
+              message={t('emergencyCard.loadFailed')}
+              action={{ label: t('common.tryAgain'), onPress: query.retry }}
+            />
+          )}
+          <CardWarnings warnings={listWarnings('unknown', labels)} />
+          {query.status === 'loading' && <LoadingState />}
         </>
       )}
     </SubScreen>

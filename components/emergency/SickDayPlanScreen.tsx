@@ -23,6 +23,11 @@ export function SickDayPlanScreen({ profile }: { profile: Profile }): ReactNode 
       title={t('sickDayPlan.title')}
       subtitle={t('common.forProfile', { name: profile.displayName })}
     >
+      <Banner
+        tone="danger"
+        title={t('sickDayPlan.urgentTitle')}
+        message={t('sickDayPlan.urgentMessage', { name: profile.displayName })}
+      />
       <QueryView query={query}>
         {({ plan, contacts }) => (
           <>
@@ -40,11 +45,6 @@ export function SickDayPlanScreen({ profile }: { profile: Profile }): ReactNode 
                 <Text>{t('sickDayPlan.emptyMessage', { name: profile.displayName })}</Text>
               </Card>
             )}
-            <Banner
-              tone="danger"
-              title={t('sickDayPlan.urgentTitle')}
-              message={t('sickDayPlan.urgentMessage', { name: profile.displayName })}
-            />
             <CallList contacts={contacts} />
             <Button
               variant="secondary"

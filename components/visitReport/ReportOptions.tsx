@@ -11,7 +11,6 @@ import { Chip, SegmentedControl } from '../ui/Choices';
 import { PickerButton } from '../ui/DateTimeField';
 import { Field } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
-import { QueryView } from '../ui/States';
 import { Text } from '../ui/Text';
 
 const DAY_COUNTS = [30, 90, 183, 365] as const;
@@ -84,6 +83,7 @@ export function PeriodPicker({ period, today, onChange }: PeriodProps): ReactNod
 }
 
 export function TrackerPicker({ query, selected, toggleTracker }: TrackerSelection): ReactNode {
+  const choices = query.data ?? [];
   const { t } = useTranslation();
   const { getTrackerName } = useTrackerLabels();
   const isFull = selected.length >= MAX_REPORT_TRACKER_COUNT;
@@ -92,30 +92,24 @@ export function TrackerPicker({ query, selected, toggleTracker }: TrackerSelecti
       <Text role="heading" variant="heading">
         {t('visitReport.trackers')}
       </Text>
-      <QueryView query={query}>
-        {(choices) => (
-          <Row wraps>
-            {choices.length === 0 && (
-              <Text color="secondaryText">{t('visitReport.noTrackers')}</Text>
-            )}
-            {choices.map(({ tracker, hasEntries }) => {
-              const isSelected = selected.includes(tracker);
-              const name = getTrackerName(tracker);
-              return (
-                <Chip
-                  key={tracker.id}
-                  role="checkbox"
-                  aria-checked={isSelected}
-                  label={hasEntries ? name : t('visitReport.withoutEntries', { tracker: name })}
-                  isSelected={isSelected}
-                  disabled={isFull && !isSelected}
-                  onPress={() => toggleTracker(tracker)}
-                />
-              );
-            })}
-          </Row>
-        )}
-      </QueryView>
+      <Row wraps>
+        {choices.length === 0 && <Text color="secondaryText">{t('visitReport.noTrackers')}</Text>}
+        {choices.map(({ tracker, hasEntries }) => {
+          const isSelected = selected.includes(tracker);
+          const name = getTrackerName(tracker);
+          return (
+            <Chip
+              key={tracker.id}
+              role="checkbox"
+              aria-checked={isSelected}
+              label={hasEntries ? name : t('visitReport.withoutEntries', { tracker: name })}
+              isSelected={isSelected}
+              disabled={isFull && !isSelected}
+              onPress={() => toggleTracker(tracker)}
+            />
+          );
+        })}
+      </Row>
       {isFull && (
         <Text variant="small">
           {t('visitReport.trackerLimit', { max: MAX_REPORT_TRACKER_COUNT })}

@@ -17,6 +17,7 @@ import { ListCard } from '../ui/Card';
 import { ErrorText } from '../ui/Field';
 import { Icon, IconBadge } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { QueryView } from '../ui/States';
 import { Text } from '../ui/Text';
 import { QuestionList } from './QuestionList';
 import { getPeriodRange, PeriodPicker, TrackerPicker, type Period } from './ReportOptions';
@@ -52,19 +53,14 @@ export function VisitReportScreen({ profile }: { profile: Profile }): ReactNode 
       <Button
         icon="share-outline"
         label={t('visitReport.share')}
-        disabled={selection.query.status === 'loading' || medicinesSharing.isRunning}
+        disabled={selection.query.status !== 'ready' || medicinesSharing.isRunning}
         isLoading={reportSharing.isRunning}
         onPress={reportSharing.run}
       />
     </>
   );
-  return (
-    <SubScreen
-      title={t('visitReport.title')}
-      subtitle={t('common.forProfile', { name: profile.displayName })}
-      footer={footer}
-    >
-      <Text color="secondaryText">{t('visitReport.intro')}</Text>
+  const options = (
+    <>
       <QuestionList profile={profile} />
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
       <TrackerPicker {...selection} />
@@ -84,6 +80,16 @@ export function VisitReportScreen({ profile }: { profile: Profile }): ReactNode 
           onPress={medicinesSharing.run}
         />
       </ListCard>
+    </>
+  );
+  return (
+    <SubScreen
+      title={t('visitReport.title')}
+      subtitle={t('common.forProfile', { name: profile.displayName })}
+      footer={footer}
+    >
+      <Text color="secondaryText">{t('visitReport.intro')}</Text>
+      <QueryView query={selection.query}>{() => options}</QueryView>
     </SubScreen>
   );
 }

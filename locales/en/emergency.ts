@@ -26,7 +26,9 @@ export const emergency = {
     edit: 'Edit the card',
     share: 'Share as PDF',
     notSetUp: 'Not set up yet',
-    steroidsChanged: 'Steroids have changed. Edit the card to confirm.',
+    steroidsChanged: 'Steroids have changed. Please confirm.',
+    confirmSteroids: 'Confirm steroids',
+    loadFailed: 'The family’s details could not be read, so only the general warnings show.',
     printed: 'As of {{time}}',
     mayBeOutdated: 'Medicines may have changed since this was made. Times are in {{timeZone}}.',
     startsOn: 'Starts on {{date}}',
@@ -48,6 +50,10 @@ export const emergency = {
       unconfirmed: {
         title: 'Ask about steroids',
         text: 'Most people with Duchenne take them and risk an adrenal crisis. The family has not yet confirmed this here.',
+      },
+      unknown: {
+        title: 'Ask about steroids',
+        text: 'Most people with Duchenne take them and risk an adrenal crisis.',
       },
     },
     oxygen: {
@@ -168,7 +174,7 @@ export const emergency = {
     edit: 'Edit the plan',
     fieldLabel: 'What your clinic told you to do',
     fieldHint:
-      'Copy their instructions for vomiting, fever and injury exactly. Alongside never suggests a dose.',
+      'Copy your clinic’s instructions for vomiting, fever and injury exactly. Alongside never suggests a dose.',
     save: 'Save plan',
     saved: 'Sick-day plan saved',
   },

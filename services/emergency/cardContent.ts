@@ -8,7 +8,7 @@ import { listMedicineLines, type MedicineLine } from '../documents/medicineLines
 import type { EmergencyCard } from './loadCard';
 
 const GENERAL_WARNINGS = ['oxygen', 'anaesthesia', 'fracture', 'bloodTests'] as const;
-const STEROID_WARNINGS = { current: 'current', stopped: 'recent' } as const;
+const STEROID_WARNINGS = { current: 'current', stopped: 'recent', unknown: 'unknown' } as const;
 
 export interface Warning {
   topic: 'steroids' | (typeof GENERAL_WARNINGS)[number];
@@ -109,19 +109,17 @@ function describeSteroidSource(
   return sentences.filter(Boolean).join(' ');
 }
 
-/** These hold for everyone with Duchenne, so they need no stored data. */
-export function listGeneralWarnings({ t }: DocumentLabels): Warning[] {
-  return GENERAL_WARNINGS.map((topic) => ({
+/** `unknown` is for a card whose records have not been read, so it needs no stored data. */
+export function listWarnings(
+  steroidAnswer: SteroidStatus['answer'] | 'unknown',
+  { t }: DocumentLabels,
+): Warning[] {
+  const general = GENERAL_WARNINGS.map((topic) => ({
     topic,
     ...t(`emergencyWarnings.${topic}`, { returnObjects: true }),
   }));
-}
-
-function listWarnings({ answer }: SteroidStatus, labels: DocumentLabels): Warning[] {
-  const { t } = labels;
-  const general = listGeneralWarnings(labels);
-  if (answer === 'none') return general;
-  const level = answer ? STEROID_WARNINGS[answer] : 'unconfirmed';
+  if (steroidAnswer === 'none') return general;
+  const level = steroidAnswer ? STEROID_WARNINGS[steroidAnswer] : 'unconfirmed';
   const wording = t(`emergencyWarnings.steroids.${level}`, { returnObjects: true });
   return [{ topic: 'steroids', ...wording }, ...general];
 }
@@ -156,7 +154,7 @@ export function buildCardContent(
     name: details?.fullName ?? profile.displayName,
     keyFacts: keyFacts.filter(({ value }) => value),
     supportFacts: supportFacts.filter(({ value }) => value),
-    warnings: listWarnings(status, labels),
+    warnings: listWarnings(status.answer, labels),
     steroidDoses: status.steroids
       .map((steroid) => describeSteroidDose(steroid, card, labels))
       .sort((a, b) => (b.taken?.instant ?? 0) - (a.taken?.instant ?? 0)),
