@@ -46,6 +46,18 @@ test('each daily tracker takes one tap, also offline', async ({ family, openPhon
   await expect(getButton(page, 'Daily check-in for Noah. Done today')).toBeVisible();
 });
 
+test('a phone in landscape shows a whole scale without scrolling', async ({
+  family,
+  openPhone,
+}) => {
+  await addTrackers(family, ['fatigue']);
+  const page = await openPhone(family, { ...MONDAY_NOON, viewport: { width: 667, height: 375 } });
+
+  await openCheckIn(page);
+
+  await expect(page.getByRole('radio', { name: '10' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a double tap answers one question', async ({ family, openPhone }) => {
   await addTrackers(family, ['fatigue', 'pain']);
   const page = await openPhone(family, MONDAY_NOON);

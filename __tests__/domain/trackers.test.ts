@@ -1,10 +1,17 @@
 import * as fc from 'fast-check';
 
 import { calculateValueAxis, listDateTicks } from '@/domain/trackers/axes';
-import { compareTrackers, isDailyTracker } from '@/domain/trackers/catalogue';
+import {
+  CATALOGUE,
+  CATALOGUE_KINDS,
+  compareTrackers,
+  getNumberRule,
+  isDailyTracker,
+} from '@/domain/trackers/catalogue';
 import {
   buildEntryFormSchema,
   buildEntryTime,
+  customTrackerFormSchema,
   UNABLE_INPUT,
   type EntryFormInput,
 } from '@/domain/trackers/forms';
@@ -62,6 +69,21 @@ describe('the entry form', () => {
     expect(parseEntry(tracker, { value }).errorKey).toBe(expectedKey);
   });
 
+  test.each(CATALOGUE_KINDS.filter((kind) => CATALOGUE[kind].valueType !== 'boolean'))(
+    'accepts both ends of the range of %s, and no step beyond',
+    (kind) => {
+      const tracker = { ...FATIGUE, kind, valueType: CATALOGUE[kind].valueType };
+      const { min, max, step } = getNumberRule(tracker);
+
+      const values = [min - step, min, max, max + step].map((value) =>
+        String(Number(value.toFixed(2))),
+      );
+      const results = values.map((value) => parseEntry(tracker, { value }).data !== undefined);
+
+      expect(results).toEqual([false, true, true, false]);
+    },
+  );
+
   test('accepts a weight with a decimal comma', () => {
     expect(parseEntry(WEIGHT, { value: '32,5' }).data?.value).toBe(32.5);
   });
@@ -95,6 +117,17 @@ describe('the entry form', () => {
 
     expect(parseEntry(FATIGUE, { pickedTime }, original).data).toEqual({ ...original, value: 5 });
   });
+});
+
+test.each([
+  ['label', 40],
+  ['unit', 12],
+])("a custom tracker's %s has at most %d characters", (fieldName, maxLength) => {
+  const details = { label: 'Swimming', valueType: 'count', unit: '' };
+  const isAccepted = (length: number) =>
+    customTrackerFormSchema.safeParse({ ...details, [fieldName]: 'x'.repeat(length) }).success;
+
+  expect([isAccepted(maxLength), isAccepted(maxLength + 1)]).toEqual([true, false]);
 });
 
 describe('the daily series', () => {

@@ -18,15 +18,15 @@ interface Props {
 
 /** The centred heading of a PagedScreen. */
 export function PageHeading({ icon, color, title, message }: Props): ReactNode {
-  const { height } = useWindowDimensions();
+  const isTall = useWindowDimensions().height >= MIN_HEIGHT_WITH_ICON;
   // A page replaces another without navigation, so a screen reader would say nothing.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
   // tabIndex lets a keyboard or switch scroll a page that has no control.
   return (
-    <Column tabIndex={0} gap="sm" align="center" style={{ paddingVertical: SPACING.sm }}>
-      {height >= MIN_HEIGHT_WITH_ICON && <IconBadge icon={icon} color={color} size={64} />}
+    <Column tabIndex={0} gap="sm" align="center" style={isTall && { paddingVertical: SPACING.sm }}>
+      {isTall && <IconBadge icon={icon} color={color} size={64} />}
       <Text role="heading" variant="display" isCentered>
         {title}
       </Text>

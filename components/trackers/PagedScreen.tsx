@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { createStyleHook } from '@/hooks/useStyles';
 
@@ -32,7 +32,7 @@ export function PagedScreen(props: PropsWithChildren<Props>): ReactNode {
           variant="smallStrong"
           color="secondaryText"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {caption}
         </Text>

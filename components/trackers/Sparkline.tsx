@@ -1,21 +1,26 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
-const WIDTH = 56;
 const HEIGHT = 28;
 const INSET = 3;
 
+interface Props {
+  values: number[];
+  color: string;
+  width: number;
+}
+
 /** The shape of `values`, oldest first. Decorative: the latest value is written beside it. */
-export function Sparkline({ values, color }: { values: number[]; color: string }): ReactNode {
+export function Sparkline({ values, color, width }: Props): ReactNode {
   if (values.length < 2) return null;
   const min = Math.min(...values);
   const spread = Math.max(...values) - min;
   const points = values.map((value, index) => ({
-    x: INSET + (index / (values.length - 1)) * (WIDTH - 2 * INSET),
+    x: INSET + (index / (values.length - 1)) * (width - 2 * INSET),
     y: HEIGHT - INSET - (spread === 0 ? 0.5 : (value - min) / spread) * (HEIGHT - 2 * INSET),
   }));
   return (
-    <Svg aria-hidden width={WIDTH} height={HEIGHT}>
+    <Svg aria-hidden width={width} height={HEIGHT}>
       <Polyline
         points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
         fill="none"

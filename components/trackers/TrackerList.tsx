@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { getTrackerAppearance, isClinicMeasurement } from '@/domain/trackers/catalogue';
 import { useDateLabels } from '@/hooks/useDateLabels';
+import { useScaledWindowWidth } from '@/hooks/useFontScale';
 import { useLocalNow } from '@/hooks/useNow';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 import { useTrackerOverviews } from '@/hooks/useTrackers';
@@ -23,6 +24,9 @@ import { InsightLinks } from './InsightLinks';
 import { getEntryHref, getHistoryHref } from './trackerRoutes';
 
 const MAX_PREVIEW_LENGTH = 40;
+// A row gives up its icons before it breaks a name.
+const MIN_WIDTH_WITH_ADD_ICON = 360;
+const MIN_WIDTH_WITH_BADGE = 260;
 
 export function TrackerList(): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +35,7 @@ export function TrackerList(): ReactNode {
   const today = useLocalNow(subject.timeZone).date;
   const { describeDate } = useDateLabels();
   const { getTrackerName, formatValue } = useTrackerLabels();
+  const width = useScaledWindowWidth();
   const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
 
   function describeLatest({ tracker, latestEntry }: TrackerOverview): string {
@@ -47,7 +52,7 @@ export function TrackerList(): ReactNode {
     const openHistory = (): void => router.push(getHistoryHref(tracker.id));
     const logging = {
       'aria-label': `${t('trackers.logNamed', { tracker: name })}. ${describeLatest(overview)}`,
-      trailing: <Icon name="add-circle-outline" size={26} />,
+      trailing: width >= MIN_WIDTH_WITH_ADD_ICON && <Icon name="add-circle-outline" size={26} />,
       accessory: (
         <IconButton
           variant="secondary"
@@ -61,7 +66,11 @@ export function TrackerList(): ReactNode {
     return (
       <ListRow
         key={tracker.id}
-        leading={<IconBadge {...getTrackerAppearance(tracker)} size={44} />}
+        leading={
+          width >= MIN_WIDTH_WITH_BADGE && (
+            <IconBadge {...getTrackerAppearance(tracker)} size={44} />
+          )
+        }
         title={name}
         subtitle={describeLatest(overview)}
         {...(tracker.enabled ? logging : { onPress: openHistory })}
@@ -105,10 +114,11 @@ export function TrackerList(): ReactNode {
     );
   }
 
+  const mainAction = { label: t('trackers.add'), onPress: () => setIsCatalogueOpen(true) };
   return (
     <TabScreen
       title={t('tabs.trackers')}
-      mainAction={{ label: t('trackers.add'), onPress: () => setIsCatalogueOpen(true) }}
+      mainAction={query.status === 'error' ? undefined : mainAction}
     >
       <SubjectSwitcher />
       <QueryView query={query}>{renderLists}</QueryView>

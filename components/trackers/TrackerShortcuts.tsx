@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
@@ -9,7 +9,7 @@ import type { Profile } from '@/domain/profiles';
 import type { LocalDate } from '@/domain/time';
 import { getTrackerAppearance, isClinicMeasurement } from '@/domain/trackers/catalogue';
 import { useDateLabels } from '@/hooks/useDateLabels';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useScaledWindowWidth } from '@/hooks/useFontScale';
 import { useLocalNow } from '@/hooks/useNow';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 import { useTrackerOverviews } from '@/hooks/useTrackers';
@@ -27,19 +27,17 @@ import { Sparkline } from './Sparkline';
 import { getEntryHref } from './trackerRoutes';
 
 const MIN_TWO_COLUMN_WIDTH = 300;
+/** Below this, two columns leave no room for the add icon beside a name. */
+const MIN_ROOMY_WIDTH = 360;
 
 interface ShortcutProps extends TrackerOverview {
   profile: Profile;
   today: LocalDate;
+  isCompact: boolean;
 }
 
-function Shortcut({
-  tracker,
-  latestEntry,
-  recentPoints,
-  profile,
-  today,
-}: ShortcutProps): ReactNode {
+function Shortcut(props: ShortcutProps): ReactNode {
+  const { tracker, latestEntry, recentPoints, profile, today, isCompact } = props;
   const { t } = useTranslation();
   const { accents } = useTheme();
   const { describeDate } = useDateLabels();
@@ -67,7 +65,7 @@ function Shortcut({
           <Text variant="smallStrong" numberOfLines={2} style={[styles.name, { color }]}>
             {name}
           </Text>
-          <Icon name="add-circle-outline" />
+          {!isCompact && <Icon name="add-circle-outline" />}
         </Row>
         <Text variant={tracker.valueType === 'text' ? 'body' : 'display'} numberOfLines={2}>
           {latestEntry ? formatBareValue(latestEntry.value) : '–'}
@@ -78,7 +76,11 @@ function Shortcut({
         <Row justify="space-between" style={styles.footer}>
           <Text variant="small">{dateLabel}</Text>
           {hasSparkline && (
-            <Sparkline values={recentPoints.map((point) => point.mean)} color={color} />
+            <Sparkline
+              values={recentPoints.map((point) => point.mean)}
+              color={color}
+              width={isCompact ? 32 : 56}
+            />
           )}
         </Row>
       </Touchable>
@@ -95,8 +97,7 @@ export function TrackerShortcuts({ profile, isHiddenWhenEmpty }: Props): ReactNo
   const { t } = useTranslation();
   const query = useTrackerOverviews(profile.id);
   const today = useLocalNow(profile.timeZone).date;
-  const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
+  const width = useScaledWindowWidth();
   const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
   const enabled = query.data?.filter(({ tracker }) => tracker.enabled) ?? [];
   if (isHiddenWhenEmpty && enabled.length === 0) return null;
@@ -104,12 +105,14 @@ export function TrackerShortcuts({ profile, isHiddenWhenEmpty }: Props): ReactNo
   // Twice-yearly measurements stay on the Trackers tab, unless nothing else is tracked.
   const frequent = enabled.filter(({ tracker }) => !isClinicMeasurement(tracker));
   const shown = frequent.length > 0 ? frequent : enabled;
-  const cellWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
+  const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
+  const isCompact = hasTwoColumns && width < MIN_ROOMY_WIDTH;
+  const cellWidth = hasTwoColumns ? '50%' : '100%';
   const grid = (
     <View style={styles.grid}>
       {shown.map((overview) => (
         <View key={overview.tracker.id} style={[styles.cell, { width: cellWidth }]}>
-          <Shortcut {...overview} profile={profile} today={today} />
+          <Shortcut {...overview} profile={profile} today={today} isCompact={isCompact} />
         </View>
       ))}
     </View>
@@ -133,8 +136,15 @@ export function TrackerShortcuts({ profile, isHiddenWhenEmpty }: Props): ReactNo
       <Text role="heading" variant="heading">
         {t('trackers.ofProfile', { name: profile.displayName })}
       </Text>
-      {query.data && <InsightLinks profile={profile} overviews={query.data} />}
-      <QueryView query={query}>{() => (enabled.length > 0 ? grid : emptyState)}</QueryView>
+      <QueryView query={query}>
+        {(overviews) => (
+          <>
+            {enabled.length === 0 && emptyState}
+            <InsightLinks profile={profile} overviews={overviews} />
+            {enabled.length > 0 && grid}
+          </>
+        )}
+      </QueryView>
       {isCatalogueOpen && query.data && (
         <CatalogueSheet
           profile={profile}
@@ -149,7 +159,7 @@ export function TrackerShortcuts({ profile, isHiddenWhenEmpty }: Props): ReactNo
 const styles = StyleSheet.create({
   section: { gap: 12 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -6 },
-  cell: { padding: 6 },
+  cell: { flexGrow: 1, padding: 6 },
   card: { flexGrow: 1 },
   shortcut: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, padding: 14 },
   title: { gap: 6 },

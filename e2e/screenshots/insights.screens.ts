@@ -1,6 +1,7 @@
 import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
 
-import { fillField, getText, openTab, pressButton } from '../support/actions';
+import { fillField, getText, pressButton } from '../support/actions';
+import { injectDatabaseFault } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
 import {
   addChangedMedication,
@@ -10,9 +11,9 @@ import {
   MONDAY_NOON,
   openHistory,
 } from '../support/insights';
-import { captureScreen, scrollDown } from './captureScreen';
+import { captureScreen } from './captureScreen';
 
-test('measurements, connections and the recap', async ({ openPhone }) => {
+test('measurements and connections', async ({ openPhone }) => {
   const page = await openPhone({ login: DEMO_LOGIN }, { profileName: 'Maya' });
   await openHistory(page, 'Rise from floor');
   await expect(getChart(page)).toHaveAccessibleName(/dose change/);
@@ -27,7 +28,10 @@ test('measurements, connections and the recap', async ({ openPhone }) => {
   await chooseOption(page, 'Sleep quality');
   await expect(getText(page, /^Over \d+ shared days/)).toBeVisible();
   await captureScreen(page, 'insights-03-connection');
-  await pressButton(page, 'Back');
+});
+
+test('the recap', async ({ openPhone }) => {
+  const page = await openPhone({ login: DEMO_LOGIN }, { profileName: 'Maya' });
   await pressButton(page, /^Weekly recap for Noah/);
   await expect(page.getByRole('heading', { name: 'Doses', exact: true })).toBeVisible();
   await captureScreen(page, 'insights-04-recap-doses');
@@ -67,7 +71,7 @@ test('the check-in', async ({ family, openPhone }) => {
   await captureScreen(page, 'insights-16-recap-empty');
 });
 
-test('a small phone with a long name', async ({ createFamily, openPhone }) => {
+test('a long name', async ({ createFamily, openPhone }) => {
   const family = await createFamily({ patient: 'Maximilian-Alexander Oberhaus' });
   await addSeries(family, 'fatigue', '2027-03-05', [3, 5, 4, 6, 7, 5, 4, 4, 6]);
   await addSeries(family, 'steps', '2027-03-08', [12_400, 980, 10_050, 11_300]);
@@ -77,23 +81,31 @@ test('a small phone with a long name', async ({ createFamily, openPhone }) => {
     '2027-03-09': 'taken',
     '2027-03-10': 'skipped',
   });
-  const page = await openPhone(family, { ...MONDAY_NOON, viewport: { width: 320, height: 568 } });
-  await openTab(page, 'Trackers');
-  await captureScreen(page, 'insights-20-small-list');
+  const page = await openPhone(family, MONDAY_NOON);
   await pressButton(page, /^Daily check-in for/);
-  await captureScreen(page, 'insights-21-small-scale');
+  await captureScreen(page, 'insights-21-long-scale');
   await pressButton(page, 'Close');
   await pressButton(page, /^Weekly recap for/);
-  await captureScreen(page, 'insights-22-small-doses');
+  await captureScreen(page, 'insights-22-long-doses');
   await pressButton(page, 'Next');
-  await scrollDown(page);
-  await captureScreen(page, 'insights-23-small-trackers');
+  await captureScreen(page, 'insights-23-long-trackers');
   await pressButton(page, 'Done');
   await openHistory(page);
   await expect(getChart(page)).toHaveAccessibleName(/dose change/);
-  await captureScreen(page, 'insights-24-small-dose-change');
+  await captureScreen(page, 'insights-24-long-dose-change');
   await pressButton(page, 'Back');
   await openHistory(page, 'North Star (NSAA)');
   await expect(getChart(page)).toHaveAccessibleName(/dose change/);
-  await captureScreen(page, 'insights-25-small-all-time');
+  await captureScreen(page, 'insights-25-long-all-time');
+});
+
+test('a check-in without questions, and a recap that fails', async ({ family, openPhone }) => {
+  await addSeries(family, 'weight', '2027-03-15', []);
+  const page = await openPhone(family, MONDAY_NOON);
+  await pressButton(page, /^Daily check-in for/);
+  await captureScreen(page, 'insights-30-no-questions');
+  await pressButton(page, 'Done');
+  await injectDatabaseFault(page, 'fail');
+  await pressButton(page, /^Weekly recap for/);
+  await captureScreen(page, 'insights-31-recap-error');
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createStyleHook } from '@/hooks/useStyles';
 
 import type { Option } from '../../ui/Choices';
@@ -9,6 +10,8 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
 const MAX_COLUMN_COUNT = 4;
+/** Fits the 11 values of a scale at the minimum target size. */
+const MIN_SINGLE_ROW_WIDTH = 620;
 
 interface Props<Value> {
   label: string;
@@ -20,13 +23,19 @@ interface Props<Value> {
 /** One large target for each value, so that an answer needs neither a drag nor the keyboard. */
 export function AnswerGrid<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
   const styles = useStyles();
-  const width = `${100 / Math.min(options.length, MAX_COLUMN_COUNT)}%` as const;
+  const isWide = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
+  const isSingleRow = useIsShortWindow() && isWide;
+  const columnCount = isSingleRow ? options.length : Math.min(options.length, MAX_COLUMN_COUNT);
+  const cellStyle = {
+    width: `${100 / columnCount}%`,
+    padding: isSingleRow ? 2 : SPACING.xs,
+  } as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <View key={option.label} style={[styles.cell, { width }]}>
+          <View key={option.label} style={cellStyle}>
             <Touchable
               role="radio"
               aria-checked={isSelected}
@@ -55,7 +64,6 @@ export function AnswerGrid<Value>({ label, options, value, onChange }: Props<Val
 
 const useStyles = createStyleHook(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -SPACING.xs },
-  cell: { padding: SPACING.xs },
   option: {
     minHeight: 68,
     borderRadius: RADIUS.lg,

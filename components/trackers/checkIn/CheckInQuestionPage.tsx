@@ -16,6 +16,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useMessages } from '@/hooks/useMessages';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 import { saveCheckInAnswer } from '@/services/trackers';
+import { sleepMs } from '@/utils/async';
 
 import { Button } from '../../ui/Button';
 import { DiscardSheet } from '../../ui/ConfirmSheet';
@@ -65,7 +66,7 @@ export function CheckInQuestionPage(props: Props): ReactNode {
 
   const saving = useAction(async (value: EntryValue) => {
     setTappedValue(value);
-    const confirmation = new Promise((resolve) => setTimeout(resolve, CONFIRMATION_MS));
+    const confirmation = sleepMs(CONFIRMATION_MS);
     await saveCheckInAnswer(account, profile, question, value);
     haptics.signalSuccess();
     await confirmation;
@@ -82,7 +83,7 @@ export function CheckInQuestionPage(props: Props): ReactNode {
   const quickInput = (
     <>
       {tracker.valueType === 'scale0to10' && (
-        <Row justify="space-between">
+        <Row justify="space-between" wraps>
           <Text color="secondaryText">{`0 · ${lowLabel}`}</Text>
           <Text color="secondaryText">{`10 · ${highLabel}`}</Text>
         </Row>

@@ -5,6 +5,7 @@ import { useFormatter } from '@/context/FormatContext';
 import { useTheme } from '@/context/ThemeContext';
 import { calculateAdherence } from '@/domain/medications/adherence';
 import type { LocalDate } from '@/domain/time';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Recap } from '@/services/recap';
 import { groupBy } from '@/utils/collections';
 
@@ -41,6 +42,7 @@ export function RecapDoses({ recap, now, today }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatNumber } = useFormatter();
+  const fontScale = useFontScale();
   const { doses, unscheduledDoses } = recap.doseLog;
   const adherence = calculateAdherence(doses, now);
   const countNames = [
@@ -73,7 +75,7 @@ export function RecapDoses({ recap, now, today }: Props): ReactNode {
               caption={t('recap.ofTotal', { total: doses.length })}
               label={t('recap.dosesTaken', { taken: adherence.taken, total: doses.length })}
             />
-            <Column gap="sm" style={{ flexGrow: 1, flexBasis: MIN_COUNTS_WIDTH }}>
+            <Column gap="sm" style={{ flexGrow: 1, flexBasis: MIN_COUNTS_WIDTH * fontScale }}>
               {countNames.map((name) => (
                 <CountRow
                   key={name}

@@ -1,14 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import type { Profile } from '@/domain/profiles';
 import { toLocalDateTime } from '@/domain/time';
+import { formatDateRange } from '@/domain/trackers/labels';
 import { getWeekRange } from '@/domain/trackers/recap';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useNow } from '@/hooks/useNow';
 import { useWeeklyRecap } from '@/hooks/useTrackers';
 import type { Recap } from '@/services/recap';
-import { formatDateRange } from '@/domain/trackers/labels';
 
 import { navigateBack } from '../../navigation/SubScreen';
 import { Button } from '../../ui/Button';
@@ -36,6 +38,7 @@ function listPages({ doseLog, doseChanges, trackerWeeks, notes }: Recap): Page[]
 export function WeeklyRecap({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isShort = useIsShortWindow();
   const now = useNow();
   const today = toLocalDateTime(now, profile.timeZone).date;
   const [weekOffset, setWeekOffset] = useState(-1);
@@ -74,23 +77,27 @@ export function WeeklyRecap({ profile }: { profile: Profile }): ReactNode {
     }
   }
 
+  const pager = (
+    <PeriodPager
+      hasEarlier
+      hasLater={weekOffset < 0}
+      onMove={(direction) => setWeekOffset(weekOffset + direction)}
+    >
+      {weekOffset >= -1 && (
+        <Text variant="smallStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} isCentered>
+          {t(weekOffset === 0 ? 'recap.thisWeek' : 'recap.lastWeek')}
+        </Text>
+      )}
+      <Text variant="small" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} isCentered>
+        {formatDateRange(formatter, week)}
+      </Text>
+    </PeriodPager>
+  );
   const footer = (
     <>
-      <PeriodPager
-        hasEarlier
-        hasLater={weekOffset < 0}
-        onMove={(direction) => setWeekOffset(weekOffset + direction)}
-      >
-        {weekOffset >= -1 && (
-          <Text variant="smallStrong" isCentered>
-            {t(weekOffset === 0 ? 'recap.thisWeek' : 'recap.lastWeek')}
-          </Text>
-        )}
-        <Text variant="small" isCentered>
-          {formatDateRange(formatter, week)}
-        </Text>
-      </PeriodPager>
+      {!isShort && pager}
       <Row wraps>
+        {isShort && <Column isFlexible>{pager}</Column>}
         {previousPage && (
           <Button
             variant="neutral"
@@ -102,7 +109,7 @@ export function WeeklyRecap({ profile }: { profile: Profile }): ReactNode {
           label={t(nextPage ? 'common.next' : 'common.done')}
           disabled={query.status === 'loading'}
           onPress={nextPage ? () => setSelectedPage(nextPage) : navigateBack}
-          style={{ flexGrow: 1 }}
+          style={{ flexGrow: isShort ? 0.6 : 1 }}
         />
       </Row>
     </>
