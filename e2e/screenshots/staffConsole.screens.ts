@@ -1,23 +1,37 @@
 import { readFileSync } from 'node:fs';
 
+import type { Page } from '@playwright/test';
+
 import { generateId } from '@/crypto/random';
 import { listReportableMessages } from '@/domain/chat/reports';
 
-import { fillField, pressButton } from '../support/actions';
+import { listSmallTargets } from '../support/accessibility';
+import { enterEmailedCode, fillField, pressButton } from '../support/actions';
 import { API_URL } from '../support/environment';
 import { expect, type Family } from '../support/fixtures';
 import {
   followLink,
+  generateMarker,
   getCard,
   joinAsParent,
   publishPost,
   reportPost,
   test,
 } from '../support/staffConsole';
-import { capturePage, scrollDown } from './captureScreen';
+import { capturePage } from './captureScreen';
 
 // Playwright and axe-core inject styles and scripts, which the console's policy forbids.
 const CONTEXT_OPTIONS = { bypassCSP: true };
+const MIN_HEIGHT = 640;
+const MAX_HEIGHT = 2000;
+const LONG_TITLE =
+  'Sample: What to ask the school about lifts, toilets and trips before the new term';
+
+async function writeDraft(page: Page): Promise<void> {
+  await fillField(page, 'Title', LONG_TITLE);
+  await fillField(page, 'Summary', 'A short meeting in the summer can save weeks in the autumn.');
+  await fillField(page, 'Text', '## Worth asking\n\n- Who has the **key** to the lift?');
+}
 
 async function uploadImage({ phone, parent }: Family): Promise<string> {
   const id = generateId();
@@ -43,7 +57,89 @@ async function arrangeChatReport(sender: Family, reporter: Family): Promise<void
   await reporterChat.reportConversation(incoming, report, await listMessages());
 }
 
-test('editor', async ({ openConsole, family }) => {
+/** Captures the whole page at desktop width as NAME, and at 320 wide as NAME-phone. */
+async function captureBothWidths(page: Page, name: string): Promise<void> {
+  for (const [suffix, width] of Object.entries({ '-phone': 320, '': 1280 })) {
+    await page.setViewportSize({ width, height: MIN_HEIGHT });
+    const { scrollWidth, scrollHeight } = await page.evaluate(() => {
+      const { scrollWidth, scrollHeight } = document.documentElement;
+      return { scrollWidth, scrollHeight };
+    });
+    expect.soft(scrollWidth, `The width of ${name}${suffix}`).toBe(width);
+    await page.setViewportSize({ width, height: Math.min(scrollHeight, MAX_HEIGHT) });
+    await page.evaluate(() => scrollTo(0, 0));
+    await capturePage(page, name + suffix);
+    expect.soft(await listSmallTargets(page), `Small targets on ${name}${suffix}`).toEqual([]);
+  }
+}
+
+test('sign-in and errors', async ({ openConsole }) => {
+  const page = await openConsole('editor', CONTEXT_OPTIONS);
+  await page.goto('/admin/reports');
+  await captureBothWidths(page, 'console-access-1-wrong-role');
+  await page.goto('/admin/unknown');
+  await captureBothWidths(page, 'console-access-2-not-found');
+  await followLink(page, 'Open the console');
+  await pressButton(page, 'Sign out');
+  await captureBothWidths(page, 'console-access-3-sign-in');
+  await fillField(page, 'Email address', `${generateMarker()}@example.org`);
+  await pressButton(page, 'Send code');
+  await fillField(page, 'Code', '123');
+  await pressButton(page, 'Sign in');
+  await captureBothWidths(page, 'console-access-4-wrong-code');
+});
+
+test('articles', async ({ openConsole }) => {
+  const page = await openConsole('editor', CONTEXT_OPTIONS);
+  await followLink(page, /^Sample: Keep your recovery phrase/);
+  await captureBothWidths(page, 'console-articles-1-published');
+  await page.goto('/admin/articles/new');
+  await pressButton(page, 'Publish');
+  await captureBothWidths(page, 'console-articles-2-errors');
+  await writeDraft(page);
+  await pressButton(page, 'Preview');
+  await captureBothWidths(page, 'console-articles-3-preview');
+  await pressButton(page, 'Save draft');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(page.url());
+  await pressButton(otherTab, 'Save draft');
+  await pressButton(page, 'Save draft');
+  await page.getByText('Delete draft…').click();
+  await captureBothWidths(page, 'console-articles-4-conflict');
+  await followLink(page, 'Articles');
+  await captureBothWidths(page, 'console-articles-5-list');
+  await followLink(page, 'Action log');
+  await captureBothWidths(page, 'console-articles-6-log');
+});
+
+test('unsaved text', async ({ openConsole }) => {
+  const page = await openConsole('editor', CONTEXT_OPTIONS);
+  const email = `${generateMarker()}@example.org`;
+  await fetch(`${API_URL}/dev/staff/editor?email=${email}`, { method: 'POST' });
+  await followLink(page, 'New article');
+  await writeDraft(page);
+  await page.context().clearCookies();
+  await pressButton(page, 'Save draft');
+  await captureBothWidths(page, 'console-unsaved-1-text');
+  await pressButton(page, 'Save as a draft');
+  await captureBothWidths(page, 'console-unsaved-2-sign-in');
+  await fillField(page, 'Email address', email);
+  await pressButton(page, 'Send code');
+  await captureBothWidths(page, 'console-unsaved-3-code');
+  await enterEmailedCode(page, email);
+  await captureBothWidths(page, 'console-unsaved-4-signed-in');
+  await pressButton(page, 'Save as a draft');
+  await expect(page.getByLabel('Title')).toHaveValue(LONG_TITLE);
+  await captureBothWidths(page, 'console-unsaved-5-saved');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(page.url());
+  await otherTab.getByText('Delete draft…').click();
+  await pressButton(otherTab, 'Delete draft');
+  await pressButton(page, 'Publish');
+  await captureBothWidths(page, 'console-unsaved-6-deleted');
+});
+
+test('feedback and surveys', async ({ openConsole, family }) => {
   const body = {
     clientId: generateId(),
     profileId: family.parent.id,
@@ -52,51 +148,63 @@ test('editor', async ({ openConsole, family }) => {
   } as const;
   await family.phone.account.api.sendRequest((client) => client.POST('/feedback', { body }));
   const page = await openConsole('editor', CONTEXT_OPTIONS);
-  await capturePage(page, 'console-01-articles');
-  await followLink(page, /^Sample: Getting ready/);
-  await capturePage(page, 'console-02-editor');
-  await page.goto('/admin/articles/new');
-  await pressButton(page, 'Publish');
-  await capturePage(page, 'console-03-editor-errors');
   await followLink(page, 'Feedback');
-  await capturePage(page, 'console-04-feedback');
+  await captureBothWidths(page, 'console-feedback-1-new');
+  await followLink(page, 'Handled');
+  await captureBothWidths(page, 'console-feedback-2-empty');
   await followLink(page, 'Surveys');
   await page.getByText('Close…').first().click();
-  await capturePage(page, 'console-05-surveys');
+  await captureBothWidths(page, 'console-surveys-1-list');
   await followLink(page, 'New invitation');
-  await capturePage(page, 'console-06-invitation');
-  await page.setViewportSize({ width: 390, height: 844 });
-  await followLink(page, 'Articles');
-  await capturePage(page, 'console-phone-01-articles');
-  await page.goto('/admin/reports');
-  await capturePage(page, 'console-phone-02-wrong-role');
-  await followLink(page, 'Open the console');
-  await pressButton(page, 'Sign out');
-  await capturePage(page, 'console-phone-03-sign-in');
-  await fillField(page, 'Email address', `${generateId().slice(0, 8)}@example.org`);
-  await pressButton(page, 'Send code');
-  await fillField(page, 'Code', '123');
-  await pressButton(page, 'Sign in');
-  await capturePage(page, 'console-phone-04-code');
+  await fillField(page, 'Title', LONG_TITLE);
+  await fillField(page, 'Link', 'example.org');
+  await pressButton(page, 'Publish invitation');
+  await captureBothWidths(page, 'console-surveys-2-errors');
 });
 
-test('moderator', async ({ openConsole, createFamily }) => {
-  const [reporter, author] = [await createFamily(), await createFamily({ parent: 'Chris' })];
+test('moderation', async ({ openConsole, createFamily }) => {
+  const page = await openConsole('moderator', CONTEXT_OPTIONS);
+  await captureBothWidths(page, 'console-moderation-1-empty');
+  const reporter = await createFamily();
+  const author = await createFamily({ parent: 'Christopher Featherstonehaugh' });
   await arrangeChatReport(author, reporter);
-  const text = `Sample: half-price supplements, use the code ${generateId().slice(0, 4)}.`;
+  const text = `Sample: half-price supplements, use the code ${generateMarker()}.`;
   const postId = await publishPost(author, text, [await uploadImage(author)]);
   await reportPost(reporter, postId, { reason: 'spam', note: 'Posted this twice today.' });
-  const page = await openConsole('moderator', CONTEXT_OPTIONS);
-  await capturePage(page, 'console-07-reports');
+  await page.reload();
   await getCard(page, text).getByText('Suspend account…').click();
-  await scrollDown(page, 400);
-  await capturePage(page, 'console-08-suspend');
+  await captureBothWidths(page, 'console-moderation-2-reports');
   await getCard(page, text).getByRole('button', { name: 'Suspend from the community' }).click();
   await getCard(page, text).getByRole('button', { name: 'Hide' }).click();
   await followLink(page, 'Hidden posts');
-  await capturePage(page, 'console-09-hidden');
+  await captureBothWidths(page, 'console-moderation-3-hidden');
   await followLink(page, 'Suspensions');
-  await capturePage(page, 'console-10-suspensions');
+  await captureBothWidths(page, 'console-moderation-4-suspensions');
   await followLink(page, 'Action log');
-  await capturePage(page, 'console-11-log');
+  await captureBothWidths(page, 'console-moderation-5-log');
+});
+
+test.describe(() => {
+  test.use(CONTEXT_OPTIONS);
+
+  test('account deletion', async ({ page, family }) => {
+    async function requestCode(email: string): Promise<void> {
+      await fillField(page, 'Email address', email);
+      await pressButton(page, 'Send code');
+    }
+
+    await page.goto(`${API_URL}/delete-account`);
+    await captureBothWidths(page, 'deletion-page-1-email');
+    const unknownEmail = `${generateMarker()}@example.org`;
+    await requestCode(unknownEmail);
+    await fillField(page, 'Code', '123');
+    await pressButton(page, 'Delete account for good');
+    await captureBothWidths(page, 'deletion-page-2-wrong-code');
+    await enterEmailedCode(page, unknownEmail, 'Delete account for good');
+    await captureBothWidths(page, 'deletion-page-3-no-account');
+    await followLink(page, 'Try another address');
+    await requestCode(family.login.email);
+    await enterEmailedCode(page, family.login.email, 'Delete account for good');
+    await captureBothWidths(page, 'deletion-page-4-done');
+  });
 });

@@ -202,6 +202,15 @@ async def test_console_field_limit(editor, path, form, field_name, max_length):
     assert f"Use {max_length:,} characters or fewer." in refused.text
 
 
+@pytest.mark.parametrize(("byte_count", "expected_status"), [(MIB, 422), (MIB + 1, 400)])
+async def test_form_field_limit(editor, byte_count, expected_status):
+    description = "a" * (byte_count - len("description"))
+
+    response = await editor.submit_form("/admin/surveys/new", description=description)
+
+    assert response.status_code == expected_status
+
+
 @pytest.mark.parametrize(("page", "expected_status"), [(100_000, 200), (100_001, 422)])
 async def test_console_page_number_limit(editor, page, expected_status):
     assert (await editor.get(f"/admin/log?page={page}")).status_code == expected_status

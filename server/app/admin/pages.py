@@ -4,6 +4,7 @@ from urllib.parse import urlencode
 
 from fastapi import Depends, Request
 from fastapi.responses import HTMLResponse, RedirectResponse
+from markupsafe import Markup
 
 from app.admin import labels
 from app.admin.dependencies import CurrentStaff
@@ -28,12 +29,13 @@ SECTIONS: dict[StaffRole, dict[str, str]] = {
 }
 
 
-def format_time(instant: datetime) -> str:
-    return f"{instant.astimezone(UTC):%d %b %Y, %H:%M} UTC".removeprefix("0")
+def render_time(instant: datetime) -> Markup:
+    text = f"{instant.astimezone(UTC):%d %b %Y, %H:%M} UTC".removeprefix("0")
+    return Markup('<time datetime="{}">{}</time>').format(instant.isoformat(), text)
 
 
 renderer = PageRenderer("app.admin")
-renderer.environment.filters.update(time=format_time, markdown=render_markdown)
+renderer.environment.filters.update(time=render_time, markdown=render_markdown)
 renderer.environment.globals.update(labels=labels)
 
 

@@ -19,6 +19,7 @@
   gap: 24px;
   height: 100vh;
   padding: 28px 16px 16px;
+  overflow-y: auto;
   border-right: 1px solid var(--border);
   background: var(--card);
 }
@@ -61,9 +62,29 @@ a.list-row:hover {
   border-top: 1px solid var(--border);
 }
 
+.account strong {
+  display: block;
+}
+
 .account .button,
 .confirmation summary {
   padding-inline: 0;
+}
+
+.confirmation summary.button {
+  color: var(--danger);
+}
+
+time {
+  white-space: nowrap;
+}
+
+.card-header .small {
+  margin-left: auto;
+}
+
+.page-header h1 {
+  margin-bottom: 4px;
 }
 
 .page-header {
@@ -107,10 +128,10 @@ a.list-row:hover {
 
 .list-row {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
-  gap: 16px;
-  padding: 16px 24px;
+  gap: 8px 16px;
+  padding: 16px var(--card-padding);
   outline-offset: -3px;
   color: inherit;
   text-decoration: none;
@@ -118,6 +139,7 @@ a.list-row:hover {
 
 .list-row > :first-child {
   display: flex;
+  flex: 1 1 16rem;
   flex-direction: column;
   gap: 2px;
 }
@@ -151,6 +173,10 @@ a.list-row:hover {
   text-align: center;
 }
 
+.empty h2 {
+  margin: 16px 0 4px;
+}
+
 .member-text {
   max-width: 72ch;
   white-space: pre-wrap;
@@ -164,8 +190,12 @@ a.list-row:hover {
   text-transform: uppercase;
 }
 
+.confirmation p {
+  flex: 1 1 16rem;
+}
+
 .confirmation .row {
-  justify-content: space-between;
+  gap: 12px 16px;
   padding: 12px 16px;
   border: 1px solid var(--danger);
   border-radius: 12px;
@@ -173,10 +203,10 @@ a.list-row:hover {
 
 .images img {
   display: block;
-  width: 160px;
-  height: 120px;
+  max-width: 100%;
+  height: 160px;
   border-radius: 12px;
-  object-fit: cover;
+  object-fit: contain;
 }
 
 .reports,
@@ -206,6 +236,10 @@ a.list-row:hover {
   background: var(--accent-tint);
 }
 
+.messages .small {
+  display: block;
+}
+
 .messages li.reported {
   align-self: flex-start;
   background: var(--warning-tint);
@@ -227,11 +261,19 @@ a.list-row:hover {
   gap: 16px;
 }
 
+.columns #body {
+  min-height: 14lh;
+}
+
+.invitation-form {
+  max-width: 640px;
+}
+
 .action-bar {
   position: sticky;
   bottom: 0;
-  margin: 0 -24px -24px;
-  padding: 16px 24px;
+  margin: 0 calc(-1 * var(--card-padding)) calc(-1 * var(--card-padding));
+  padding: 16px var(--card-padding);
   border-top: 1px solid var(--border);
   border-radius: 0 0 16px 16px;
   background: var(--card);
@@ -309,26 +351,71 @@ a.list-row:hover {
 
   .sidebar {
     position: static;
-    gap: 8px;
+    display: grid;
+    grid-template-columns: 1fr auto;
+    gap: 0 8px;
     height: auto;
-    padding: 16px 16px 8px;
+    padding: 8px 16px;
     border-right: 0;
     border-bottom: 1px solid var(--border);
   }
 
+  .sidebar .brand {
+    padding: 0;
+  }
+
   .sidebar nav {
-    flex-flow: row wrap;
+    display: grid;
+    grid-area: 3 / span 2;
+    grid-template-columns: repeat(2, 1fr);
+    margin: 8px 0;
   }
 
   .sidebar nav a {
-    padding: 0 10px;
-    font-size: 0.9375rem;
+    justify-content: center;
+    padding: 0 8px;
+    background: var(--background);
   }
 
   .account {
+    display: contents;
+  }
+
+  .account p {
+    grid-area: 2 / span 2;
+  }
+
+  .account strong {
+    display: inline;
+  }
+
+  .card-header .small {
+    flex-basis: 100%;
+  }
+
+  .action-bar {
+    position: static;
+  }
+
+  .tabs {
+    align-self: stretch;
+  }
+
+  .tabs a {
+    flex: 1;
+  }
+
+  .row > :is(.button, form),
+  .row > form .button {
+    flex-grow: 1;
+  }
+
+  .row > form {
     display: flex;
-    align-items: center;
-    justify-content: space-between;
-    padding: 8px 8px 0;
+  }
+
+  .row > .confirmation {
+    flex-basis: 100%;
+    margin-left: 0;
   }
 }

@@ -13,7 +13,7 @@
 </p>
 {% endif %}
 {% if is_unsaved and not errors %}
-<p class="banner warning" role="status">This is a preview. Your changes are not saved yet.</p>
+<p class="banner warning" role="status">Your changes are not saved yet. <a href="#preview">See the preview</a></p>
 {% endif %}
 <div class="columns">
   <form class="card stack" method="post" action="{{ path }}">
@@ -41,7 +41,7 @@
       <button class="button" name="intent" value="publish">{{ "Publish changes" if is_published else "Publish" }}</button>
     </div>
   </form>
-  <section class="card preview" aria-label="Preview">
+  <section id="preview" class="card preview" aria-label="Preview">
     {% if form.title or form.body %}
     <p class="caption">{{ labels.CATEGORY_LABELS.get(form.category, "") }}</p>
     <p class="preview-title">{{ form.title }}</p>

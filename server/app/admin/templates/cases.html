@@ -24,7 +24,7 @@
 {% macro post_card(case) %}
 {% set case_path = "/admin/reports/posts/" ~ case.post_id %}
 <article class="card stack">
-  <div class="row">
+  <div class="row card-header">
     <h2>{{ "Reply" if case.is_reply else "Post" }} by {{ case.author_name }}</h2>
     {% if case.status == "pending_review" %}
     <span class="badge warning">Hidden until reviewed</span>
@@ -56,7 +56,7 @@
 {% macro chat_card(case) %}
 {% set case_path = "/admin/reports/chats/" ~ case.report_id %}
 <article class="card stack">
-  <div class="row">
+  <div class="row card-header">
     <h2>Chat with {{ case.reported_name }}</h2>
     {% if case.is_reported_suspended %}<span class="badge danger">Suspended</span>{% endif %}
     <span class="small">Reported by {{ case.reporter_name }}</span>

@@ -12,7 +12,7 @@
     </nav>
     <form class="account" method="post" action="/admin/sign-out">
       {{ csrf_field() }}
-      <p class="small"><strong>{{ staff.role | capitalize }}</strong><br />{{ staff.email }}</p>
+      <p class="small"><strong>{{ staff.role | capitalize }}</strong> {{ staff.email }}</p>
       <button class="button plain">Sign out</button>
     </form>
   </header>

@@ -1,6 +1,6 @@
 {% extends "base.html" %}
 {% set heading, message = {
-  "not_found": ("This is not here", "It may have been deleted, or the address may be wrong."),
+  "not_found": ("Page not found", "It may have been deleted, or the address may be wrong."),
   "wrong_role": ("This page is for another role", "Editors and moderators each have their own pages."),
   "invalid_csrf_token": ("This form has expired", "Nothing was changed. Open the console and try again."),
   "article_changed": ("This article has changed", "Someone else has published it, so it was not deleted."),

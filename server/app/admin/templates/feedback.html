@@ -9,7 +9,7 @@
 </nav>
 {% for item in items %}
 <article class="card stack">
-  <div class="row">
+  <div class="row card-header">
     <h2>{{ labels.TOPIC_LABELS[item.topic] }}</h2>
     <span class="small">{{ item.created_at | time }}</span>
   </div>

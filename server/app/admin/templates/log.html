@@ -10,7 +10,8 @@
     <span>
       <strong>{{ labels.ACTION_LABELS[entry.action] }}</strong>
       <span>{{ entry.target_label }}</span>
-      <span class="small">{{ entry.staff_email }} · {{ entry.created_at | time }} · {{ entry.target_id }}</span>
+      <span class="small">{{ entry.staff_email }} · {{ entry.created_at | time }}</span>
+      <span class="small">Reference {{ entry.target_id }}</span>
     </span>
   </li>
   {% endfor %}

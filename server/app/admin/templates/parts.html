@@ -28,6 +28,7 @@
 
 {% macro empty_state(title, message) %}
 <div class="card empty">
+  <span class="icon-circle"><span class="logo"></span></span>
   <h2>{{ title }}</h2>
   <p class="muted">{{ message }}</p>
 </div>

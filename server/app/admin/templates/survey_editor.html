@@ -4,7 +4,7 @@
 {% block title %}New invitation{% endblock %}
 {% block subtitle %}Only members who opted in will see it, under Get Involved.{% endblock %}
 {% block content %}
-<form class="card stack" method="post" action="/admin/surveys/new">
+<form class="card stack invitation-form" method="post" action="/admin/surveys/new">
   {{ csrf_field() }}
   {{ text_field("title", "Title", form.title, errors.get("title")) }}
   {{ text_field(

@@ -8,7 +8,7 @@
 {% block content %}
 {% for invitation in page.rows %}
 <article class="card stack">
-  <div class="row">
+  <div class="row card-header">
     <h2>{{ invitation.title }}</h2>
     {% if invitation.closed_at %}
     <span class="badge">Closed</span>

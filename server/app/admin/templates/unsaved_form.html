@@ -3,7 +3,7 @@
 {% from "parts.html" import csrf_field with context %}
 {% set message, can_retry = {
   "signed_in": ("You are signed in again, and your text is as you left it.", true),
-  "invalid_csrf_token": ("You have signed in or out since you opened the editor.", true),
+  "invalid_csrf_token": ("Your sign-in has changed since you opened the editor. Please try again.", true),
   "database_unavailable": ("Alongside is having trouble. Please try again in a moment.", true),
   "not_found": ("Someone has deleted this draft. Copy your text into a new article.", false),
   "wrong_role": ("Only editors can save this. Copy your text before you leave.", false),
@@ -19,7 +19,7 @@
 {% block content %}
 <form class="card stack" method="post" action="{{ form.path }}">
   <h1>{{ self.title() }}</h1>
-  <p class="banner warning" role="status">{{ message }}</p>
+  <p class="banner {{ "warning" if code != "signed_in" else "" }}" role="status">{{ message }}</p>
   {{ csrf_field() }}
   {% for name, value in form.fields.items() %}
   {% if name in text_fields %}

@@ -1,7 +1,7 @@
 {% extends "base.html" %}
 {% block title %}Delete your account{% endblock %}
 {% block content %}
-{% block step %}{% endblock %}
+<div class="card stack">{% block step %}{% endblock %}</div>
 {% if operator_email %}
 <p class="small">Need help? Write to <a href="mailto:{{ operator_email }}">{{ operator_email }}</a>.</p>
 {% endif %}

@@ -2,7 +2,7 @@
 {% from "forms.html" import text_field %}
 {% block step %}
 <h1>Check your email</h1>
-<p>We sent a 6-digit code to {{ email }}. It works for 10 minutes.</p>
+<p class="muted">We sent a 6-digit code to {{ email }}. It works for 10 minutes.</p>
 <p class="banner danger">This deletes the account for everyone in your family. It cannot be undone.</p>
 <form class="stack" method="post" action="/delete-account/confirm">
   <input type="hidden" name="email" value="{{ email }}" />

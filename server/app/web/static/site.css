@@ -1,6 +1,7 @@
 /* The app's tokens (constants/theme.ts) and the parts that every page shares. */
 
 :root {
+  --card-padding: 24px;
   --background: #f7f8fa;
   --card: #ffffff;
   --border: #e5e7eb;
@@ -34,6 +35,12 @@
   }
 }
 
+@media (max-width: 480px) {
+  :root {
+    --card-padding: 16px;
+  }
+}
+
 * {
   box-sizing: border-box;
   margin: 0;
@@ -50,9 +57,10 @@ body {
 }
 
 h1 {
-  font-size: 1.75rem;
+  font-size: clamp(1.375rem, 7vw, 1.75rem);
   line-height: 1.2;
   letter-spacing: -0.5px;
+  text-wrap: balance;
 }
 
 h2 {
@@ -72,7 +80,7 @@ a {
 .narrow {
   max-width: 480px;
   margin: 0 auto;
-  padding: 48px 16px;
+  padding: clamp(24px, 5vw, 64px) 16px;
 }
 
 .stack {
@@ -105,6 +113,31 @@ a {
   mask: url(logo.svg) center / contain no-repeat;
 }
 
+.icon-circle {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  width: 64px;
+  height: 64px;
+  border-radius: 50%;
+  background: var(--accent-tint);
+}
+
+.check {
+  width: 32px;
+  height: 32px;
+  background: var(--accent);
+  mask: url(check.svg) center / contain no-repeat;
+}
+
+.bullets {
+  padding-left: 20px;
+}
+
+.bullets li + li {
+  margin-top: 8px;
+}
+
 .muted,
 .small {
   color: var(--secondary-text);
@@ -121,7 +154,7 @@ a {
 }
 
 .card {
-  padding: 24px;
+  padding: var(--card-padding);
   border: 1px solid var(--border);
   border-radius: 16px;
   background: var(--card);
@@ -129,8 +162,8 @@ a {
 }
 
 .banner {
-  padding: 16px;
-  border-radius: 16px;
+  padding: 12px 16px;
+  border-radius: 12px;
   background: var(--accent-tint);
 }
 
@@ -166,6 +199,17 @@ a {
   resize: vertical;
 }
 
+.field textarea {
+  min-height: calc(3lh + 27px);
+  max-height: 70vh;
+  field-sizing: content;
+}
+
+.field select {
+  background: url(chevron.svg) right 16px center / 18px no-repeat var(--card);
+  appearance: none;
+}
+
 .field [aria-invalid] {
   border-color: var(--danger);
 }
@@ -182,7 +226,9 @@ a {
   color: var(--on-accent);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
+  overflow-wrap: normal;
   cursor: pointer;
 }
 
