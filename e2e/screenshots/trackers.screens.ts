@@ -1,45 +1,105 @@
+import { addEntry } from '@/__tests__/support/trackers';
 import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
+import { trackerKind, type Tracker } from '@/domain/trackers/records';
+import { saveCustomTracker } from '@/services/trackers';
 
-import { fillField, openTab, pressButton } from '../support/actions';
+import { fillField, getButton, pressButton } from '../support/actions';
+import { injectDatabaseFault } from '../support/databaseFaults';
 import { test } from '../support/fixtures';
-import { captureScreen, scrollDown } from './captureScreen';
+import {
+  addSeries,
+  chooseOption,
+  getChart,
+  getMorningOf,
+  MONDAY_NOON,
+  openHistory,
+} from '../support/insights';
+import { captureScreen } from './captureScreen';
 
-test('trackers', async ({ openPhone }) => {
+test('a history with entries', async ({ openPhone }) => {
   const page = await openPhone({ login: DEMO_LOGIN }, { profileName: 'Maya' });
-  await captureScreen(page, 'trackers-01-home');
-  await openTab(page, 'More');
-  await captureScreen(page, 'trackers-02-more');
-  await page.keyboard.press('Escape');
-  await openTab(page, 'Trackers');
-  await captureScreen(page, 'trackers-03-list');
-  await pressButton(page, 'Add tracker');
-  await captureScreen(page, 'trackers-04-catalogue');
-  await pressButton(page, /^New custom tracker/);
-  await captureScreen(page, 'trackers-05-custom');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Done');
-  await pressButton(page, /^Log Fatigue\./);
-  await fillField(page, 'Value', '6');
-  await captureScreen(page, 'trackers-06-log');
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'trackers-07-history');
-  await page.getByRole('radio', { name: '30 days' }).click();
+  await openHistory(page, 'Fatigue');
+  await captureScreen(page, 'history-01-week');
+  await chooseOption(page, '30 days');
   await pressButton(page, 'Compare');
-  await page.getByRole('radio', { name: 'Sleep quality' }).click();
-  await page.getByRole('img', { name: /^Chart of/ }).click();
-  await captureScreen(page, 'trackers-08-overlay');
-  await scrollDown(page, 600);
-  await captureScreen(page, 'trackers-09-entries');
+  await captureScreen(page, 'history-02-compare');
+  await chooseOption(page, 'Sleep quality');
+  await getChart(page).click();
+  await captureScreen(page, 'history-03-overlay', getChart(page));
+  await captureScreen(page, 'history-04-entries', getButton(page, /^Compared/));
   await pressButton(page, 'Back');
   await pressButton(page, 'Falls history');
-  await page.getByRole('radio', { name: '30 days' }).click();
-  await captureScreen(page, 'trackers-10-bars');
+  await chooseOption(page, '30 days');
+  await captureScreen(page, 'history-05-bars');
   await pressButton(page, 'Back');
   await pressButton(page, 'Weight history');
-  await page.getByRole('radio', { name: '1 year' }).click();
-  await captureScreen(page, 'trackers-11-year');
+  await chooseOption(page, '1 year');
+  await captureScreen(page, 'history-06-year');
+});
+
+test('a history without entries, and one that fails', async ({ family, openPhone }) => {
+  await addSeries(family, 'fatigue', '2027-03-15', []);
+  const page = await openPhone(family, MONDAY_NOON);
+  await openHistory(page);
+  await captureScreen(page, 'history-07-empty');
+  await injectDatabaseFault(page, 'fail');
+  await chooseOption(page, '30 days');
+  await captureScreen(page, 'history-08-error');
+  await pressButton(page, 'Back');
+  await injectDatabaseFault(page, 'hang');
+  await pressButton(page, 'Fatigue history');
+  await captureScreen(page, 'history-09-loading');
+});
+
+test('logging an entry offline', async ({ family, openPhone }) => {
+  await addSeries(family, 'fatigue', '2027-03-12', [3, 5, 4]);
+  await addSeries(family, 'weight', '2027-03-01', [32.5]);
+  const page = await openPhone(family, MONDAY_NOON);
+  await page.context().setOffline(true);
+  await openHistory(page);
+  await pressButton(page, 'Log an entry');
+  await captureScreen(page, 'entry-01-scale');
+  await fillField(page, 'Value', '6');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'entry-02-discard');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save');
+  await getButton(page, /^Edit entry: 6/).click();
+  await captureScreen(page, 'entry-03-edit', getButton(page, 'Delete entry'));
+  await pressButton(page, 'Delete entry');
+  await captureScreen(page, 'entry-04-deleted');
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Weight history');
   await pressButton(page, 'Log an entry');
   await fillField(page, /^Value/, '1,000');
   await pressButton(page, 'Save');
-  await captureScreen(page, 'trackers-12-log-error');
+  await captureScreen(page, 'entry-05-invalid');
+  await fillField(page, /^Value/, '33');
+  await injectDatabaseFault(page, 'fail');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'entry-06-failed');
+});
+
+test('custom trackers with long names', async ({ createFamily, openPhone }) => {
+  const family = await createFamily({ patient: 'Maximilian-Alexander Oberhaus' });
+  const { phone, patient } = family;
+  const samples = [
+    { label: 'Needed help getting up the school stairs', valueType: 'boolean', value: true },
+    { label: 'Physiotherapy notes', valueType: 'text', value: 'Tight left calf after swimming' },
+  ] as const;
+  for (const { label, valueType, value } of samples) {
+    const id = await saveCustomTracker(phone.account, patient.id, { label, valueType, unit: '' });
+    const tracker = (await phone.account.records.findRecord(trackerKind, id)) as Tracker;
+    await addEntry(phone, tracker, value, { recordedAt: getMorningOf('2027-03-14') });
+  }
+  const page = await openPhone(family, MONDAY_NOON);
+  for (const { label, valueType } of samples) {
+    await openHistory(page, label);
+    await captureScreen(page, `history-10-${valueType}`);
+    await pressButton(page, 'Log an entry');
+    await captureScreen(page, `entry-07-${valueType}`);
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+  }
 });
