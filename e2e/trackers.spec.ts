@@ -99,7 +99,7 @@ test('a deletion can be undone long afterwards', async ({ family, openPhone }) =
   await openHistory(page);
   await pressButton(page, /^Edit entry/);
   await pressButton(page, 'Delete entry');
-  await expect(getText(page, 'No entries in this period')).toBeVisible();
+  await expect(getText(page, 'No entries yet')).toBeVisible();
 
   await page.clock.fastForward('02:00');
   await pressButton(page, 'Undo');

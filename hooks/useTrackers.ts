@@ -99,13 +99,15 @@ export function useTrackerHistory(
   return useRecordQuery(load, [entryKind], { coveredDelayMs: 0 });
 }
 
-export function useFirstEntryDate(trackerId: string): LocalDate | undefined {
+/** Returns `null` if the tracker has no entry, and `undefined` until that is known. */
+export function useFirstEntryDate(trackerId: string): LocalDate | null | undefined {
   const load = useCallback(
     (records: RecordReader) =>
       records.listDates(entryKind, { parentId: trackerId }, { from: 'oldest', limit: 1 }),
     [trackerId],
   );
-  return useRecordQuery(load, [entryKind]).data?.[0];
+  const dates = useRecordQuery(load, [entryKind]).data;
+  return dates && (dates[0] ?? null);
 }
 
 /** Returns the dose changes in `range`: none until the medications have loaded. */

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateConnection } from '@/domain/trackers/connection';
 import type { TrackerSeries } from '@/domain/trackers/series';
+import { useScaledWindowWidth } from '@/hooks/useFontScale';
 import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 
 import { Card } from '../ui/Card';
 import { IconBadge } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+
+const MIN_WIDTH_WITH_ICON = 300;
 
 interface Props {
   primary: TrackerSeries;
@@ -18,6 +21,7 @@ interface Props {
 export function ConnectionCard({ primary, overlay }: Props): ReactNode {
   const { t } = useTranslation();
   const { describeConnection } = useTrackerLabels();
+  const hasRoomForIcon = useScaledWindowWidth() >= MIN_WIDTH_WITH_ICON;
   const connection = useMemo(
     () => calculateConnection(primary.points, overlay.points),
     [primary, overlay],
@@ -27,7 +31,7 @@ export function ConnectionCard({ primary, overlay }: Props): ReactNode {
   return (
     <Card>
       <Row gap="md" align="flex-start">
-        <IconBadge icon="git-compare" />
+        {hasRoomForIcon && <IconBadge icon="git-compare" />}
         <Column gap="xs" isFlexible>
           <Text aria-live="polite">
             {describeConnection(primary.tracker, overlay.tracker, connection)}

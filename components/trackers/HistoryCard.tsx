@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import type { DoseChange } from '@/domain/medications/doseChanges';
 import { isDailyTracker } from '@/domain/trackers/catalogue';
@@ -121,13 +121,13 @@ export function HistoryCard({
         summary={spokenSummary}
       />
       {statistics.length > 0 && (
-        <Row align="flex-start">
+        <Row align="flex-end">
           {statistics.map(({ label, value }) => (
             <Column key={label} accessible gap="none" isFlexible>
-              <Text variant="small" isCentered>
+              <Text variant="small" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {label}
               </Text>
-              <Text variant="title" isCentered maxFontSizeMultiplier={1.4}>
+              <Text variant="title" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {value}
               </Text>
             </Column>

@@ -50,7 +50,10 @@ export function HistoryChart({ history, doseChanges, chartStyle, summary }: Prop
   const formatter = useFormatter();
   const { getTrackerName, describeSeriesDay } = useTrackerLabels();
   const [width, setWidth] = useState(0);
-  const [selection, setSelection] = useState<{ model: PlotModel; dayIndex: number | null }>();
+  const [selection, setSelection] = useState<{
+    history: TrackerHistory;
+    dayIndex: number | null;
+  }>();
   const model = useMemo(
     () => buildPlotModel(history, chartStyle, theme, formatter),
     [history, chartStyle, theme, formatter],
@@ -61,7 +64,7 @@ export function HistoryChart({ history, doseChanges, chartStyle, summary }: Prop
   const markerIndexes = [
     ...new Set(doseChanges.map(({ date }) => countDaysBetween(startDate, date))),
   ];
-  const selectedIndex = selection?.model === model ? selection.dayIndex : null;
+  const selectedIndex = selection?.history === history ? selection.dayIndex : null;
   const shownSeries = [{ ...history.primary, color: model.primary.color }];
   if (history.overlay && model.overlay)
     shownSeries.push({ ...history.overlay, color: model.overlay.color });
@@ -77,7 +80,7 @@ export function HistoryChart({ history, doseChanges, chartStyle, summary }: Prop
     const candidates =
       nearMarkers.length > 0 ? nearMarkers : [...listEntryDayIndexes(model), ...markerIndexes];
     const [dayIndex = null] = candidates.sort((a, b) => getDistance(a) - getDistance(b));
-    setSelection({ model, dayIndex: dayIndex === selectedIndex ? null : dayIndex });
+    setSelection({ history, dayIndex: dayIndex === selectedIndex ? null : dayIndex });
   }
 
   function renderTooltip(dayIndex: number): ReactNode {
@@ -153,7 +156,11 @@ export function HistoryChart({ history, doseChanges, chartStyle, summary }: Prop
       {history.overlay && (
         <Row gap="md" justify="space-between" align="flex-start">
           {shownSeries.map(({ tracker, color }, index) => (
-            <Text key={tracker.id} variant="smallStrong" style={{ color }}>
+            <Text
+              key={tracker.id}
+              variant="smallStrong"
+              style={{ color, textAlign: index === 0 ? 'left' : 'right' }}
+            >
               {t(index === 0 ? 'history.leftAxis' : 'history.rightAxis', {
                 tracker: getTrackerName(tracker),
               })}

@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import type { Profile } from '@/domain/profiles';
 import { addDays, getRangeEndingOn, type DateRange, type LocalDate } from '@/domain/time';
-import { isClinicMeasurement } from '@/domain/trackers/catalogue';
+import { getTrackerAppearance, isClinicMeasurement } from '@/domain/trackers/catalogue';
 import { CUSTOM_TRACKER_KIND, type Tracker } from '@/domain/trackers/records';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useLocalNow } from '@/hooks/useNow';
@@ -70,13 +70,14 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
   const doseChanges = useDoseChanges(profile.id, query.data?.range);
   const firstEntryDate = useFirstEntryDate(tracker.id);
   const { primary, overlay } = query.data ?? {};
+  const hasNoEntries = firstEntryDate === null && !primary?.entries.length;
   const entriesByDate = useMemo(
     () => groupBy(primary?.entries ?? [], (entry) => entry.localDate),
     [primary],
   );
   const dates = useMemo(() => [...entriesByDate.keys()].sort().reverse(), [entriesByDate]);
 
-  function renderDay({ item: date }: { item: LocalDate }): ReactNode {
+  function renderDay({ item: date }: { item: LocalDate }): ReactElement {
     const overlayValue = overlay && describeSeriesDay(overlay, date);
     return (
       <View style={contentStyle}>
@@ -116,9 +117,7 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
             history={history}
             doseChanges={doseChanges}
             chartStyle={chartStyle}
-            hasEarlierPeriod={
-              firstEntryDate !== undefined && firstEntryDate < history.range.startDate
-            }
+            hasEarlierPeriod={!!firstEntryDate && firstEntryDate < history.range.startDate}
             hasLaterPeriod={period.offset < 0}
             onMovePeriod={(direction) =>
               setPeriod({ ...period, offset: period.offset + direction })
@@ -127,29 +126,31 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
         )}
       </QueryView>
       {primary && overlay && <ConnectionCard primary={primary} overlay={overlay} />}
-      <Row wraps>
-        <Chip
-          icon={chartStyle === 'line' ? 'stats-chart-outline' : 'analytics-outline'}
-          label={t(chartStyle === 'line' ? 'history.showBars' : 'history.showLine')}
-          onPress={() => setChartStyle(chartStyle === 'line' ? 'bar' : 'line')}
-        />
-        <Chip
-          icon="git-compare-outline"
-          label={
-            overlayTracker
-              ? t('history.comparedWith', { tracker: getTrackerName(overlayTracker) })
-              : t('history.compare')
-          }
-          isSelected={overlayTracker !== null}
-          onPress={() => setOpenSheet('compare')}
-        />
-      </Row>
+      {primary && (
+        <Row wraps>
+          <Chip
+            icon={chartStyle === 'line' ? 'stats-chart-outline' : 'analytics-outline'}
+            label={t(chartStyle === 'line' ? 'history.showBars' : 'history.showLine')}
+            onPress={() => setChartStyle(chartStyle === 'line' ? 'bar' : 'line')}
+          />
+          <Chip
+            icon="git-compare-outline"
+            label={
+              overlayTracker
+                ? t('history.comparedWith', { tracker: getTrackerName(overlayTracker) })
+                : t('history.compare')
+            }
+            isSelected={overlayTracker !== null}
+            onPress={() => setOpenSheet('compare')}
+          />
+        </Row>
+      )}
       <DoseChangeList doseChanges={doseChanges} today={today} />
       {primary?.entries.length === 0 && (
         <EmptyState
           icon="calendar-outline"
-          title={t(range ? 'history.emptyTitle' : 'history.neverLoggedTitle')}
-          message={t(range ? 'history.emptyMessage' : 'history.neverLoggedMessage')}
+          title={t('history.emptyTitle')}
+          message={t('history.emptyMessage')}
         />
       )}
     </Column>
@@ -157,7 +158,7 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
 
   return (
     <SubScreen
-      layout="list"
+      layout={hasNoEntries ? 'centered' : 'list'}
       title={getTrackerName(tracker)}
       subtitle={t('common.forProfile', { name: profile.displayName })}
       action={
@@ -177,14 +178,22 @@ export function TrackerHistoryScreen({ profile, tracker, siblings }: Props): Rea
         />
       }
     >
-      <FlashList
-        data={dates}
-        keyExtractor={(date) => date}
-        renderItem={(info) => <>{renderDay(info)}</>}
-        ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: SPACING.md }}
-      />
+      {hasNoEntries ? (
+        <EmptyState
+          icon={getTrackerAppearance(tracker).icon}
+          title={t('history.neverLoggedTitle')}
+          message={t('history.neverLoggedMessage')}
+        />
+      ) : (
+        <FlashList
+          data={dates}
+          keyExtractor={(date) => date}
+          renderItem={renderDay}
+          ListHeaderComponent={header}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: SPACING.md }}
+        />
+      )}
       {openSheet === 'compare' && (
         <CompareSheet
           trackers={siblings}

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FONTS, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { FONTS, MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import { useTheme } from '@/context/ThemeContext';
 import { formatNumberForInput, parseCount, parseDecimal } from '@/domain/numbers';
@@ -14,11 +14,14 @@ import { useTrackerLabels } from '@/hooks/useTrackerLabels';
 
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Chip, SegmentedControl } from '../ui/Choices';
+import { Chip } from '../ui/Choices';
 import { ErrorText } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Input, TextField } from '../ui/TextField';
+import { AnswerGrid } from './checkIn/AnswerGrid';
+
+const MAX_LARGE_VALUE_LENGTH = 4;
 
 interface Props {
   tracker: Tracker;
@@ -52,7 +55,7 @@ function NumberInput({ tracker, latestValue, text, error, onChange }: Props): Re
   const [lowLabel, highLabel] = getScaleEnds(tracker);
   return (
     <>
-      <Row gap="md" justify="center">
+      <Row justify="center">
         <IconButton
           variant="secondary"
           icon="remove"
@@ -69,7 +72,7 @@ function NumberInput({ tracker, latestValue, text, error, onChange }: Props): Re
           keyboardType={isInteger ? 'number-pad' : decimalKeyboard}
           maxFontSizeMultiplier={1.2}
           selectTextOnFocus
-          style={styles.value}
+          style={[styles.value, text.length > MAX_LARGE_VALUE_LENGTH && styles.longValue]}
         />
         <IconButton
           variant="secondary"
@@ -111,9 +114,15 @@ function NumberInput({ tracker, latestValue, text, error, onChange }: Props): Re
             thumbTintColor={colors.accent}
             style={styles.slider}
           />
-          <Row justify="space-between">
-            <Text variant="small">{`${min} · ${lowLabel}`}</Text>
-            <Text variant="small">{`${max} · ${highLabel}`}</Text>
+          <Row justify="space-between" wraps>
+            <Text
+              variant="small"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >{`${min} · ${lowLabel}`}</Text>
+            <Text
+              variant="small"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >{`${max} · ${highLabel}`}</Text>
           </Row>
         </Column>
       )}
@@ -146,7 +155,7 @@ export const ValueInput = memo(function ValueInput(props: Props): ReactNode {
         {getPrompt(tracker)}
       </Text>
       {tracker.valueType === 'boolean' ? (
-        <SegmentedControl
+        <AnswerGrid
           label={t('entries.value')}
           options={yesNoOptions}
           value={text}
@@ -164,11 +173,13 @@ const styles = StyleSheet.create({
   value: {
     flex: 1,
     maxWidth: 180,
+    minHeight: 72,
     paddingHorizontal: SPACING.xs,
     fontFamily: FONTS.bold,
     fontSize: 36,
     textAlign: 'center',
   },
+  longValue: { fontSize: 26 },
   unable: { alignSelf: 'center' },
   slider: { height: MIN_TARGET_SIZE },
 });

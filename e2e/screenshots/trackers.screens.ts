@@ -26,7 +26,7 @@ test('a history with entries', async ({ openPhone }) => {
   await chooseOption(page, 'Sleep quality');
   await getChart(page).click();
   await captureScreen(page, 'history-03-overlay', getChart(page));
-  await captureScreen(page, 'history-04-entries', getButton(page, /^Compared/));
+  await captureScreen(page, 'history-04-entries', getButton(page, 'With Sleep quality'));
   await pressButton(page, 'Back');
   await pressButton(page, 'Falls history');
   await chooseOption(page, '30 days');
@@ -38,8 +38,12 @@ test('a history with entries', async ({ openPhone }) => {
 });
 
 test('a history without entries, and one that fails', async ({ family, openPhone }) => {
-  await addSeries(family, 'fatigue', '2027-03-15', []);
+  await addSeries(family, 'pain', '2027-03-15', []);
+  await addSeries(family, 'fatigue', '2027-03-01', [4]);
   const page = await openPhone(family, MONDAY_NOON);
+  await openHistory(page, 'Pain');
+  await captureScreen(page, 'history-07-never-logged');
+  await pressButton(page, 'Back');
   await openHistory(page);
   await captureScreen(page, 'history-07-empty');
   await injectDatabaseFault(page, 'fail');

@@ -208,7 +208,7 @@ export const trackers = {
     emptyTitle: 'No entries in this period',
     emptyMessage: 'Log an entry, or choose a longer period.',
     neverLoggedTitle: 'No entries yet',
-    neverLoggedMessage: 'Log the latest result. Earlier ones can be added with their own dates.',
+    neverLoggedMessage: 'Log the first one to start a chart. You can add earlier days too.',
     weeklyAverage: 'Bold line: weekly average',
     doseChange: 'Dose change',
     doseChanges: 'Dose changes',
