@@ -49,7 +49,12 @@ export function WizardScreen(props: PropsWithChildren<Props>): ReactNode {
       <ErrorText message={props.errorMessage} />
       <Row justify="center" wraps>
         {onBack && (
-          <Button variant="neutral" label={props.backLabel ?? t('common.back')} onPress={onBack} />
+          <Button
+            variant="neutral"
+            label={props.backLabel ?? t('common.back')}
+            onPress={onBack}
+            style={onNext && styles.back}
+          />
         )}
         {onNext && (
           <Button
@@ -79,5 +84,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   dots: { paddingTop: SPACING.lg, paddingBottom: SPACING.md },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.controlBorder },
   currentDot: { width: 24, backgroundColor: colors.accent },
-  next: { flexGrow: 1, flexShrink: 1 },
+  // Back grows only noticeably when large text wraps it onto a line of its own.
+  back: { flexGrow: 1 },
+  next: { flexGrow: 20, flexShrink: 1 },
 }));

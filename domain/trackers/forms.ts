@@ -36,7 +36,7 @@ interface EntryFormContext {
 
 type EntryTime = Pick<EntryData, 'recordedAt' | 'localDate' | 'localTime'>;
 
-export function buildValueSchema(tracker: Tracker): z.ZodType<EntryValue, string> {
+function buildValueSchema(tracker: Tracker): z.ZodType<EntryValue, string> {
   switch (tracker.valueType) {
     case 'boolean':
       return z.stringbool({ error: encodeMessage('entries.chooseYesOrNo') });

@@ -11,7 +11,7 @@ import {
   type SeriesSummary,
 } from './series';
 
-export const WEEK_DAY_COUNT = 7;
+const WEEK_DAY_COUNT = 7;
 
 export interface TrackerWeek {
   tracker: Tracker;

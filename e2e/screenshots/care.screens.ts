@@ -1,7 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 
+import { addMedicine, CARD_DETAILS } from '@/__tests__/support/care';
 import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
+import { saveCardDetails } from '@/services/emergency/cardRecords';
+import { deleteMedication } from '@/services/medicationChanges';
 
 import { fillField, getText, openMenuItem, pressButton } from '../support/actions';
 import { buildCrowdedDocuments } from '../support/crowdedYear';
@@ -77,6 +80,16 @@ test('the set-up', async ({ family, openPhone }) => {
   await fillField(page, 'Phone number', 'ask reception');
   await pressButton(page, 'Save contact');
   await captureScreen(page, 'care-18-contact-errors');
+});
+
+test('a deleted steroid', async ({ family, openPhone }) => {
+  const { phone, patient } = family;
+  await saveCardDetails(phone.account, patient.id, CARD_DETAILS);
+  const { medication } = await addMedicine(phone, patient, { startDate: '2026-03-01' });
+  await deleteMedication(phone.account, medication);
+  const page = await openPhone(family, AS_MAYA);
+  await pressButton(page, /^Emergency card for/);
+  await captureScreen(page, 'care-19-deleted-steroid');
 });
 
 test('long names on screen', async ({ createFamily, openPhone }) => {

@@ -40,7 +40,7 @@ const BASE_STYLE = `
   .muted { color: ${colors.secondaryText}; }
   .small { font-size: 0.85em; }`;
 
-export function buildHtml(source: PdfDocument, paper: Paper, layout: Layout): string {
+function buildHtml(source: PdfDocument, paper: Paper, layout: Layout): string {
   // WebKit prints more points to a pixel than Chromium, but shrinks a wider body to fit. So a
   // fixed width gives both the same lines.
   const layoutStyle = `body { width: ${getPrintableSize(paper).width}px; font-size: ${layout.fontSize}px; }`;
