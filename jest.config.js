@@ -18,7 +18,6 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'],
   transformIgnorePatterns: [
     `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
-    '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
 };
@@ -27,11 +26,7 @@ const buildPhoneProject = (platform) => ({
   ...sharedConfig,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  resolver: 'react-native-reanimated/jest/resolver.js',
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup.js',
-    '<rootDir>/__tests__/support/phoneSetup.ts',
-  ],
+  setupFiles: ['<rootDir>/__tests__/support/phoneSetup.ts'],
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/__tests__/sync/'],
 });

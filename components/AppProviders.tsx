@@ -1,6 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Adapters } from '@/adapters';
 import { AdaptersContext } from '@/context/AdaptersContext';
@@ -20,18 +19,16 @@ export function AppProviders({ adapters, session, children }: Props): ReactNode 
   }, [session]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <AdaptersContext value={adapters}>
-        <SessionContext value={session}>
-          <I18nextProvider i18n={i18n}>
-            <FormatProvider>
-              <ThemeProvider>
-                <ToastProvider>{children}</ToastProvider>
-              </ThemeProvider>
-            </FormatProvider>
-          </I18nextProvider>
-        </SessionContext>
-      </AdaptersContext>
-    </GestureHandlerRootView>
+    <AdaptersContext value={adapters}>
+      <SessionContext value={session}>
+        <I18nextProvider i18n={i18n}>
+          <FormatProvider>
+            <ThemeProvider>
+              <ToastProvider>{children}</ToastProvider>
+            </ThemeProvider>
+          </FormatProvider>
+        </I18nextProvider>
+      </SessionContext>
+    </AdaptersContext>
   );
 }
