@@ -15,8 +15,8 @@ from tests.staff import ConsoleClient
 MINUTE, HOUR, DAY = timedelta(minutes=1), timedelta(hours=1), timedelta(days=1)
 
 
-@pytest.fixture
-def settings(settings):
+@pytest.fixture(name="settings")
+def restore_ip_limit(settings):
     """Development lifts the limit for an IP address, so restore its default."""
     name = "code_requests_per_ip_per_hour"
     return settings.model_copy(update={name: Settings.model_fields[name].default})
