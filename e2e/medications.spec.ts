@@ -1,4 +1,5 @@
 import { addTestMedication } from '@/__tests__/support/medications';
+import { changeMedicationStatus } from '@/services/medicationChanges';
 
 import {
   fillField,
@@ -101,6 +102,28 @@ test("moving today's time after the dose was taken asks first", async ({ family,
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('heading', { name: 'Another dose today?' })).toBeVisible();
+});
+
+test('a paused medicine is resumed from the notice at its top', async ({ family, openAt }) => {
+  const { medication } = await addTakenSteroid(family);
+  await changeMedicationStatus(family.phone.account, family.patient, medication, 'paused');
+  const page = await openAt('2027-03-15 07:00');
+  await openMedication(page);
+
+  await getButton(page, 'Resume').first().click();
+  await pressButton(page, 'Resume medicine');
+
+  await expect(getButton(page, 'Pause')).toBeVisible();
+});
+
+test('resuming a finished course asks for a new schedule', async ({ family, openAt }) => {
+  await addTestMedication(family.phone, family.patient, { endDate: '2027-03-14' });
+  const page = await openAt('2027-03-16 07:00');
+  await openMedication(page);
+
+  await pressButton(page, 'Resume');
+
+  await expect(page.getByRole('heading', { name: 'Start again' })).toBeVisible();
 });
 
 test('a person settles two edits of one schedule', async ({ family, openAt }) => {

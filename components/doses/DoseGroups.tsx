@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import { getDoseKey, getDoseState, isRecentDose, type Dose } from '@/domain/medications/doses';
 import type { Profile } from '@/domain/profiles';
@@ -98,7 +98,7 @@ function TimeGroup(props: SharedProps & { title: string; doses: Dose[] }): React
   const name = profile.displayName;
   return (
     <View style={styles.group}>
-      <Row wraps gap="none" justify="space-between" style={styles.header}>
+      <Row justify="space-between" style={styles.header}>
         <Text role="heading" variant="heading" style={styles.time}>
           {title}
         </Text>
@@ -108,7 +108,12 @@ function TimeGroup(props: SharedProps & { title: string; doses: Dose[] }): React
             onPress={() => markAs('taken', openDoses)}
             style={styles.markAll}
           >
-            <Text variant="bodyStrong" color="accent" style={styles.markAllLabel}>
+            <Text
+              variant="bodyStrong"
+              color="accent"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.markAllLabel}
+            >
               {t('doses.markAll', { name })}
             </Text>
           </Touchable>
@@ -152,7 +157,7 @@ export function DoseGroups({ doses, date, startsWithDivider, ...shared }: Props)
 const styles = StyleSheet.create({
   group: { paddingBottom: SPACING.sm },
   header: { paddingHorizontal: SPACING.md, marginBottom: -SPACING.xs },
-  time: { paddingVertical: 12, paddingRight: SPACING.sm },
+  time: { maxWidth: '60%', flexShrink: 0, paddingVertical: 12 },
   markAll: { flexShrink: 1 },
-  markAllLabel: { fontSize: 15 },
+  markAllLabel: { fontSize: 15, textAlign: 'right' },
 });

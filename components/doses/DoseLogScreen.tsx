@@ -42,7 +42,13 @@ function AdherenceByMedication({ log, now }: { log: ProfileDoseLog; now: number 
         key={medication.id}
         title={medication.name}
         subtitle={parts.filter(Boolean).join(' · ')}
-        trailing={percent !== null && <Text variant="heading">{formatPercent(percent / 100)}</Text>}
+        trailing={
+          percent !== null && (
+            <Text variant="heading" maxFontSizeMultiplier={1.3}>
+              {formatPercent(percent / 100)}
+            </Text>
+          )
+        }
       />
     );
   });

@@ -1,15 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNearestSchedule, type MedicationHistory } from '@/domain/medications/history';
+import {
+  getNearestSchedule,
+  getStatus,
+  type MedicationHistory,
+} from '@/domain/medications/history';
 import type { Profile } from '@/domain/profiles';
 import { toInstant, type LocalDate } from '@/domain/time';
 import { useMedicationLabels } from '@/hooks/useMedicationLabels';
 import { useLocalNow } from '@/hooks/useNow';
 
-import { MedicationIcon } from '../medications/MedicationIcon';
+import { MedicationRow } from '../medications/MedicationRow';
 import { ListCard } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { MarkSheet, type MarkDraft } from './MarkSheet';
 
@@ -24,7 +27,7 @@ interface Props {
 /** Asks which of several medicines an as-needed or extra dose was of, then for its details. */
 export function ExtraDoseSheet({ profile, histories, date, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { describeSchedule } = useMedicationLabels();
+  const { describeAmounts, describeFrequency } = useMedicationLabels();
   const localNow = useLocalNow(profile.timeZone);
   const [selectedHistory, setSelectedHistory] = useState<MedicationHistory | null>(null);
 
@@ -39,20 +42,27 @@ export function ExtraDoseSheet({ profile, histories, date, onClose }: Props): Re
     return <MarkSheet {...{ profile, draft, histories, onClose }} />;
   }
 
+  function renderRow(history: MedicationHistory): ReactNode {
+    const schedule = getNearestSchedule(history, date);
+    const status = getStatus(history, { date, time: localNow.time });
+    const lines =
+      status === 'active'
+        ? [describeAmounts(schedule, '\n'), describeFrequency(schedule)]
+        : [t(`medicationStatuses.${status}`)];
+    return (
+      <MedicationRow
+        key={history.medication.id}
+        medication={history.medication}
+        lines={lines}
+        onPress={() => setSelectedHistory(history)}
+      />
+    );
+  }
+
   if (histories.length === 1 && histories[0]) return renderMarkSheet(histories[0]);
   return (
     <Sheet title={t('doseLog.chooseMedicine')} subtitle={t('doseLog.chooseHint')} onClose={onClose}>
-      <ListCard>
-        {histories.map((history) => (
-          <ListRow
-            key={history.medication.id}
-            leading={<MedicationIcon medication={history.medication} />}
-            title={history.medication.name}
-            subtitle={describeSchedule(getNearestSchedule(history, date))}
-            onPress={() => setSelectedHistory(history)}
-          />
-        ))}
-      </ListCard>
+      <ListCard>{histories.map(renderRow)}</ListCard>
       {selectedHistory && renderMarkSheet(selectedHistory)}
     </Sheet>
   );

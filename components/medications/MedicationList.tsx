@@ -27,8 +27,8 @@ import { ListRow } from '../ui/ListRow';
 import { EmptyState, QueryView } from '../ui/States';
 import { ConflictNotices } from './ConflictNotices';
 import { AddMedicationSheet } from './form/AddMedicationSheet';
-import { MedicationIcon } from './MedicationIcon';
 import { getDoseLogHref, getMedicationHref } from './medicationRoutes';
+import { MedicationRow } from './MedicationRow';
 import { RefillNotices } from './RefillNotices';
 
 const STATUSES = ['active', 'paused', 'ended'] as const;
@@ -58,16 +58,15 @@ export function MedicationList(): ReactNode {
     const { medication } = history;
     const schedule = getNearestSchedule(history, today);
     const lines = [
-      describeAmounts(schedule),
+      describeAmounts(schedule, '\n'),
       describeFrequency(schedule),
       describeNextEvent(history),
     ];
     return (
-      <ListRow
+      <MedicationRow
         key={medication.id}
-        leading={<MedicationIcon medication={medication} />}
-        title={medication.name}
-        subtitle={lines.filter(Boolean).join('\n')}
+        medication={medication}
+        lines={lines}
         onPress={() => router.push(getMedicationHref(medication.id))}
       />
     );

@@ -12,6 +12,7 @@ import {
   getNearestSchedule,
   getStatus,
   getStopDate,
+  isPastFinalDate,
   listConflictingSchedules,
   type MedicationHistory,
 } from '@/domain/medications/history';
@@ -36,11 +37,16 @@ import { EditMedicationSheet } from './form/EditMedicationSheet';
 import { MedicationIcon } from './MedicationIcon';
 import { getDoseLogHref } from './medicationRoutes';
 import { PlannedSteps } from './PlannedSteps';
-import { StatusActions } from './StatusActions';
+import { StatusActionList, StatusActionSheet, type StatusAction } from './StatusActions';
 import { SupplyCard } from './SupplyCard';
 
-function Overview(props: { history: MedicationHistory; localNow: LocalDateTime }): ReactNode {
-  const { history, localNow } = props;
+interface OverviewProps {
+  history: MedicationHistory;
+  localNow: LocalDateTime;
+  onResume(): void;
+}
+
+function Overview({ history, localNow, onResume }: OverviewProps): ReactNode {
   const { t } = useTranslation();
   const { describeDate } = useDateLabels();
   const { describeAmounts, describeFrequency, describeCycleDay } = useMedicationLabels();
@@ -66,6 +72,11 @@ function Overview(props: { history: MedicationHistory; localNow: LocalDateTime }
           icon={status === 'paused' ? 'pause-circle' : 'stop-circle'}
           title={t(`medications.stoppedOn.${status}`, { date: describeDate(stopDate, today) })}
           message={t('medications.stoppedMessage')}
+          action={
+            status === 'paused'
+              ? { label: t('medications.actions.active.label'), onPress: onResume }
+              : undefined
+          }
         />
       )}
       <ListCard>
@@ -156,9 +167,17 @@ export function MedicationScreen(props: MedicationRecords & { profile: Profile }
   const localNow = useLocalNow(profile.timeZone);
   const today = localNow.date;
   const [intent, setIntent] = useState<EditIntent | null>(null);
+  const [askedAction, setAskedAction] = useState<StatusAction | null>(null);
   const { medication } = history;
+  const status = getStatus(history, localNow);
   const versions = listConflictingSchedules(history);
   const hasConflict = versions.length > 0;
+
+  function selectAction(action: StatusAction): void {
+    // Resuming a medication that is past its last day needs a new schedule.
+    if (action === 'active' && isPastFinalDate(history, today)) setIntent({ type: 'restart' });
+    else setAskedAction(action);
+  }
 
   const footer = !hasConflict && (
     <Button
@@ -180,8 +199,8 @@ export function MedicationScreen(props: MedicationRecords & { profile: Profile }
           onPick={(version) => setIntent({ type: 'resolve', version })}
         />
       )}
-      <Overview history={history} localNow={localNow} />
-      {!hasConflict && getStatus(history, localNow) !== 'ended' && (
+      <Overview history={history} localNow={localNow} onResume={() => selectAction('active')} />
+      {!hasConflict && status !== 'ended' && (
         <PlannedSteps
           {...{ profile, history, today }}
           onPlanStep={() => setIntent({ type: 'step' })}
@@ -197,10 +216,14 @@ export function MedicationScreen(props: MedicationRecords & { profile: Profile }
         />
       </ListCard>
       <PastChanges history={history} today={today} />
-      <StatusActions
-        {...{ profile, history, localNow }}
-        onRestart={() => setIntent({ type: 'restart' })}
-      />
+      <StatusActionList status={status} onSelect={selectAction} />
+      {askedAction && (
+        <StatusActionSheet
+          {...{ profile, medication }}
+          action={askedAction}
+          onClose={() => setAskedAction(null)}
+        />
+      )}
       {intent && (
         <EditMedicationSheet
           {...{ profile, history, recentMarks, intent }}

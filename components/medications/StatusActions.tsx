@@ -1,13 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/constants/theme';
 import { useAccount } from '@/context/SessionContext';
 import { useTheme } from '@/context/ThemeContext';
-import { getStatus, isPastFinalDate, type MedicationHistory } from '@/domain/medications/history';
-import type { MedicationStatus } from '@/domain/medications/records';
+import type { Medication, MedicationStatus } from '@/domain/medications/records';
 import type { Profile } from '@/domain/profiles';
-import type { LocalDateTime } from '@/domain/time';
 import { useSaveFeedback } from '@/hooks/useAction';
 import { changeMedicationStatus, deleteMedication } from '@/services/medicationChanges';
 
@@ -18,7 +16,7 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SteroidWarning } from './SteroidWarning';
 
-type StatusAction = MedicationStatus | 'deleted';
+export type StatusAction = MedicationStatus | 'deleted';
 
 const ACTIONS: Record<MedicationStatus, StatusAction[]> = {
   active: ['paused', 'ended', 'deleted'],
@@ -33,65 +31,65 @@ const ICONS: Record<StatusAction, IconName> = {
   deleted: 'trash-outline',
 };
 
-interface Props {
-  profile: Profile;
-  history: MedicationHistory;
-  localNow: LocalDateTime;
-  /** Resuming a medication that is past its last day needs a new schedule. */
-  onRestart(): void;
+interface ListProps {
+  status: MedicationStatus;
+  onSelect(action: StatusAction): void;
 }
 
-export function StatusActions({ profile, history, localNow, onRestart }: Props): ReactNode {
+export function StatusActionList({ status, onSelect }: ListProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  return (
+    <ListCard>
+      {ACTIONS[status].map((action) => {
+        const color = action === 'deleted' ? 'danger' : 'text';
+        return (
+          <ListRow
+            key={action}
+            leading={<Icon name={ICONS[action]} size={24} color={colors[color]} />}
+            title={t(`medications.actions.${action}.label`)}
+            titleColor={color}
+            trailing={null}
+            onPress={() => onSelect(action)}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+interface SheetProps {
+  profile: Profile;
+  medication: Medication;
+  action: StatusAction;
+  onClose(): void;
+}
+
+/** Asks to confirm `action`, and performs it. */
+export function StatusActionSheet({ profile, medication, action, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
   const account = useAccount();
   const confirmSave = useSaveFeedback();
-  const [askedAction, setAskedAction] = useState<StatusAction | null>(null);
-  const { medication } = history;
   const values = { name: medication.name };
 
-  function askToConfirm(action: StatusAction): void {
-    if (action === 'active' && isPastFinalDate(history, localNow.date)) onRestart();
-    else setAskedAction(action);
-  }
-
-  async function performAction(action: StatusAction): Promise<void> {
+  async function performAction(): Promise<void> {
     if (action === 'deleted') await deleteMedication(account, medication);
     else await changeMedicationStatus(account, profile, medication, action);
-    setAskedAction(null);
+    onClose();
     confirmSave(t(`medications.actions.${action}.done`, values));
     if (action === 'deleted') navigateBack();
   }
 
   return (
-    <>
-      <ListCard>
-        {ACTIONS[getStatus(history, localNow)].map((action) => {
-          const color = action === 'deleted' ? 'danger' : 'text';
-          return (
-            <ListRow
-              key={action}
-              leading={<Icon name={ICONS[action]} size={24} color={colors[color]} />}
-              title={t(`medications.actions.${action}.label`)}
-              titleColor={color}
-              trailing={null}
-              onPress={() => askToConfirm(action)}
-            />
-          );
-        })}
-      </ListCard>
-      {askedAction && (
-        <ConfirmSheet
-          title={t(`medications.actions.${askedAction}.title`, values)}
-          message={t(`medications.actions.${askedAction}.message`)}
-          confirmLabel={t(`medications.actions.${askedAction}.confirm`)}
-          confirmVariant={askedAction === 'active' ? 'primary' : 'danger'}
-          onConfirm={() => performAction(askedAction)}
-          onClose={() => setAskedAction(null)}
-        >
-          {medication.isSteroid && askedAction !== 'active' && <SteroidWarning />}
-        </ConfirmSheet>
-      )}
-    </>
+    <ConfirmSheet
+      title={t(`medications.actions.${action}.title`, values)}
+      message={t(`medications.actions.${action}.message`)}
+      confirmLabel={t(`medications.actions.${action}.confirm`)}
+      confirmVariant={action === 'active' ? 'primary' : 'danger'}
+      onConfirm={performAction}
+      onClose={onClose}
+    >
+      {medication.isSteroid && action !== 'active' && <SteroidWarning />}
+    </ConfirmSheet>
   );
 }

@@ -40,7 +40,7 @@ export function SupplyCard({ profile, history, today }: Props): ReactNode {
             <Text variant="bodyStrong" color={supply.state === 'enough' ? 'text' : 'warning'}>
               {describeSupply(medication, supply)}
             </Text>
-            {supply.state !== 'recount' && supply.count.quantity > 0 && (
+            {supply.state === 'enough' && supply.count.quantity > 0 && (
               <ProgressBar
                 label={t('supply.caption')}
                 progress={supply.remaining / supply.count.quantity}

@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
 import { addDays, type LocalDate } from '@/domain/time';
 import { useDateLabels } from '@/hooks/useDateLabels';
+import { useScaledWindowWidth } from '@/hooks/useFontScale';
 
 import { Button, IconButton } from './Button';
 import { Card } from './Card';
@@ -12,6 +13,8 @@ import { Icon } from './Icon';
 import { PickerSheet } from './PickerSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_WIDTH_FOR_TODAY_LABEL = 340;
 
 interface Props {
   date: LocalDate;
@@ -25,6 +28,7 @@ export function DateBar({ date, today, onChange }: Props): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
   const dateLabel = useDateLabels().describeDate(date, today);
   const isToday = date >= today;
+  const hasRoomForLabel = useScaledWindowWidth() >= MIN_WIDTH_FOR_TODAY_LABEL;
   return (
     <Card isFlush style={styles.bar}>
       <IconButton
@@ -38,12 +42,20 @@ export function DateBar({ date, today, onChange }: Props): ReactNode {
         onPress={() => setIsPicking(true)}
         style={styles.date}
       >
-        <Text variant="bodyStrong" isCentered>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} isCentered>
           {dateLabel}
         </Text>
         <Icon name="calendar-outline" size={18} />
       </Touchable>
-      {!isToday && (
+      {!isToday && !hasRoomForLabel && (
+        <IconButton
+          variant="secondary"
+          icon="play-skip-forward"
+          label={t('dateBar.returnToToday')}
+          onPress={() => onChange(today)}
+        />
+      )}
+      {!isToday && hasRoomForLabel && (
         <Button
           variant="secondary"
           label={t('common.today')}

@@ -66,7 +66,7 @@ export function listSchedulesAfter({ timeline }: MedicationHistory, date: LocalD
 }
 
 /** Returns the last-made pause, resume or end that is dated at or before `moment`. */
-export function findStatusChangeAt(
+function findStatusChangeAt(
   { statusChanges }: MedicationHistory,
   moment: LocalDateTime,
 ): StatusChange | undefined {

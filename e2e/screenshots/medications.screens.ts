@@ -63,9 +63,10 @@ test('medications: other schedules', async ({ openAt }) => {
   await pressButton(page, /^Unit:/);
   await captureScreen(page, 'medications-21-unit');
   await chooseRadio(page, 'micrograms');
-  await selectOption(page, 'Which days', 'Some weekdays');
+  await pressButton(page, 'Add another time');
+  await selectOption(page, 'Which days', 'Some days of the week');
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
-  await captureScreen(page, 'medications-22-weekdays', getText(page, 'Which days'));
+  await captureScreen(page, 'medications-22-weekdays', getText(page, 'Dose 2 (micrograms)'));
   await selectOption(page, 'Which days', 'Every few days');
   await captureScreen(page, 'medications-23-interval', getText(page, 'Which days'));
   await chooseRadio(page, 'As needed');
@@ -115,14 +116,15 @@ test('medications: a long name, paused offline', async ({ family, openWithRemind
       instructions: 'Stir into half a glass of water, at least an hour apart from other medicines',
     },
   );
+  await addTestMedication(family.phone, family.patient, {}, { name: 'Hydrocortisone' });
   const page = await openWithReminders('2027-03-14 07:30');
   await page.context().setOffline(true);
   await openTab(page, 'Medications');
-  await captureScreen(page, 'medications-51-list-offline');
+  await captureScreen(page, 'medications-51-list-offline', getText(page, 'Active'));
   await pressButton(page, /^Macrogol .* Every day$/);
   await pressButton(page, 'Pause');
   await pressButton(page, 'Pause medicine');
-  await captureScreen(page, 'medications-52-paused', getText(page, /^No doses are due/));
+  await captureScreen(page, 'medications-52-paused', getText(page, 'Paused: Today').last());
   await pressButton(page, 'Delete');
   await captureScreen(page, 'medications-53-delete');
 });

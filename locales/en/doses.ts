@@ -85,7 +85,7 @@ export const doses = {
     givenBy: 'Given by (optional)',
     note: 'Note (optional)',
     vomited: 'Vomited afterwards',
-    vomitedSteroidHint: 'Saving opens your sick-day plan',
+    vomitedSteroidHint: 'If so, your sick-day plan opens next',
     scheduledFor: 'For {{name}} · {{date}}, {{time}} dose',
     saved: 'Dose saved',
   },

@@ -57,11 +57,11 @@ export const medications = {
     frequency: 'Which days',
     frequencies: {
       daily: 'Every day',
-      weekdays: 'Some weekdays',
+      weekdays: 'Some days of the week',
       interval: 'Every few days',
       cycle: 'Days on, days off',
     },
-    weekdays: 'Weekdays',
+    weekdays: 'Days of the week',
     intervalDayCount: 'Every how many days?',
     intervalHint: '2 means every other day.',
     nextDoseDate: 'Next dose',
@@ -105,7 +105,7 @@ export const medications = {
     saved: 'Changes saved',
     earlierTitle: 'Was the {{time}} dose already given?',
     earlierMessage:
-      'Today’s {{time}} dose of {{medicine}} ({{amount}}) for {{name}} was before you added it here.',
+      '{{name}}’s {{amount}} of {{medicine}} was due earlier today, before you added it here.',
     earlierYes: 'Yes, it was given',
     errors: {
       amount: 'Enter an amount above 0 and up to a million.',
@@ -116,7 +116,7 @@ export const medications = {
       startDate: 'A change cannot start in the past.',
       endDate: 'The last day cannot be before the start.',
       laterSteps: 'Choose whether to keep these changes.',
-      summary: 'Please check the marked fields above.',
+      summary: 'Please check the marked fields.',
     },
   },
   medications: {

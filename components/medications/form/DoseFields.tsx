@@ -21,8 +21,14 @@ import { FormTextField } from '../../ui/TextField';
 import { SelectField } from '../SelectField';
 import { AddFieldButton } from './AddFieldButton';
 
-// A 12-hour time and its remove button need more than half of a small phone.
-const MIN_COLUMN_WIDTHS = { half: 120, narrowAmount: 90, removableTime: 184 };
+const MIN_COLUMN_WIDTHS = {
+  half: 120,
+  // A 12-hour time and its remove button need more than half of a small phone.
+  removableTime: 184,
+  // The labels "Dose 2 (mg)" and "Dose 2 (micrograms)" on one line.
+  shortUnitAmount: 90,
+  longUnitAmount: 144,
+};
 
 /** Returns a function that styles a column, which takes a line of its own when text is large. */
 function useColumnStyle(): (column: keyof typeof MIN_COLUMN_WIDTHS) => ViewStyle {
@@ -51,11 +57,12 @@ function TimeRow({ control, index, onRemove }: TimeRowProps): ReactNode {
   const { field, fieldState } = useController({ control, name: `times.${index}.time` });
   const unit = useMedicationLabels().getUnitName(useWatch({ control, name: 'unit' }));
   const getColumnStyle = useColumnStyle();
+  const amountColumn = unit.length > 2 ? 'longUnitAmount' : 'shortUnitAmount';
   const number = index + 1;
   const timeLabel = onRemove ? t('medicationForm.numberedTime', { number }) : t('common.time');
   return (
     <Row align="flex-start" wraps>
-      <Column style={getColumnStyle(onRemove ? 'narrowAmount' : 'half')}>
+      <Column style={getColumnStyle(onRemove ? amountColumn : 'half')}>
         <FormTextField
           control={control}
           name={`times.${index}.amount`}
