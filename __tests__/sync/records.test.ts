@@ -237,3 +237,14 @@ test('a history of several batches and pages is restored whole', async () => {
 
   expect(await listValues(await openPhone(login))).toHaveLength(2101);
 });
+
+test("a record past the server's size limit is refused before it is stored", async () => {
+  const { phoneA, tracker } = await createFamilyWithEntry();
+  await addEntry(phoneA, tracker, 4, { note: 'a'.repeat(48_600) });
+
+  const saving = addEntry(phoneA, tracker, 5, { note: 'a'.repeat(48_800) });
+
+  await expect(saving).rejects.toMatchObject({ code: 'too_large' });
+  await phoneA.synchronize();
+  expect(await listValues(phoneA)).toEqual([3, 4]);
+});

@@ -87,7 +87,7 @@ async def sign_out_device(session: AsyncSession, context: AppContext, device_id:
     await delete_device_sessions(session, context, DeviceSession.id == device_id)
 
 
-async def make_room_for_device(
+async def expire_excess_sessions(
     session: AsyncSession, context: AppContext, account_id: UUID
 ) -> None:
     """Expire the least recently active sessions, so that one more fits in MAX_DEVICE_COUNT."""

@@ -8,7 +8,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.service import get_or_create_account
-from app.auth.devices import make_room_for_device
+from app.auth.devices import expire_excess_sessions
 from app.auth.errors import InvalidTokenError, SessionExpiredError, SessionRevokedError
 from app.auth.models import DeviceSession, RevokedToken
 from app.auth.schemas import SignInResult, Tokens
@@ -51,7 +51,7 @@ async def create_device_session(
 ) -> SignInResult:
     now = context.clock()
     account = await get_or_create_account(session, email, now)
-    await make_room_for_device(session, context, account.id)
+    await expire_excess_sessions(session, context, account.id)
     refresh_token = secrets.token_hex(32)
     device_session = DeviceSession(
         account_id=account.id,
