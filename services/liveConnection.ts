@@ -5,7 +5,7 @@ import { calculateBackoffMs } from '@/utils/async';
 
 export interface LiveConnection {
   socket: Socket;
-  /** Connects now unless connected, without waiting for the backoff. */
+  /** Connects now unless connected or connecting, without waiting for the backoff. */
   connect(): void;
   close(): void;
 }
@@ -15,6 +15,7 @@ export function createLiveConnection(api: AuthorizedClient): LiveConnection {
   let handshakeToken: string | null = null;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isConnecting = false;
   let isClosed = false;
 
   const socket = io(api.apiUrl, {
@@ -30,8 +31,12 @@ export function createLiveConnection(api: AuthorizedClient): LiveConnection {
   });
 
   function connect(): void {
+    // The server refuses a second handshake on one connection, and that closes the first too.
+    if (isConnecting && socket.active) return;
     clearTimeout(retryTimer);
-    if (!isClosed && !socket.connected && api.getAccessToken()) socket.connect();
+    if (isClosed || socket.connected || !api.getAccessToken()) return;
+    isConnecting = true;
+    socket.connect();
   }
 
   function scheduleReconnect(): void {
@@ -39,6 +44,9 @@ export function createLiveConnection(api: AuthorizedClient): LiveConnection {
     if (!isClosed) retryTimer = setTimeout(connect, calculateBackoffMs(failureCount++));
   }
 
+  for (const event of ['connect', 'connect_error', 'disconnect']) {
+    socket.on(event, () => (isConnecting = false));
+  }
   socket.on('connect', () => {
     failureCount = 0;
   });

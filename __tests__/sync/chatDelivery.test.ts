@@ -74,6 +74,19 @@ test('a phone whose token expired during a long outage reconnects without its ba
   await expect(waitUntil(() => connection.socket.connected)).resolves.toBeUndefined();
 });
 
+test('a call of connect during the handshake leaves the socket working', async () => {
+  const { sender, conversation } = await createChat();
+  const { socket, connect } = sender.phone.account.connection;
+  const handleError = jest.fn();
+  socket.disconnect().on('connect_error', handleError);
+  socket.io.once('open', connect);
+
+  connect();
+  await deliverTexts(sender.phone, conversation, 'Hello');
+
+  expect(handleError).not.toHaveBeenCalled();
+});
+
 test('messages written offline survive a restart and are sent in order', async () => {
   const { sender, recipient, conversation } = await createChat();
   sender.phone.setOnline(false);
