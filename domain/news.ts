@@ -1,13 +1,6 @@
 import { z } from 'zod';
 
-export const ARTICLE_CATEGORIES = [
-  'research',
-  'care',
-  'dailyLife',
-  'community',
-  'app',
-  'other',
-] as const;
+const ARTICLE_CATEGORIES = ['research', 'care', 'dailyLife', 'community', 'app', 'other'] as const;
 
 export type ArticleCategory = (typeof ARTICLE_CATEGORIES)[number];
 

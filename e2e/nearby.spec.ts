@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
 import { encodeGridRegion } from '@/domain/community/regions';
 import { profileKind, type ProfileData } from '@/domain/profiles';
 import { buildUpdate } from '@/storage/recordStore';
@@ -18,6 +20,12 @@ async function joinWithRegion(family: Family, region: Partial<ProfileData>): Pro
 /** Regions are shared with earlier runs, so each test finds its member by a name of its own. */
 function generateName(): string {
   return `Priya ${randomInt(1e9)}`;
+}
+
+async function turnOnNearby(page: Page): Promise<void> {
+  await openCommunity(page, 'Nearby');
+  await pressButton(page, 'Turn on in your profile');
+  await page.getByRole('switch', { name: 'Show in Nearby' }).click();
 }
 
 test('acceptance 10: without the opt-in, Nearby explains it and lists nobody', async ({
@@ -58,9 +66,7 @@ test('with location denied, a typed postcode finds members', async ({
   });
   await joinAsParent(family);
   const page = await openPhone(family, { profileName: 'Maya', permissions: [] });
-  await openCommunity(page, 'Nearby');
-  await pressButton(page, 'Turn on in your profile');
-  await page.getByRole('switch', { name: 'Show in Nearby' }).click();
+  await turnOnNearby(page);
   await pressButton(page, 'Use my rough location');
   await expect(getText(page, /^Alongside may not use your location/)).toBeVisible();
 
@@ -82,9 +88,7 @@ test('with location denied, a country without postcode areas finds members', asy
   });
   await joinAsParent(family);
   const page = await openPhone(family, { profileName: 'Maya', permissions: [] });
-  await openCommunity(page, 'Nearby');
-  await pressButton(page, 'Turn on in your profile');
-  await page.getByRole('switch', { name: 'Show in Nearby' }).click();
+  await turnOnNearby(page);
   await pressButton(page, 'Use my rough location');
   await expect(getText(page, /^Alongside may not use your location/)).toBeVisible();
 
@@ -112,9 +116,7 @@ test('the rough location finds members in the same cell', async ({
     permissions: ['geolocation'],
     geolocation: { latitude: 48.137, longitude: 11.575 },
   });
-  await openCommunity(page, 'Nearby');
-  await pressButton(page, 'Turn on in your profile');
-  await page.getByRole('switch', { name: 'Show in Nearby' }).click();
+  await turnOnNearby(page);
 
   await pressButton(page, 'Use my rough location');
   await expect(getText(page, 'Rough location added')).toBeVisible();
