@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { normalizeDigits } from './numbers';
 import { encodeMessage } from './validation';
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 export const emailFormSchema = z.object({
   email: z

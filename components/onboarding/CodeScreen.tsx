@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FONTS } from '@/constants/theme';
+import { FONTS, MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { useSessionService } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 import { codeFormSchema } from '@/domain/signIn';
@@ -57,7 +57,9 @@ export function CodeScreen(props: Props): ReactNode {
     >
       <Column accessible gap="none">
         <Text color="secondaryText">{t('signIn.codeMessage')}</Text>
-        <Text variant="bodyStrong">{email}</Text>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {email}
+        </Text>
       </Column>
       <FormTextField
         control={form.control}

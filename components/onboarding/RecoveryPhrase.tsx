@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useAction } from '@/hooks/useAction';
 import { useBlockScreenCapture } from '@/hooks/useBlockScreenCapture';
@@ -15,7 +15,7 @@ import { ErrorText } from '../ui/Field';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-/** Fits a number and the widest word, "mushroom", with a share of the margins. */
+/** Fits a number and a word of 8 letters, the longest, with a share of the margins. */
 const MIN_COLUMN_WIDTH = 150;
 const NUMBER_WIDTH = 18;
 
@@ -65,6 +65,6 @@ export function RecoveryPhrase({ email, words }: { email: string; words: string[
 }
 
 const styles = StyleSheet.create({
-  word: { paddingVertical: SPACING.sm },
+  word: { paddingVertical: 6 },
   number: { flexShrink: 0, textAlign: 'right' },
 });

@@ -29,6 +29,9 @@ export function DuplicateMedicineNotice({ source, profile }: Props): ReactNode {
     };
   }, [account, source, profileId]);
   const { medications = [], duplicates = [] } = useRecordQuery(load, MEDICATION_KINDS).data ?? {};
+  const hasUnmatchedMedication = medications.some(({ id }) =>
+    duplicates.every(({ existing }) => existing.medication.id !== id),
+  );
 
   return (
     <>
@@ -40,7 +43,7 @@ export function DuplicateMedicineNotice({ source, profile }: Props): ReactNode {
           message={t('dataImport.duplicateMessage', { medicine: exported.medication.name })}
         />
       ))}
-      {medications.length > 0 && source.id !== profileId && (
+      {hasUnmatchedMedication && source.id !== profileId && (
         <Banner tone="warning" message={t('dataImport.otherNameWarning', { name })} />
       )}
     </>
