@@ -1,4 +1,5 @@
-import { addDailyMedication, exportJson } from '@/__tests__/support/exports';
+import { exportJson } from '@/__tests__/support/exports';
+import { addTestMedication } from '@/__tests__/support/medications';
 import { resetKey } from '@/__tests__/support/keyReset';
 import { addEntry, addTracker } from '@/__tests__/support/trackers';
 import {
@@ -129,7 +130,7 @@ test('an import says which medicine the profile already has', async ({
   openPhone,
 }) => {
   const [source, target] = [await createFamily(), await createFamily()];
-  for (const { phone, patient } of [source, target]) await addDailyMedication(phone, patient);
+  for (const { phone, patient } of [source, target]) await addTestMedication(phone, patient);
   const page = await openPhone(target, { profileName: 'Maya' });
   await openSetting(page, 'Import data');
 

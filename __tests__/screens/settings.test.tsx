@@ -15,6 +15,14 @@ test('the switch turns reminders off', async () => {
   await waitFor(() => expect(phone.account.reminders.settings.getValue().isEnabled).toBe(false));
 });
 
+test('reminders that are on without permission offer to ask for it', async () => {
+  const { phone } = await createOfflinePhone();
+
+  await renderApp(phone, '/settings');
+
+  expect(await screen.findByRole('button', { name: 'Allow notifications' })).toBeVisible();
+});
+
 test('the appearance is read from the key that released versions wrote', async () => {
   const { phone } = await createOfflinePhone();
   await phone.adapters.keyValueStorage.setItem('appearance', '{"mode":"dark","accent":"teal"}');

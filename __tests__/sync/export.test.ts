@@ -12,13 +12,8 @@ import { saveCustomTracker } from '@/services/trackers';
 import { buildDeletion, buildSave } from '@/storage/recordStore';
 import { createFormatter } from '@/utils/format';
 
-import {
-  addDailyMedication,
-  buildDailyPrescription,
-  exportJson,
-  ignoreProgress,
-  markMorningDose,
-} from '../support/exports';
+import { exportJson, ignoreProgress, markMorningDose } from '../support/exports';
+import { addTestMedication, buildPrescription, buildRegimen } from '../support/medications';
 import { resetKey } from '../support/keyReset';
 import { openPhone, sharedServer } from '../support/liveServer';
 import { addEntry, addTracker } from '../support/trackers';
@@ -79,12 +74,12 @@ describe('CSV', () => {
   test('each dose shows the amount of its own day, and missed ones are listed', async () => {
     const { phone, patient } = await createPatient();
     phone.adapters.clock.setTime('2026-03-14T07:00+01:00');
-    const history = await addDailyMedication(phone, patient);
+    const history = await addTestMedication(phone, patient);
     await markMorningDose(phone, patient, history, '2026-03-14');
     await phone.account.records.commitWrites([
       buildSave(scheduleKind, {
         ...history.timeline[0],
-        ...buildDailyPrescription('2026-03-15', 20),
+        ...buildPrescription('2026-03-15', { regimen: buildRegimen({ '08:00': 20 }) }),
         id: generateId(),
       }),
     ]);
@@ -99,7 +94,7 @@ describe('CSV', () => {
   test('a long history lists each day once, and an extra dose at its time', async () => {
     const { phone, patient } = await createPatient();
     phone.adapters.clock.setTime('2025-01-01T07:00+01:00');
-    const { medication } = await addDailyMedication(phone, patient);
+    const { medication } = await addTestMedication(phone, patient);
     const extraDose = { medication, amount: 5, unit: 'mg' };
     await markDoses(phone.account, { profile: patient, markedBy: 'Maya' }, [extraDose], 'taken');
     phone.adapters.clock.setTime('2025-12-31T23:00+01:00');

@@ -19,14 +19,8 @@ import { saveSupplyCount } from '@/services/supply';
 import { listEntries, listTrackers, saveCustomTracker } from '@/services/trackers';
 import { buildDeletion, buildSave, buildUpdate } from '@/storage/recordStore';
 
-import {
-  addDailyMedication,
-  buildDailyPrescription,
-  exportJson,
-  ignoreProgress,
-  importJson,
-  markMorningDose,
-} from '../support/exports';
+import { exportJson, ignoreProgress, importJson, markMorningDose } from '../support/exports';
+import { addTestMedication, buildPrescription, buildRegimen } from '../support/medications';
 import { resetKey } from '../support/keyReset';
 import { openPhone, sharedServer } from '../support/liveServer';
 import { addEntry, addTracker } from '../support/trackers';
@@ -48,19 +42,19 @@ async function createHistory() {
   const customId = await saveCustomTracker(account, patient.id, details);
   await addEntry(phone, (await account.records.findRecord(trackerKind, customId))!, 2);
 
-  const history = await addDailyMedication(phone, patient);
+  const history = await addTestMedication(phone, patient);
   await markMorningDose(phone, patient, history, '2026-03-11');
   const step = { profileId: patient.id, medicationId: history.medication.id, editedFromIds: [] };
   const createdAt = adapters.clock.getNow();
   const withdrawn = buildSave(scheduleKind, {
     ...step,
-    ...buildDailyPrescription('2026-03-12', 99),
+    ...buildPrescription('2026-03-12', { regimen: buildRegimen({ '08:00': 99 }) }),
     replacedIds: [],
     createdAt,
   });
   const replacement = buildSave(scheduleKind, {
     ...step,
-    ...buildDailyPrescription('2026-03-14', 20),
+    ...buildPrescription('2026-03-14', { regimen: buildRegimen({ '08:00': 20 }) }),
     replacedIds: [withdrawn.id],
     createdAt: createdAt + 1,
   });
@@ -171,12 +165,12 @@ describe('a medicine that was also typed in by hand', () => {
     const source = await openPhone(generateLogin());
     const exportedPatient = await source.addProfile({ displayName: 'Noah' });
     source.adapters.clock.setTime('2026-03-10T07:00+01:00');
-    const exported = await addDailyMedication(source, exportedPatient);
+    const exported = await addTestMedication(source, exportedPatient);
     await markMorningDose(source, exportedPatient, exported, '2026-03-11');
     const phone = await openPhone(generateLogin());
     const patient = await phone.addProfile({ displayName: 'Noah' });
     phone.adapters.clock.setTime('2026-03-13T07:00+01:00');
-    const { medication } = await addDailyMedication(phone, patient);
+    const { medication } = await addTestMedication(phone, patient);
     return { phone, patient, medication, text: await exportJson(source) };
   }
 

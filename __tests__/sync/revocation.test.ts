@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { signInWithTestCode } from '@/dev/testLogin';
 import { refreshInBackground } from '@/services/backgroundRefresh';
 
-import { addDailyMedication } from '../support/exports';
+import { addTestMedication } from '../support/medications';
 import {
   createFamily,
   createPhone,
@@ -94,7 +94,7 @@ describe('reminders', () => {
 
   async function createRemindedFamily() {
     const { phoneA, phoneB, patient } = await createFamily();
-    await addDailyMedication(phoneA, patient);
+    await addTestMedication(phoneA, patient);
     await synchronizeAll(phoneA, phoneB);
     for (const phone of [phoneA, phoneB]) {
       await phone.account.reminders.requestPermission();

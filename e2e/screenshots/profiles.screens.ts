@@ -1,3 +1,6 @@
+import { profileKind } from '@/domain/profiles';
+import { buildDeletion } from '@/storage/recordStore';
+
 import { fillField, getText, openMenuItem, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
@@ -33,6 +36,16 @@ test('five profiles, a long name and another time zone', async ({ createFamily, 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Delete profile');
   await captureScreen(page, 'profiles-07-delete');
+});
+
+test('last profile deleted', async ({ family, openPhone }) => {
+  const page = await openPhone(family);
+  await getText(page, 'Noah').waitFor();
+  await family.phone.account.records.commitWrites(
+    [family.parent, family.patient].map((profile) => buildDeletion(profileKind, profile)),
+  );
+  await getText(page, 'No profiles yet').waitFor();
+  await captureScreen(page, 'profiles-09-empty');
 });
 
 test('choice of patient', async ({ family, openPhone }) => {

@@ -1,7 +1,14 @@
-import { addDailyMedication, exportJson } from '@/__tests__/support/exports';
+import { exportJson } from '@/__tests__/support/exports';
+import { addTestMedication } from '@/__tests__/support/medications';
 import { addEntry, addTracker } from '@/__tests__/support/trackers';
 
-import { enterEmailedCode, getText, openMenuItem, pressButton } from '../support/actions';
+import {
+  enterEmailedCode,
+  fillField,
+  getText,
+  openMenuItem,
+  pressButton,
+} from '../support/actions';
 import { test } from '../support/fixtures';
 import { chooseImportFile, openSetting } from '../support/settings';
 import { captureScreen } from './captureScreen';
@@ -12,8 +19,27 @@ test('settings list', async ({ family, openPhone }) => {
   await captureScreen(page, 'settings-01-top');
   await page.context().setOffline(true);
   await captureScreen(page, 'settings-02-bottom-offline', getText(page, 'About'));
-  await pressButton(page, /^Sign out/);
+});
+
+test('sign-out with a pending change', async ({ family, openPhone }) => {
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await page.context().setOffline(true);
+  await openMenuItem(page, 'Switch profile');
+  await pressButton(page, 'Edit Noah');
+  await fillField(page, 'Birth year (optional)', '2018');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Maya/);
+  await openSetting(page, 'Sign out');
+  await getText(page, /^1 change has not been synced/).waitFor();
   await captureScreen(page, 'settings-03-sign-out');
+});
+
+test('export in progress', async ({ family, openPhone }) => {
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await page.route('**/account/posts*', () => undefined);
+  await openSetting(page, 'Export data');
+  await pressButton(page, 'Export');
+  await captureScreen(page, 'settings-11-export-progress');
 });
 
 test('settings pages', async ({ family, openPhone }) => {
@@ -68,9 +94,15 @@ test('signed-in phones', async ({ family, openPhone }) => {
 test('import', async ({ createFamily, openPhone }) => {
   const source = await createFamily();
   await addEntry(source.phone, await addTracker(source.phone, source.patient), 7);
-  await addDailyMedication(source.phone, source.patient);
+  await addTestMedication(source.phone, source.patient);
   const target = await createFamily({ parent: 'Ines' });
-  await addDailyMedication(target.phone, target.patient);
+  await addTestMedication(target.phone, target.patient);
+  await addTestMedication(
+    target.phone,
+    target.patient,
+    {},
+    { name: 'Vitamin D', isSteroid: false },
+  );
   const page = await openPhone(target, { profileName: 'Ines' });
   await openSetting(page, 'Import data');
   await chooseImportFile(page, 'Profile,Date');
