@@ -62,6 +62,7 @@ test('the set-up does not go on until steroids are confirmed', async ({ family, 
   await pressButton(page, 'Next');
 
   await expect(getText(page, /^Please confirm this/)).toBeVisible();
+  await expect(getText(page, 'Please check the marked fields above.')).toBeInViewport();
 });
 
 test('the card shows what was entered in the set-up', async ({ family, openPhone }) => {

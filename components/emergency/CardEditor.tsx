@@ -51,13 +51,14 @@ function CardForm({ profile, state }: { profile: Profile; state: CardSetupState 
   );
   const name = profile.displayName;
   const fieldsProps = { profile, control, steroidStatus: state.steroidStatus };
-  const hasFieldErrors =
-    (isFirstSetup || formState.isSubmitted) && Object.keys(formState.errors).length > 0;
+  const hasFieldErrors = formState.isSubmitted && Object.keys(formState.errors).length > 0;
   const errorMessage = hasFieldErrors ? t('cardForm.hasErrors') : saving.errorMessage;
 
   if (isFirstSetup) {
     const { key, Fields, fieldNames } = SECTIONS[stepIndex] ?? SECTIONS[0];
     const isLastStep = stepIndex === SECTIONS.length - 1;
+    // In landscape the field's own error may be out of view.
+    const hasStepErrors = fieldNames.some((fieldName) => formState.errors[fieldName]);
     const advanceStep = async (): Promise<void> => {
       if (await trigger(fieldNames)) setStepIndex(stepIndex + 1);
     };
@@ -69,7 +70,7 @@ function CardForm({ profile, state }: { profile: Profile; state: CardSetupState 
         message={t(`cardForm.${key}.message`, { name })}
         nextLabel={isLastStep ? t('cardForm.finish') : undefined}
         isLoading={saving.isRunning}
-        errorMessage={errorMessage}
+        errorMessage={hasStepErrors ? t('cardForm.hasErrors') : errorMessage}
         onBack={stepIndex === 0 ? navigateBack : () => setStepIndex(stepIndex - 1)}
         onNext={isLastStep ? saving.run : advanceStep}
       >
