@@ -2,6 +2,7 @@ import { exportJson } from '@/__tests__/support/exports';
 import { addTestMedication } from '@/__tests__/support/medications';
 import { resetKey } from '@/__tests__/support/keyReset';
 import { addEntry, addTracker } from '@/__tests__/support/trackers';
+import { generateLogin } from '@/dev/headlessPhone';
 import {
   enterEmailedCode,
   fillChallengeWords,
@@ -175,6 +176,26 @@ test('an account is deleted from Key Restore, without the phrase', async ({
   await enterEmailedCode(page, family.login.email, 'Delete account for good');
 
   await expect(getText(page, 'Your account has been deleted')).toBeVisible();
+});
+
+test('an account without a profile can be deleted', async ({ openPhone }) => {
+  const login = generateLogin();
+  const page = await openPhone({ login });
+
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Email me a code');
+  await enterEmailedCode(page, login.email, 'Delete account for good');
+
+  await expect(getText(page, 'Your account has been deleted')).toBeVisible();
+});
+
+test('an account without a profile can sign out', async ({ openPhone }) => {
+  const page = await openPhone({ login: generateLogin() });
+
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(getButton(page, 'Continue with email')).toBeVisible();
 });
 
 test('after a reset, the other phone offers an export and then takes the new phrase', async ({

@@ -13,5 +13,6 @@ export async function refreshInBackground(session: SessionService): Promise<void
   // The system may end the task while the network is slow, so the plan is renewed first.
   await reminders.reconcile();
   await sync.synchronize();
+  await session.waitForTransitions();
   await reminders.reconcile();
 }

@@ -10,8 +10,12 @@ import { useOpenProfile } from '@/hooks/useProfileQueries';
 import { createProfile } from '@/services/profiles';
 
 import { WizardScreen } from '../navigation/WizardScreen';
+import { DeleteAccount } from '../settings/DeleteAccount';
+import { SignOutSheet } from '../settings/SignOutSheet';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconBadge } from '../ui/Icon';
+import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { ProfileFields } from './ProfileFields';
 
@@ -27,6 +31,7 @@ export function FirstSetup(): ReactNode {
   const account = useAccount();
   const openProfile = useOpenProfile();
   const [stepIndex, setStepIndex] = useState(0);
+  const [accountAction, setAccountAction] = useState<'signOut' | 'delete' | null>(null);
   const [role, setRole] = useState<ProfileRole>('parent');
   const [ids] = useState(() => ({ own: generateId(), patient: generateId() }));
   const ownForm = useProfileForm({ role, avatarColor: 'green' });
@@ -55,6 +60,9 @@ export function FirstSetup(): ReactNode {
     onBack: () => setStepIndex(stepIndex - 1),
   };
 
+  if (accountAction === 'delete') {
+    return <DeleteAccount email={account.email} onBack={() => setAccountAction(null)} />;
+  }
   if (stepIndex === 0) {
     return (
       <WizardScreen {...step} title={t('setup.audienceTitle')} message={t('setup.audienceMessage')}>
@@ -68,6 +76,20 @@ export function FirstSetup(): ReactNode {
             />
           </Card>
         ))}
+        {/* Settings needs a profile, so these are the only ways out of an account without one. */}
+        <Row justify="center" wraps>
+          <Button
+            variant="plain"
+            label={t('signOut.action')}
+            onPress={() => setAccountAction('signOut')}
+          />
+          <Button
+            variant="plain"
+            label={t('deleteAccount.title')}
+            onPress={() => setAccountAction('delete')}
+          />
+        </Row>
+        {accountAction === 'signOut' && <SignOutSheet onClose={() => setAccountAction(null)} />}
       </WizardScreen>
     );
   }

@@ -26,6 +26,8 @@ export interface SessionService extends KeyService {
   signOut(): Promise<void>;
   /** Deletes the account on the server, then on this phone. It needs re-authentication. */
   deleteAccount(): Promise<void>;
+  /** Resolves once no change of state is in progress, such as the erasure after a revocation. */
+  waitForTransitions(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -94,6 +96,7 @@ export function createSessionService(adapters: ServiceAdapters, apiUrl: string):
       await api.sendRequest((client) => client.DELETE('/account'));
       await runTransition(store.eraseAccount);
     },
+    waitForTransitions: store.waitForTransitions,
     stop: store.stop,
   };
 }

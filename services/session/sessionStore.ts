@@ -35,6 +35,7 @@ export interface SessionStore {
   getAccount(): Account | null;
   /** Runs `changeCredentials`, then derives the state from what is stored. */
   runTransition(changeCredentials: () => Promise<void>): Promise<void>;
+  waitForTransitions(): Promise<void>;
   start(): Promise<void>;
   stop(): Promise<void>;
 
@@ -174,6 +175,7 @@ export function createSessionStore(adapters: ServiceAdapters, apiUrl: string): S
     requireIdentity,
     getAccount: () => account,
     runTransition,
+    waitForTransitions: () => transitionMutex.waitForUnlock(),
     start: () => runTransition(loadSession).catch(reportUnavailable),
     stop: () => transitionMutex.runExclusive(closeAccount),
     loadSession,
