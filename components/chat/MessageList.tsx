@@ -177,7 +177,7 @@ export function MessageList({ thread, onLoadEarlier }: Props): ReactNode {
 
 const useStyles = createStyleHook(({ colors }) => ({
   content: { flexGrow: 1 },
-  notice: { paddingVertical: SPACING.xs },
+  notice: { paddingVertical: SPACING.sm },
   top: { flexGrow: 1, justifyContent: 'center' },
   introduction: { paddingVertical: SPACING.md },
   privacy: { maxWidth: 280 },

@@ -23,7 +23,7 @@ export function AuthorRow({
     <Row style={{ gap: 12 }}>
       <Avatar profile={author} />
       <Column gap="none" isFlexible>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={title ? undefined : 1}>
           {title ?? author.displayName}
         </Text>
         <Text variant="small">{detail}</Text>

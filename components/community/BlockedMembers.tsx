@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/api/client';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useAction, useSaveFeedback } from '@/hooks/useAction';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useScaledWindowWidth } from '@/hooks/useFontScale';
 import { useBlockActions, useBlockedMembers } from '@/hooks/useMembership';
 
 import { SubScreen } from '../navigation/SubScreen';
@@ -20,7 +19,7 @@ import { Text } from '../ui/Text';
 import { MembersOnly } from './MembersOnly';
 import { MissingData, OutdatedNotice } from './ServerState';
 
-const MIN_SINGLE_ROW_WIDTH = 300;
+const MIN_SINGLE_ROW_WIDTH = 340;
 
 function BlockedRow({ memberId, member }: Schemas['BlockedMember']): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +33,7 @@ function BlockedRow({ memberId, member }: Schemas['BlockedMember']): ReactNode {
     },
     { showsErrorToast: true },
   );
-  const isStacked = useWindowDimensions().width / useFontScale() < MIN_SINGLE_ROW_WIDTH;
+  const isStacked = useScaledWindowWidth() < MIN_SINGLE_ROW_WIDTH;
   const button = (
     <Button
       variant="plain"

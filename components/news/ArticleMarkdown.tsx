@@ -1,6 +1,6 @@
 import { Inter_400Regular_Italic } from '@expo-google-fonts/inter/400Regular_Italic';
 import { useFonts } from 'expo-font';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import Markdown, {
   MarkdownIt,
@@ -49,7 +49,12 @@ const RULES: RenderRules = {
   ),
 };
 
-export function ArticleMarkdown({ source }: { source: string }): ReactNode {
+// The library remounts every node on each render, which would move a screen reader's focus.
+export const ArticleMarkdown = memo(function ArticleMarkdown({
+  source,
+}: {
+  source: string;
+}): ReactNode {
   const styles = useStyles();
   const openWebPage = useOpenWebPage();
   // Only articles use italics, so this font does not delay the app's start.
@@ -67,12 +72,18 @@ export function ArticleMarkdown({ source }: { source: string }): ReactNode {
       {source}
     </Markdown>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => {
   const code = { backgroundColor: colors.card, borderColor: colors.border, fontSize: 15 };
   const listMarker = { marginLeft: SPACING.xs, minWidth: 16, fontFamily: FONTS.bold };
-  const cell = { padding: 12, fontSize: 15, lineHeight: 21 };
+  const cell = {
+    padding: 12,
+    paddingLeft: 0,
+    paddingRight: SPACING.sm,
+    fontSize: 15,
+    lineHeight: 21,
+  };
   return {
     body: { ...TYPOGRAPHY.body, fontSize: 17, lineHeight: 27, color: colors.text, gap: SPACING.md },
     headingBlock: { marginTop: SPACING.sm, marginBottom: -SPACING.xs },

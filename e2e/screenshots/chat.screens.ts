@@ -13,7 +13,8 @@ import {
   typeAndSend,
   type Chat,
 } from '../support/chat';
-import { LONG_NAME } from '../support/community';
+import { LONG_NAME, openCommunity } from '../support/community';
+import { injectDatabaseFault } from '../support/databaseFaults';
 import { test as base, expect } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
@@ -93,3 +94,16 @@ test('chat without a composer', async ({ chat, openPhone }) => {
   await expect(getText(page, 'This chat has ended')).toBeVisible();
   await captureScreen(page, 'chat-13-ended');
 });
+
+for (const [fault, state] of [
+  ['hang', 'loading'],
+  ['fail', 'error'],
+] as const) {
+  test(`chat list in its ${state} state`, async ({ chat, openPhone }) => {
+    const page = await openPhone(chat.own, { profileName: 'Maya' });
+    await openCommunity(page);
+    await injectDatabaseFault(page, fault);
+    await page.getByRole('radio', { name: 'Chats' }).click();
+    await captureScreen(page, `chat-14-list-${state}`);
+  });
+}

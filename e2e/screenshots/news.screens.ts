@@ -26,6 +26,7 @@ test('news without articles', async ({ family, openPhone }) => {
   const page = await openPhone(family);
   await page.route(LIST_URL, (route) => route.abort());
   await pressButton(page, /^Maya/);
+  await expect(getText(page, 'Nothing tracked yet')).toBeVisible();
   await captureScreen(page, 'news-07-home-unavailable', getText(page, 'Latest news'));
   await openMenuItem(page, 'News');
   await captureScreen(page, 'news-08-unreachable');
@@ -45,6 +46,14 @@ test('news without articles', async ({ family, openPhone }) => {
   await page.goto('/news/unpublished');
   await expect(getButton(page, 'Go back')).toBeVisible();
   await captureScreen(page, 'news-12-removed');
+});
+
+test('news with an article that is not saved', async ({ family, openPhone }) => {
+  const page = await openPhone(family);
+  await page.route(`${LIST_URL}/bodies?*`, (route) => route.abort());
+  await pressButton(page, /^Maya/);
+  await pressButton(page, /^Sample: Getting ready/);
+  await captureScreen(page, 'news-13-not-saved', getText(page, 'You are offline'));
 });
 
 test('get involved', async ({ family, openPhone }) => {
