@@ -55,38 +55,40 @@ function NumberInput({ tracker, latestValue, text, error, onChange }: Props): Re
   const [lowLabel, highLabel] = getScaleEnds(tracker);
   return (
     <>
-      <Row justify="center">
-        <IconButton
-          variant="secondary"
-          icon="remove"
-          size={60}
-          label={t('entries.decrease')}
-          onPress={() => stepValue(-1)}
-        />
-        <Input
-          label={tracker.unit ? t('entries.valueIn', { unit: tracker.unit }) : t('entries.value')}
-          value={isUnable ? '' : text}
-          onChangeText={onChange}
-          isInvalid={error !== undefined}
-          placeholder="–"
-          keyboardType={isInteger ? 'number-pad' : decimalKeyboard}
-          maxFontSizeMultiplier={1.2}
-          selectTextOnFocus
-          style={[styles.value, text.length > MAX_LARGE_VALUE_LENGTH && styles.longValue]}
-        />
-        <IconButton
-          variant="secondary"
-          icon="add"
-          size={60}
-          label={t('entries.increase')}
-          onPress={() => stepValue(1)}
-        />
-      </Row>
-      {tracker.unit && (
-        <Text color="secondaryText" isCentered>
-          {tracker.unit}
-        </Text>
-      )}
+      <Column gap="xs">
+        <Row justify="center">
+          <IconButton
+            variant="secondary"
+            icon="remove"
+            size={60}
+            label={t('entries.decrease')}
+            onPress={() => stepValue(-1)}
+          />
+          <Input
+            label={tracker.unit ? t('entries.valueIn', { unit: tracker.unit }) : t('entries.value')}
+            value={isUnable ? '' : text}
+            onChangeText={onChange}
+            isInvalid={error !== undefined}
+            placeholder="–"
+            keyboardType={isInteger ? 'number-pad' : decimalKeyboard}
+            maxFontSizeMultiplier={1.2}
+            selectTextOnFocus
+            style={[styles.value, text.length > MAX_LARGE_VALUE_LENGTH && styles.longValue]}
+          />
+          <IconButton
+            variant="secondary"
+            icon="add"
+            size={60}
+            label={t('entries.increase')}
+            onPress={() => stepValue(1)}
+          />
+        </Row>
+        {tracker.unit && (
+          <Text color="secondaryText" isCentered>
+            {tracker.unit}
+          </Text>
+        )}
+      </Column>
       {isTimedTest(tracker) && (
         <Chip
           role="checkbox"
@@ -150,7 +152,7 @@ export const ValueInput = memo(function ValueInput(props: Props): ReactNode {
     { value: 'false', label: t('common.no') },
   ];
   return (
-    <Card>
+    <Card style={styles.card}>
       <Text variant="heading" isCentered>
         {getPrompt(tracker)}
       </Text>
@@ -170,6 +172,7 @@ export const ValueInput = memo(function ValueInput(props: Props): ReactNode {
 });
 
 const styles = StyleSheet.create({
+  card: { gap: 12 },
   value: {
     flex: 1,
     maxWidth: 180,

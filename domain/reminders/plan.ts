@@ -27,7 +27,7 @@ export interface PlanInput {
   marks: readonly DoseEvent[];
   snoozes: readonly Snooze[];
   /** The profiles whose check-in of today is complete. */
-  checkedInProfileIds?: readonly string[];
+  checkedInProfileIds: readonly string[];
   /** When a requested test reminder fires. */
   testAt: number | null;
   /** The ids that the system has yet to deliver. An inexact alarm is among them past its time. */
@@ -138,7 +138,7 @@ function buildDoseSlot(dueAt: number): Slot {
 
 /** Returns each profile's coming check-ins, soonest first. */
 function listCheckInSlots(input: PlanInput): Slot[][] {
-  const { profiles, settings, checkedInProfileIds = [], now } = input;
+  const { profiles, settings, checkedInProfileIds, now } = input;
   return profiles.map(({ id: profileId, timeZone }) => {
     const time = settings.checkInTimes[profileId];
     if (!time) return [];

@@ -22,6 +22,7 @@ function buildPlan(now: string, histories: MedicationHistory[], changes: Partial
     marks: [],
     snoozes: [],
     testAt: null,
+    checkedInProfileIds: [],
     pendingIds: new Set(),
     settings: DEFAULT_REMINDER_SETTINGS,
     now: parseBerlinTime(now),
