@@ -279,6 +279,7 @@ describe('the reminder plan', () => {
         marks: [],
         snoozes: [],
         testAt: now + 5000,
+        checkedInProfileIds: [],
         pendingIds: new Set(),
         settings: { ...DEFAULT_REMINDER_SETTINGS, checkInTimes },
         now,
