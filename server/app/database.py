@@ -38,6 +38,8 @@ class Database:
             build_driver_url(database_url),
             pool_size=10,
             pool_pre_ping=True,
+            # The last-used connection has its statements prepared and its caches warm.
+            pool_use_lifo=True,
             # Statement parameters hold email addresses and ciphertext, which logs must not.
             hide_parameters=True,
         )

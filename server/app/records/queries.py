@@ -2,8 +2,7 @@ from collections.abc import Collection, Sequence
 from operator import attrgetter
 from uuid import UUID
 
-from pydantic.alias_generators import to_camel
-from sqlalchemy import Text, bindparam, cast, func, select, text
+from sqlalchemy import Text, cast, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.records.models import Record
@@ -58,17 +57,16 @@ UPSERT_RECORDS = text("""
     FROM written
 """)
 
-RECORD_PAGE = (
-    select(*(column.label(to_camel(str(column.key))) for column in RECORD_COLUMNS))
-    .where(
-        Record.account_id == bindparam("account_id"),
-        Record.revision > bindparam("since"),
-        Record.revision <= bindparam("until"),
-    )
-    .order_by(Record.revision)
-    .subquery()
-)
-SELECT_RECORD_PAGE_JSON = select(cast(func.json_agg(RECORD_PAGE.table_valued()), Text))
+# No field of an EncryptedRecord needs escaping, on which json_agg spends most of its time.
+SELECT_RECORDS_JSON = text("""
+    SELECT concat('[', string_agg(concat(
+        '{"type":"', type, '","id":"', id, '","profileId":"', COALESCE(profile_id, id),
+        '","updatedAt":', updated_at, ',"isDeleted":', is_deleted::text,
+        ',"keyVersion":', key_version, ',"nonce":"', nonce, '","ciphertext":"', ciphertext, '"}'
+    ), ',' ORDER BY revision), ']')
+    FROM records
+    WHERE account_id = :account_id AND revision > :since AND revision <= :until
+""")
 
 
 async def render_records_json(
@@ -76,7 +74,7 @@ async def render_records_json(
 ) -> str:
     """Return the records with `since` < revision <= `until`, as a JSON array."""
     parameters = {"account_id": account_id, "since": since, "until": until}
-    return await session.scalar(SELECT_RECORD_PAGE_JSON, parameters) or "[]"
+    return str(await session.scalar(SELECT_RECORDS_JSON, parameters))
 
 
 async def find_records(
