@@ -17,6 +17,28 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { getEntryHref } from './trackerRoutes';
 
+const EntryRow = memo(function EntryRow(props: { tracker: Tracker; entry: Entry }): ReactNode {
+  const { tracker, entry } = props;
+  const { t } = useTranslation();
+  const value = useTrackerLabels().formatValue(tracker, entry.value);
+  const time = useFormatter().formatTime(entry.localTime);
+  const description = [value, time, entry.note].filter(Boolean).join(', ');
+  return (
+    <ListRow
+      title={value}
+      subtitle={entry.note}
+      trailing={
+        <Row>
+          <Text variant="small">{time}</Text>
+          <Icon name="create-outline" size={20} />
+        </Row>
+      }
+      aria-label={t('entries.editNamed', { description })}
+      onPress={() => router.push(getEntryHref(tracker.id, entry.id))}
+    />
+  );
+});
+
 interface Props {
   tracker: Tracker;
   date: LocalDate;
@@ -40,10 +62,8 @@ function arePropsEqual(previous: Props, next: Props): boolean {
 /** One day of the chart as text: its plotted value and its entries. */
 export const DayEntries = memo(function DayEntries(props: Props): ReactNode {
   const { tracker, date, entries, today, overlayText } = props;
-  const { t } = useTranslation();
-  const { formatTime } = useFormatter();
   const { describeDate } = useDateLabels();
-  const { formatValue, describeDay } = useTrackerLabels();
+  const { describeDay } = useTrackerLabels();
   const [point] = buildDailySeries(entries);
   const dayTexts = [point && point.entryCount > 1 && describeDay(tracker, point), overlayText];
   return (
@@ -56,27 +76,7 @@ export const DayEntries = memo(function DayEntries(props: Props): ReactNode {
       </Row>
       <ListCard>
         {entries.map((entry) => (
-          <ListRow
-            key={entry.id}
-            title={formatValue(tracker, entry.value)}
-            subtitle={entry.note}
-            trailing={
-              <Row>
-                <Text variant="small">{formatTime(entry.localTime)}</Text>
-                <Icon name="create-outline" size={20} />
-              </Row>
-            }
-            aria-label={t('entries.editNamed', {
-              description: [
-                formatValue(tracker, entry.value),
-                formatTime(entry.localTime),
-                entry.note,
-              ]
-                .filter(Boolean)
-                .join(', '),
-            })}
-            onPress={() => router.push(getEntryHref(tracker.id, entry.id))}
-          />
+          <EntryRow key={entry.id} tracker={tracker} entry={entry} />
         ))}
       </ListCard>
     </Column>
