@@ -10,6 +10,8 @@ export type Queryable = Pick<SqliteConnection, 'runQuery'>;
 export interface Database extends Queryable {
   /** `work` must query through its argument; querying the Database itself would deadlock. */
   runTransaction<Result>(work: (transaction: Queryable) => Promise<Result>): Promise<Result>;
+  /** Resolves after the queries that are queued now. */
+  waitUntilIdle(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -35,6 +37,7 @@ export async function openDatabase(sqlite: Sqlite, accountId: string): Promise<D
           throw error;
         }
       }),
+    waitUntilIdle: () => mutex.runExclusive(() => undefined),
     close: () => mutex.runExclusive(() => connection.close()),
   };
 

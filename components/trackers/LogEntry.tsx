@@ -32,7 +32,7 @@ interface Props {
 
 export function LogEntry({ profile, tracker, latestEntry, entry }: Props): ReactNode {
   const { t } = useTranslation();
-  const { records } = useAccount();
+  const { records, database } = useAccount();
   const { getNow } = useAdapters().clock;
   const { decimalSeparator } = useFormatter();
   const { getTrackerName } = useTrackerLabels();
@@ -57,6 +57,8 @@ export function LogEntry({ profile, tracker, latestEntry, entry }: Props): React
       await records.commitWrites([
         buildSave(entryKind, { ...data, id: entry?.id, profileId: profile.id }),
       ]);
+      // The history below reloads now. Returning after that saves a frame with the old entries.
+      await database.waitUntilIdle();
       confirmSave(t('entries.saved'));
       returnToTracker();
     })(),
