@@ -30,6 +30,9 @@ test('phone with the earlier key', async ({ family, openPhone }) => {
   await (await new HeadlessPhone(API_URL).signIn(newLogin)).dispose();
   await getText(page, 'Your account has a new phrase').waitFor();
   await captureScreen(page, 'reset-06-new-key');
+  await pressButton(page, 'Enter the new phrase');
+  await captureScreen(page, 'reset-06-new-phrase');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await captureScreen(page, 'reset-07-notice');
 });
@@ -54,4 +57,16 @@ test('conflict before the first download', async ({ family, openPhone }) => {
   await simulateDatabaseRestore(page);
   await getText(page, 'Another phone has the latest copy').waitFor();
   await captureScreen(page, 'reset-11-awaiting-restore');
+});
+
+test('conflict whose cause cannot be loaded', async ({ family, openPhone }) => {
+  const page = await openPhone(family, { profileName: 'Maya' });
+  const failure = Promise.withResolvers<void>();
+  await page.route('**/account/key', (route) => failure.promise.then(() => route.abort()));
+  await resetKey(API_URL, family.login);
+  await getText(page, 'Syncing has stopped').waitFor();
+  await captureScreen(page, 'reset-12-loading');
+  failure.resolve();
+  await getText(page, 'Try again').waitFor();
+  await captureScreen(page, 'reset-13-error');
 });

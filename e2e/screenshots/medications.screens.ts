@@ -1,7 +1,16 @@
+import type { Page } from '@playwright/test';
+
 import { addTestMedication, buildRegimen, editSchedule } from '@/__tests__/support/medications';
 import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
 
-import { fillField, getButton, getText, openTab, pressButton } from '../support/actions';
+import {
+  fillField,
+  getButton,
+  getText,
+  openMenuItem,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { injectDatabaseFault } from '../support/databaseFaults';
 import { expect } from '../support/fixtures';
 import {
@@ -13,6 +22,17 @@ import {
 import { chooseRadio, openMedication, selectOption } from '../support/medications';
 import { allowNotifications, restartWith } from '../support/notifications';
 import { captureScreen } from './captureScreen';
+
+/** Makes the browser's notification scheduler throw on each change, until the page reloads. */
+function injectSchedulerFault(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key === 'notifications') throw new Error('Injected scheduler fault');
+      setItem.call(this, key, value);
+    };
+  });
+}
 
 test('medications: the demo family', async ({ openPhone }) => {
   const page = await openPhone({ login: DEMO_LOGIN }, { profileName: 'Maya' });
@@ -81,6 +101,9 @@ test('medications: a conflict', async ({ family, openAt }) => {
   await pressButton(page, 'Review Deflazacort');
   await expect(getButton(page, /^20 mg at/)).toBeVisible();
   await captureScreen(page, 'medications-31-conflict');
+  await pressButton(page, /^20 mg at/);
+  await captureScreen(page, 'medications-31-resolve');
+  await pressButton(page, 'Close');
   await pressButton(page, /^Count your supply/);
   await captureScreen(page, 'medications-32-supply');
 });
@@ -93,6 +116,9 @@ test('medications: an edit before a planned change', async ({ family, openAt }) 
   const page = await openAt('2027-03-14 12:00');
   await openMedication(page);
   await captureScreen(page, 'medications-41-planned', getText(page, 'Planned changes'));
+  await pressButton(page, /^Remove the change planned/);
+  await captureScreen(page, 'medications-41-remove');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Edit medicine');
   await chooseRadio(page, 'Today');
   await pressButton(page, 'Add another time');
@@ -129,6 +155,45 @@ test('medications: a long name, paused offline', async ({ family, openWithRemind
   await captureScreen(page, 'medications-53-delete');
 });
 
+test('medications: ending and resuming', async ({ family, openAt }) => {
+  await addTakenSteroid(family);
+  const page = await openAt('2027-03-14 12:00');
+  await openMedication(page);
+  await pressButton(page, 'End');
+  await captureScreen(page, 'medications-54-end');
+  await pressButton(page, 'End medicine');
+  await getText(page, 'Ended: Today').waitFor();
+  await pressButton(page, 'Resume');
+  await captureScreen(page, 'medications-55-resume');
+});
+
+test('medications: past the last day', async ({ family, openAt }) => {
+  await addTestMedication(family.phone, family.patient, { endDate: '2027-03-16' });
+  const page = await openAt('2027-03-20 12:00');
+  await openMedication(page);
+  await captureScreen(page, 'medications-56-ended');
+  await pressButton(page, 'Resume');
+  await captureScreen(page, 'medications-57-start-again');
+});
+
+test('medications: reminder problems', async ({ family, openWithReminders }) => {
+  await addTestMedication(family.phone, family.patient);
+  const page = await openWithReminders('2027-03-14 07:30');
+  await openMenuItem(page, 'Settings');
+  await page.getByRole('switch', { name: /^Reminders/ }).click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Medications');
+  await getText(page, 'Reminders are off').waitFor();
+  await captureScreen(page, 'medications-71-reminders-off');
+  await injectSchedulerFault(page);
+  await pressButton(page, 'Turn on reminders');
+  await getText(page, 'Some reminders could not be set').waitFor();
+  await captureScreen(page, 'medications-72-reminders-failed');
+  await restartWith(page, { permissions: { status: 'granted', allowsExactAlarms: false } });
+  await getText(page, 'Reminders may be late').waitFor();
+  await captureScreen(page, 'medications-73-reminders-late');
+});
+
 for (const [fault, state] of [
   ['hang', 'loading'],
   ['fail', 'error'],
@@ -138,5 +203,15 @@ for (const [fault, state] of [
     await injectDatabaseFault(page, fault);
     await openTab(page, 'Medications');
     await captureScreen(page, `medications-61-${state}`);
+  });
+
+  test(`medications: one medicine, ${state}`, async ({ family, openAt }) => {
+    await addTestMedication(family.phone, family.patient);
+    const page = await openAt('2027-03-14 07:30');
+    await openTab(page, 'Medications');
+    await getText(page, 'Active').waitFor();
+    await injectDatabaseFault(page, fault);
+    await pressButton(page, /^Deflazacort 15 mg at/);
+    await captureScreen(page, `medications-62-medicine-${state}`);
   });
 }

@@ -1,3 +1,5 @@
+import { addTracker } from '@/__tests__/support/trackers';
+import type { Schemas } from '@/api/client';
 import { generateLogin } from '@/dev/headlessPhone';
 
 import { fillField, getText, pressButton, signIn } from '../support/actions';
@@ -102,6 +104,34 @@ test('wrong clock', async ({ family, openPhone }) => {
   const page = await openPhone(family, { profileName: 'Maya', time: '2026-03-15T09:00:00Z' });
   await getText(page, /clock looks wrong/).waitFor();
   await captureScreen(page, 'session-04-wrong-clock');
+});
+
+test('full account', async ({ family, openPhone }) => {
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await page.route('**/records', (route) =>
+    route.fulfill({ status: 413, json: { code: 'storage_limit_reached', message: '' } }),
+  );
+  await pressButton(page, 'Maya: switch profile');
+  await pressButton(page, 'Edit Noah');
+  await fillField(page, 'Birth year (optional)', '2018');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Maya/);
+  await getText(page, /^Your account is full/).waitFor();
+  await captureScreen(page, 'session-07-account-full');
+});
+
+test('damaged record', async ({ family, openPhone }) => {
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await page.route('**/sync?*', async (route) => {
+    const json: Schemas['SyncPage'] = await (await route.fetch()).json();
+    // The header is authenticated, so a changed updatedAt fails decryption.
+    for (const record of json.records) record.updatedAt += 1;
+    await route.fulfill({ json });
+  });
+  await addTracker(family.phone, family.patient);
+  await family.phone.synchronize();
+  await getText(page, /damaged and could not be opened/).waitFor();
+  await captureScreen(page, 'session-08-damaged');
 });
 
 test('unknown address and unreadable key', async ({ family, openPhone }) => {

@@ -55,3 +55,11 @@ test('choice of patient', async ({ family, openPhone }) => {
   await getText(page, LONG_NAME).waitFor();
   await captureScreen(page, 'profiles-08-patient-choice');
 });
+
+test('no patient to choose', async ({ family, openPhone }) => {
+  await family.phone.account.records.commitWrites([buildDeletion(profileKind, family.patient)]);
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await page.goto('/visit-report');
+  await getText(page, 'No patient profile yet').waitFor();
+  await captureScreen(page, 'profiles-10-no-patient');
+});

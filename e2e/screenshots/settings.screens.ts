@@ -120,4 +120,17 @@ test('import', async ({ createFamily, openPhone }) => {
   download.resolve();
   await getText(page, 'Your data is here').waitFor();
   await captureScreen(page, 'import-05-done');
+  await page.goto('/medications');
+  await getText(page, 'Ended').waitFor();
+  await captureScreen(page, 'import-06-duplicate', getText(page, 'Active'));
+});
+
+test('import of the account’s own export', async ({ family, openPhone }) => {
+  await addTestMedication(family.phone, family.patient);
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await openSetting(page, 'Import data');
+  await chooseImportFile(page, await exportJson(family.phone));
+  await pressButton(page, 'Import');
+  await getText(page, 'Nothing new to add').waitFor();
+  await captureScreen(page, 'import-07-nothing-new');
 });

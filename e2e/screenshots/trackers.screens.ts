@@ -55,6 +55,14 @@ test('a history without entries, and one that fails', async ({ family, openPhone
   await captureScreen(page, 'history-09-loading');
 });
 
+test('the only tracker', async ({ family, openPhone }) => {
+  await addSeries(family, 'fatigue', '2027-03-12', [3, 5, 4]);
+  const page = await openPhone(family, MONDAY_NOON);
+  await openHistory(page);
+  await pressButton(page, 'Compare');
+  await captureScreen(page, 'history-11-compare-empty');
+});
+
 test('logging an entry offline', async ({ family, openPhone }) => {
   await addSeries(family, 'fatigue', '2027-03-12', [3, 5, 4]);
   await addSeries(family, 'weight', '2027-03-01', [32.5]);
