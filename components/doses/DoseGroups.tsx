@@ -158,6 +158,6 @@ const styles = StyleSheet.create({
   group: { paddingBottom: SPACING.sm },
   header: { paddingHorizontal: SPACING.md, marginBottom: -SPACING.xs },
   time: { maxWidth: '60%', flexShrink: 0, paddingVertical: 12 },
-  markAll: { flexShrink: 1 },
+  markAll: { flexShrink: 1, paddingVertical: SPACING.sm },
   markAllLabel: { fontSize: 15, textAlign: 'right' },
 });

@@ -6,6 +6,7 @@ import {
   getStatus,
   type MedicationHistory,
 } from '@/domain/medications/history';
+import type { MedicationStatus } from '@/domain/medications/records';
 import type { Profile } from '@/domain/profiles';
 import { toInstant, type LocalDate } from '@/domain/time';
 import { useMedicationLabels } from '@/hooks/useMedicationLabels';
@@ -31,6 +32,13 @@ export function ExtraDoseSheet({ profile, histories, date, onClose }: Props): Re
   const localNow = useLocalNow(profile.timeZone);
   const [selectedHistory, setSelectedHistory] = useState<MedicationHistory | null>(null);
 
+  const getStatusOnDate = (history: MedicationHistory): MedicationStatus =>
+    getStatus(history, { date, time: localNow.time });
+  const sortedHistories = [
+    ...histories.filter((history) => getStatusOnDate(history) === 'active'),
+    ...histories.filter((history) => getStatusOnDate(history) !== 'active'),
+  ];
+
   function renderMarkSheet(history: MedicationHistory): ReactNode {
     const { regimen, unit } = getNearestSchedule(history, date);
     const amount = regimen.type === 'asNeeded' ? regimen.amount : (regimen.times[0]?.amount ?? 0);
@@ -44,7 +52,7 @@ export function ExtraDoseSheet({ profile, histories, date, onClose }: Props): Re
 
   function renderRow(history: MedicationHistory): ReactNode {
     const schedule = getNearestSchedule(history, date);
-    const status = getStatus(history, { date, time: localNow.time });
+    const status = getStatusOnDate(history);
     const lines =
       status === 'active'
         ? [describeAmounts(schedule, '\n'), describeFrequency(schedule)]
@@ -62,7 +70,7 @@ export function ExtraDoseSheet({ profile, histories, date, onClose }: Props): Re
   if (histories.length === 1 && histories[0]) return renderMarkSheet(histories[0]);
   return (
     <Sheet title={t('doseLog.chooseMedicine')} subtitle={t('doseLog.chooseHint')} onClose={onClose}>
-      <ListCard>{histories.map(renderRow)}</ListCard>
+      <ListCard>{sortedHistories.map(renderRow)}</ListCard>
       {selectedHistory && renderMarkSheet(selectedHistory)}
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useSessionService } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { useDataExport } from '@/hooks/useDataExport';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useMessages } from '@/hooks/useMessages';
 import { useSyncSelector } from '@/hooks/useSession';
 
@@ -17,6 +18,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ErrorText } from '../ui/Field';
+import { Column } from '../ui/Layout';
 import { EmptyState, ErrorState, LoadingState } from '../ui/States';
 import { KeyRestore } from './KeyRestore';
 
@@ -61,6 +63,7 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
   const { email } = useAccount();
   const session = useSessionService();
   const { describeError } = useMessages();
+  const isSideBySide = useIsShortWindow();
   const dataExport = useDataExport();
   const keySetup = useAction(session.startKeySetup, { showsErrorToast: true });
   const hasData = useSyncSelector((status) => status.lastSyncedAt !== null);
@@ -91,28 +94,33 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
   }
 
   const isExportAdvised = hasData && conflict !== 'serverBehind' && dataExport.outcome === null;
+  const buttonStyle = isSideBySide && { flex: 1 };
   const footer = dataExport.isRunning ? (
     <ProgressCard label={t('dataExport.progress')} progress={dataExport.progress} />
   ) : (
     <>
       <ErrorText message={dataExport.errorMessage} />
-      {hasData && (
-        <Button
-          variant={isExportAdvised ? 'primary' : 'secondary'}
-          icon="share-outline"
-          label={t('keyConflict.export')}
-          onPress={() => dataExport.run('everything')}
-        />
-      )}
-      {conflict && conflict !== 'awaitingRestore' && (
-        <Button
-          variant={isExportAdvised ? 'secondary' : 'primary'}
-          label={t(`keyConflict.${conflict}.action`)}
-          onPress={
-            conflict === 'awaitingNewKey' && !hasData ? keySetup.run : () => setStep('resolve')
-          }
-        />
-      )}
+      <Column gap="sm" style={isSideBySide && { flexDirection: 'row' }}>
+        {hasData && (
+          <Button
+            variant={isExportAdvised ? 'primary' : 'secondary'}
+            icon="share-outline"
+            label={t('keyConflict.export')}
+            onPress={() => dataExport.run('everything')}
+            style={buttonStyle}
+          />
+        )}
+        {conflict && conflict !== 'awaitingRestore' && (
+          <Button
+            variant={isExportAdvised ? 'secondary' : 'primary'}
+            label={t(`keyConflict.${conflict}.action`)}
+            onPress={
+              conflict === 'awaitingNewKey' && !hasData ? keySetup.run : () => setStep('resolve')
+            }
+            style={buttonStyle}
+          />
+        )}
+      </Column>
     </>
   );
   const placeholder =

@@ -79,12 +79,12 @@ export function FirstSetup(): ReactNode {
         {/* Settings needs a profile, so these are the only ways out of an account without one. */}
         <Row justify="center" wraps>
           <Button
-            variant="plain"
+            variant="neutral"
             label={t('signOut.action')}
             onPress={() => setAccountAction('signOut')}
           />
           <Button
-            variant="plain"
+            variant="neutral"
             label={t('deleteAccount.title')}
             onPress={() => setAccountAction('delete')}
           />

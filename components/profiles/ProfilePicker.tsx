@@ -21,10 +21,11 @@ export function ProfilePicker(): ReactNode {
   const { colors } = useTheme();
   const { profiles, activeProfile } = useProfiles();
   const openProfile = useOpenProfile();
+  const isEmpty = profiles.length === 0;
   const isFull = profiles.length >= MAX_PROFILE_COUNT;
   const footer = !isFull && (
     <Button
-      variant="secondary"
+      variant={isEmpty ? 'primary' : 'secondary'}
       icon="add"
       label={t('profiles.add')}
       onPress={() => router.push('/profiles/new')}
@@ -34,10 +35,11 @@ export function ProfilePicker(): ReactNode {
   return (
     <SubScreen
       title={t('profiles.pickerTitle')}
+      layout={isEmpty ? 'centered' : undefined}
       onBack={activeProfile ? undefined : null}
       footer={footer}
     >
-      {profiles.length === 0 && (
+      {isEmpty && (
         <EmptyState
           icon="people-outline"
           title={t('profiles.emptyTitle')}

@@ -27,9 +27,7 @@ export function SyncIndicator(): ReactNode {
   return (
     <Touchable accessibilityHint={t('sync.syncNow')} onPress={resume} style={styles.indicator}>
       <Icon name={isOffline || errorCode ? 'cloud-offline-outline' : onlineIcon} size={16} />
-      <Text variant="small" isCentered>
-        {parts.filter(Boolean).join(' · ')}
-      </Text>
+      <Text variant="small">{parts.filter(Boolean).join(' · ')}</Text>
     </Touchable>
   );
 }

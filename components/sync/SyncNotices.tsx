@@ -32,7 +32,11 @@ export function SyncNotices(): ReactNode {
         />
       )}
       {errorCode === 'storage_limit_reached' && (
-        <Banner tone="warning" message={t('errors.storage_limit_reached')} />
+        <Banner
+          tone="warning"
+          message={t('errors.storage_limit_reached')}
+          action={{ label: t('dataExport.title'), onPress: () => router.push('/settings/export') }}
+        />
       )}
       {isClockWrong && <Banner tone="warning" icon="time" message={t('sync.clockWrong')} />}
       {unreadableCount > 0 && (

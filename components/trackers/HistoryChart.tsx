@@ -1,8 +1,8 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 
-import { CARD_SHADOW, RADIUS, SPACING, type IconName } from '@/constants/theme';
+import { CARD_SHADOW, MAX_BAR_FONT_SCALE, RADIUS, SPACING, type IconName } from '@/constants/theme';
 import { useFormatter } from '@/context/FormatContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { DoseChange } from '@/domain/medications/doseChanges';
@@ -99,16 +99,31 @@ export function HistoryChart({ history, doseChanges, chartStyle, summary }: Prop
           gap="none"
           style={[styles.tooltip, side, { maxWidth: width / 2 - SPACING.sm }]}
         >
-          <Text variant="small">
+          <Text variant="small" color="text" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {formatter.formatDate(date, model.dayCount > 180 ? 'medium' : 'shortWithWeekday')}
           </Text>
           {shownSeries.map((series) => (
-            <Text key={series.tracker.id} variant="smallStrong" style={{ color: series.color }}>
-              {describeSeriesDay(series, date) ?? t('trackers.noEntries')}
-            </Text>
+            <Fragment key={series.tracker.id}>
+              {history.overlay && (
+                <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                  {getTrackerName(series.tracker)}
+                </Text>
+              )}
+              <Text
+                variant="smallStrong"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={{ color: series.color }}
+              >
+                {describeSeriesDay(series, date) ?? t('trackers.noEntries')}
+              </Text>
+            </Fragment>
           ))}
           {changedNames.length > 0 && (
-            <Text variant="smallStrong" numberOfLines={3}>
+            <Text
+              variant="smallStrong"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {t('history.doseChangeOf', { names: [...new Set(changedNames)].join(', ') })}
             </Text>
           )}

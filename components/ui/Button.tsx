@@ -46,7 +46,7 @@ export function Button(props: Props): ReactNode {
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={colors[foreground]} />}
-      <Text variant="bodyStrong" color={foreground} isCentered>
+      <Text variant="bodyStrong" color={foreground} isCentered={!icon}>
         {label}
       </Text>
     </Touchable>

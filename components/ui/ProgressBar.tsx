@@ -28,7 +28,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignSelf: 'stretch',
     height: 8,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.controlBorder,
   },
   fill: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
 }));

@@ -69,6 +69,7 @@ test('medications: adding the first one', async ({ openAt }) => {
   await captureScreen(page, 'medications-14-cycle', getText(page, 'Dose 2 (mg)'));
   await captureScreen(page, 'medications-15-preview', getText(page, 'Coming doses'));
   await pressButton(page, 'Save');
+  await getText(page, 'Yes, it was given').waitFor();
   await captureScreen(page, 'medications-16-earlier');
   await pressButton(page, 'Yes, it was given');
   await restartWith(page, { permissions: { status: 'denied', allowsExactAlarms: true } });
@@ -187,10 +188,10 @@ test('medications: reminder problems', async ({ family, openWithReminders }) => 
   await captureScreen(page, 'medications-71-reminders-off');
   await injectSchedulerFault(page);
   await pressButton(page, 'Turn on reminders');
-  await getText(page, 'Some reminders could not be set').waitFor();
+  await getText(page, 'Some reminders could not be set').last().waitFor();
   await captureScreen(page, 'medications-72-reminders-failed');
   await restartWith(page, { permissions: { status: 'granted', allowsExactAlarms: false } });
-  await getText(page, 'Reminders may be late').waitFor();
+  await getText(page, 'Reminders may be late').last().waitFor();
   await captureScreen(page, 'medications-73-reminders-late');
 });
 

@@ -79,6 +79,8 @@ test('logging an entry offline', async ({ family, openPhone }) => {
   await getButton(page, /^Edit entry: 6/).click();
   await captureScreen(page, 'entry-03-edit', getButton(page, 'Delete entry'));
   await pressButton(page, 'Delete entry');
+  await getButton(page, /^Edit entry: 4/).waitFor();
+  await getButton(page, /^Edit entry: 6/).waitFor({ state: 'hidden' });
   await captureScreen(page, 'entry-04-deleted');
   await pressButton(page, 'Dismiss');
   await pressButton(page, 'Back');

@@ -202,7 +202,7 @@ export const trackers = {
     compareTitle: 'Compare with',
     stopComparing: 'Stop comparing',
     compareEmptyTitle: 'Nothing to compare yet',
-    compareEmptyMessage: 'Add a second tracker to see the two side by side.',
+    compareEmptyMessage: 'Add a second tracker under Trackers, then see the two side by side here.',
     leftAxis: '{{tracker}} (left)',
     rightAxis: '{{tracker}} (dashed, right)',
     emptyTitle: 'No entries in this period',

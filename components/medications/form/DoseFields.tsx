@@ -28,6 +28,8 @@ const MIN_COLUMN_WIDTHS = {
   // The labels "Dose 2 (mg)" and "Dose 2 (micrograms)" on one line.
   shortUnitAmount: 90,
   longUnitAmount: 144,
+  // "micrograms" and its chevron on one line.
+  unit: 148,
 };
 
 /** Returns a function that styles a column, which takes a line of its own when text is large. */
@@ -167,7 +169,7 @@ export function UnitFields({ control, showsForm }: Props & { showsForm: boolean 
           />
         </Column>
       )}
-      <Column style={getColumnStyle('half')}>
+      <Column style={getColumnStyle('unit')}>
         <SelectField
           label={t('medicationForm.unit')}
           options={DOSE_UNITS.map((value) => ({ value, label: getUnitName(value) }))}

@@ -36,6 +36,8 @@ export function MedicationFormSheet(props: PropsWithChildren<Props>): ReactNode 
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
   const type = useWatch({ control, name: 'type' });
+  const name = form.getValues('name');
+  const forProfile = t('common.forProfile', { name: profile.displayName });
   const saving = useAction(() => form.handleSubmit(props.onSave)());
 
   // The sheet is long, so the field with the error may be out of sight.
@@ -49,7 +51,7 @@ export function MedicationFormSheet(props: PropsWithChildren<Props>): ReactNode 
   return (
     <FormSheet
       title={title}
-      subtitle={t('common.forProfile', { name: profile.displayName })}
+      subtitle={showsDetails ? forProfile : `${forProfile} · ${name}`}
       hasChanges={isDirty}
       footer={footer}
       onClose={props.onClose}

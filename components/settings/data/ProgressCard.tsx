@@ -13,7 +13,9 @@ export function ProgressCard({ label, progress }: { label: string; progress: num
     <Card>
       <Row justify="space-between">
         <Text variant="bodyStrong">{label}</Text>
-        <Text color="secondaryText">{formatPercent(progress)}</Text>
+        <Text color="secondaryText" style={{ flexShrink: 0 }}>
+          {formatPercent(progress)}
+        </Text>
       </Row>
       <ProgressBar label={label} progress={progress} />
     </Card>
