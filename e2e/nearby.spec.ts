@@ -100,6 +100,22 @@ test('with location denied, a country without postcode areas finds members', asy
   await expect(getButton(page, `Message ${name}, Parent`)).toBeVisible();
 });
 
+test('the country search lists seven matches at most, the best first', async ({
+  family,
+  openPhone,
+}) => {
+  await joinAsParent(family);
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await turnOnNearby(page);
+  await pressButton(page, /^Country/);
+
+  await page.getByRole('searchbox').fill('n');
+
+  const rows = page.getByRole('radiogroup', { name: 'Country' }).getByRole('radio');
+  await expect(rows).toHaveCount(7);
+  await expect(rows.first()).toContainText('Namibia');
+});
+
 test('the rough location finds members in the same cell', async ({
   family,
   createFamily,

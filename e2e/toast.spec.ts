@@ -37,3 +37,16 @@ test('a toast stays above the floating button of a tab', async ({ family, openPh
 
   await expect.poll(() => measureToastGap(page, getButton(page, 'Add tracker'))).toBeGreaterThan(0);
 });
+
+test('a toast is as wide as the content in landscape', async ({ family, openPhone }) => {
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await showUndoToast(page);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  const contentBox = await getButton(page, 'Share the report').boundingBox();
+  expect(await page.getByRole('status').boundingBox()).toMatchObject({
+    x: contentBox?.x,
+    width: contentBox?.width,
+  });
+});

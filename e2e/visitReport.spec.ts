@@ -132,6 +132,23 @@ test('chosen dates leave out the entries outside them', async ({
   expect(text).toMatch(/1 Feb – 28 Feb 2026.* Average 2 .*Days logged 1 /i);
 });
 
+test('the period can start five years ago', async ({ openReportScreen }) => {
+  const page = await openReportScreen();
+
+  await pickDateOrTime(page, 'From', '2021-03-10');
+
+  await expect(getButton(page, 'From: 10 Mar 2021')).toBeVisible();
+});
+
+test('the period cannot start a day past the five-year limit', async ({ openReportScreen }) => {
+  const page = await openReportScreen();
+  await pickDateOrTime(page, 'From', '2026-02-01');
+
+  await pickDateOrTime(page, 'From', '2021-03-09');
+
+  await expect(getButton(page, 'From: 1 Feb 2026')).toBeVisible();
+});
+
 test('a clinic measurement is listed beside its result from before the period', async ({
   family: { phone, patient },
   openReportScreen,

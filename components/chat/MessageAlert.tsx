@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/theme';
 import { useProfiles } from '@/context/ProfilesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useHasRoomForAvatar } from '@/hooks/useHasRoomForAvatar';
 import { useMessageAlert } from '@/hooks/useMessageAlert';
 import { useProfile } from '@/hooks/useProfileQueries';
 import { getThreadHref } from '@/hooks/useStartChat';
@@ -23,6 +24,7 @@ export function MessageAlert(): ReactNode {
   const { colors } = useTheme();
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
+  const hasRoomForAvatar = useHasRoomForAvatar();
   const { activeProfile } = useProfiles();
   const { conversation, dismissAlert } = useMessageAlert();
   const profile = useProfile(conversation?.profileId);
@@ -54,7 +56,7 @@ export function MessageAlert(): ReactNode {
         <ListRow
           title={t('chat.alertTitle')}
           subtitle={detail}
-          leading={<Avatar profile={conversation.contact} />}
+          leading={hasRoomForAvatar && <Avatar profile={conversation.contact} />}
           accessory={<IconButton icon="close" label={t('common.dismiss')} onPress={dismissAlert} />}
           onPress={openAlert}
         />

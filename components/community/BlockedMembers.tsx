@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/client';
 import { useActiveProfile } from '@/context/ProfilesContext';
 import { useAction, useSaveFeedback } from '@/hooks/useAction';
 import { useScaledWindowWidth } from '@/hooks/useFontScale';
+import { useHasRoomForAvatar } from '@/hooks/useHasRoomForAvatar';
 import { useBlockActions, useBlockedMembers } from '@/hooks/useMembership';
 
 import { SubScreen } from '../navigation/SubScreen';
@@ -34,6 +35,8 @@ function BlockedRow({ memberId, member }: Schemas['BlockedMember']): ReactNode {
     { showsErrorToast: true },
   );
   const isStacked = useScaledWindowWidth() < MIN_SINGLE_ROW_WIDTH;
+  const hasRoomForAvatar = useHasRoomForAvatar();
+  const avatar = member ? <Avatar profile={member} /> : <IconBadge icon="person" />;
   const button = (
     <Button
       variant="plain"
@@ -46,7 +49,7 @@ function BlockedRow({ memberId, member }: Schemas['BlockedMember']): ReactNode {
   return (
     <>
       <ListRow
-        leading={member ? <Avatar profile={member} /> : <IconBadge icon="person" />}
+        leading={hasRoomForAvatar && avatar}
         title={name}
         subtitle={member ? t(`profiles.roles.${member.role}`) : undefined}
         accessory={isStacked ? undefined : button}

@@ -10,6 +10,10 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Input } from '../ui/TextField';
 
+const MAX_ROW_COUNT = 7;
+/** Listed before anything is typed: countries that use the app's language. */
+const SUGGESTED_COUNTRIES: readonly Country[] = ['AU', 'CA', 'IE', 'NZ', 'GB', 'US'];
+
 interface Props {
   value: Country | null | undefined;
   onPick(country: Country): void;
@@ -29,9 +33,18 @@ export function CountrySheet({ value, onPick, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const collator = new Intl.Collator();
-  const matches = COUNTRIES.map((country) => ({ country, name: t(`region.countries.${country}`) }))
-    .filter(({ name }) => normalizeName(name).includes(normalizeName(search)))
-    .sort((first, second) => collator.compare(first.name, second.name));
+  const query = normalizeName(search);
+  const getMatchIndex = (name: string): number => normalizeName(name).indexOf(query);
+  const matches = COUNTRIES.filter(
+    (country) => query !== '' || country === value || SUGGESTED_COUNTRIES.includes(country),
+  )
+    .map((country) => ({ country, name: t(`region.countries.${country}`) }))
+    .filter(({ name }) => getMatchIndex(name) >= 0)
+    .sort(
+      (first, second) =>
+        getMatchIndex(first.name) - getMatchIndex(second.name) ||
+        collator.compare(first.name, second.name),
+    );
   return (
     <Sheet title={t('region.chooseCountry')} onClose={onClose}>
       <Input
@@ -47,7 +60,7 @@ export function CountrySheet({ value, onPick, onClose }: Props): ReactNode {
       ) : (
         <View role="radiogroup" aria-label={t('region.countryLabel')}>
           <ListCard>
-            {matches.map(({ country, name }) => (
+            {matches.slice(0, MAX_ROW_COUNT).map(({ country, name }) => (
               <RadioRow
                 key={country}
                 title={name}
@@ -60,6 +73,9 @@ export function CountrySheet({ value, onPick, onClose }: Props): ReactNode {
             ))}
           </ListCard>
         </View>
+      )}
+      {(query === '' || matches.length > MAX_ROW_COUNT) && (
+        <Text variant="small">{t('region.moreCountries')}</Text>
       )}
     </Sheet>
   );

@@ -1,8 +1,15 @@
 import { Image } from 'expo-image';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 
+import { useContentStyle } from '@/hooks/useContentStyle';
 import { useImageUri } from '@/hooks/usePosts';
 import type { PostImage } from '@/services/community/posts';
 
@@ -10,6 +17,7 @@ import { SubScreen } from '../navigation/SubScreen';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Overlay } from '../ui/Overlay';
+import { MissingData } from './ServerState';
 
 const ZOOM_SCALE = 2.5;
 const CONTROL_SIZE = 56;
@@ -25,15 +33,24 @@ interface PageProps {
 function Page({ image, label, frame, isZoomed }: PageProps): ReactNode {
   const thumbnail = useImageUri(image.id, 'thumbnail');
   const full = useImageUri(image.id, 'full');
+  const contentStyle = useContentStyle();
   const fittingScale = Math.min(frame.width / image.width, frame.height / image.height);
   const scale = isZoomed ? fittingScale * ZOOM_SCALE : fittingScale;
   const width = Math.max(image.width * scale, frame.width);
   const height = Math.max(image.height * scale, frame.height);
+  const uri = full.data ?? thumbnail.data;
+  if (!uri) {
+    return (
+      <ScrollView style={frame} contentContainerStyle={[contentStyle, styles.placeholder]}>
+        <MissingData query={full} />
+      </ScrollView>
+    );
+  }
   const picture = (
     <Image
       accessible
       accessibilityLabel={label}
-      source={{ uri: full.data ?? thumbnail.data }}
+      source={{ uri }}
       cachePolicy="none"
       contentFit="contain"
       style={{ width, height }}
@@ -41,10 +58,11 @@ function Page({ image, label, frame, isZoomed }: PageProps): ReactNode {
   );
   if (!isZoomed) return picture;
   return (
-    <ScrollView style={frame} contentOffset={{ x: 0, y: (height - frame.height) / 2 }}>
+    <ScrollView tabIndex={0} style={frame} contentOffset={{ x: 0, y: (height - frame.height) / 2 }}>
       <ScrollView
         horizontal
         nestedScrollEnabled
+        tabIndex={0}
         contentOffset={{ x: (width - frame.width) / 2, y: 0 }}
       >
         {picture}
@@ -144,3 +162,5 @@ export function ImageViewer({ images, initialIndex, onClose }: Props): ReactNode
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { flexGrow: 1, justifyContent: 'center' } });

@@ -7,6 +7,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { listSharedRegions } from '@/domain/community/members';
 import { decodePostcodeRegion, hasPostcodeAreas } from '@/domain/community/regions';
 import type { Profile } from '@/domain/profiles';
+import { useHasRoomForAvatar } from '@/hooks/useHasRoomForAvatar';
 import { useMembership, useNearbyMembers } from '@/hooks/useMembership';
 import { useStartChat } from '@/hooks/useStartChat';
 
@@ -59,6 +60,7 @@ function MemberList({ regions, onShowWall }: Props & { regions: string[] }): Rea
   const { colors } = useTheme();
   const query = useNearbyMembers(regions);
   const startChat = useStartChat();
+  const hasRoomForAvatar = useHasRoomForAvatar();
   if (!query.data) return <MissingData query={query} />;
   return (
     <>
@@ -80,10 +82,14 @@ function MemberList({ regions, onShowWall }: Props & { regions: string[] }): Rea
               <ListRow
                 key={member.id}
                 aria-label={t('nearby.messageNamed', { name: member.displayName, role })}
-                leading={<Avatar profile={member} />}
+                leading={hasRoomForAvatar && <Avatar profile={member} />}
                 title={member.displayName}
-                subtitle={role}
-                trailing={<Icon name="chatbubble-outline" size={24} color={colors.accent} />}
+                subtitle={hasRoomForAvatar ? role : t('nearby.roleAndAction', { role })}
+                trailing={
+                  hasRoomForAvatar && (
+                    <Icon name="chatbubble-outline" size={24} color={colors.accent} />
+                  )
+                }
                 onPress={() => startChat.run(member.id)}
               />
             );

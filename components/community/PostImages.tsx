@@ -3,12 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, RADIUS } from '@/constants/theme';
 import { useImageUri } from '@/hooks/usePosts';
 import { createStyleHook } from '@/hooks/useStyles';
 import type { PostImage } from '@/services/community/posts';
 
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ImageViewer } from './ImageViewer';
 
@@ -51,6 +52,11 @@ function Thumbnail({ image, label, onOpen }: ThumbnailProps): ReactNode {
         />
       ) : (
         <Icon name={isError ? 'refresh' : 'image-outline'} size={28} />
+      )}
+      {isError && (
+        <Text variant="small" color="text" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t('common.tryAgain')}
+        </Text>
       )}
     </Touchable>
   );

@@ -3,15 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  CARD_SHADOW,
-  MAX_BAR_FONT_SCALE,
-  MAX_CONTENT_WIDTH,
-  RADIUS,
-  SPACING,
-} from '@/constants/theme';
+import { CARD_SHADOW, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useToast, useToastState } from '@/context/ToastContext';
+import { useContentStyle } from '@/hooks/useContentStyle';
 import { createStyleHook } from '@/hooks/useStyles';
 
 import { Button, IconButton } from './Button';
@@ -25,6 +20,7 @@ export function ToastHost(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
   const { toast, clearances } = useToastState();
   const { dismissToast } = useToast();
@@ -44,7 +40,7 @@ export function ToastHost(): ReactNode {
   return (
     <View
       pointerEvents={isPersistent ? 'box-none' : 'none'}
-      style={[styles.host, { bottom: clearance + SPACING.sm }]}
+      style={[contentStyle, styles.host, { bottom: clearance + SPACING.sm }]}
     >
       <Row role="status" style={[styles.toast, isPersistent && styles.persistent]}>
         <Icon
@@ -81,9 +77,9 @@ export function ToastHost(): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  host: { position: 'absolute', left: SPACING.md, right: SPACING.md, alignItems: 'center' },
+  host: { position: 'absolute', alignItems: 'center' },
   toast: {
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: '100%',
     minHeight: 52,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.lg,

@@ -15,7 +15,9 @@ import {
 } from '../support/chat';
 import { LONG_NAME, openCommunity } from '../support/community';
 import { injectDatabaseFault } from '../support/databaseFaults';
+import { API_URL } from '../support/environment';
 import { test as base, expect } from '../support/fixtures';
+import { expireSession } from '../support/settings';
 import { captureScreen } from './captureScreen';
 
 const GREETING = 'Hello! Which night splints do you use?';
@@ -95,6 +97,19 @@ test('chat without a composer', async ({ chat, openPhone }) => {
   await captureScreen(page, 'chat-13-ended');
 });
 
+test('chat without a connection to the server', async ({ chat, openPhone }) => {
+  await sendTexts(chat.other, chat.otherConversation, GREETING);
+  const page = await openPhone(chat.own, { profileName: 'Maya' });
+  await openThread(page, LONG_NAME);
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+  await expect(getButton(page, 'Reconnect')).toBeVisible();
+  await captureScreen(page, 'chat-16-unreachable');
+  await expireSession(page);
+  await expect(getText(page, /^Sign in again to send/)).toBeVisible();
+  await captureScreen(page, 'chat-17-expired');
+});
+
 for (const [fault, state] of [
   ['hang', 'loading'],
   ['fail', 'error'],
@@ -105,5 +120,16 @@ for (const [fault, state] of [
     await injectDatabaseFault(page, fault);
     await page.getByRole('radio', { name: 'Chats' }).click();
     await captureScreen(page, `chat-14-list-${state}`);
+  });
+
+  test(`chat thread in its ${state} state`, async ({ chat, openPhone }) => {
+    await sendTexts(chat.other, chat.otherConversation, GREETING);
+    const page = await openPhone(chat.own, { profileName: 'Maya' });
+    await openChats(page);
+    const row = getButton(page, new RegExp(`^${LONG_NAME}, `));
+    await row.waitFor();
+    await injectDatabaseFault(page, fault);
+    await row.click();
+    await captureScreen(page, `chat-15-thread-${state}`);
   });
 }

@@ -2,7 +2,7 @@ import { addEntry } from '@/__tests__/support/trackers';
 import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
 import { listTrackers, saveCustomTracker } from '@/services/trackers';
 
-import { openTab, pressButton } from '../support/actions';
+import { fillField, getButton, openMenuItem, openTab, pressButton } from '../support/actions';
 import { injectDatabaseFault } from '../support/databaseFaults';
 import { test } from '../support/fixtures';
 import { addSeries, getMorningOf, MONDAY_NOON } from '../support/insights';
@@ -51,6 +51,18 @@ test('long names', async ({ createFamily, openPhone }) => {
   await captureScreen(page, 'home-21-long-list');
 });
 
+test('a toast above a floating button', async ({ family, openPhone }) => {
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await openMenuItem(page, 'Visit report');
+  await pressButton(page, /^Add a question/);
+  await fillField(page, 'Question', 'Is swimming all right?');
+  await pressButton(page, 'Save question');
+  await page.getByRole('checkbox', { name: /^Asked:/ }).click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Trackers');
+  await captureScreen(page, 'home-22-toast');
+});
+
 for (const [fault, state] of [
   ['hang', 'loading'],
   ['fail', 'error'],
@@ -61,5 +73,14 @@ for (const [fault, state] of [
     await injectDatabaseFault(page, fault);
     await openTab(page, 'Trackers');
     await captureScreen(page, `home-30-list-${state}`);
+  });
+
+  test(`Home in its ${state} state`, async ({ family, openPhone }) => {
+    const page = await openPhone(family);
+    await getButton(page, /^Maya/).waitFor();
+    await injectDatabaseFault(page, fault);
+    await pressButton(page, /^Maya/);
+    await page.getByRole('heading', { name: 'Home' }).waitFor();
+    await captureScreen(page, `home-31-${state}`);
   });
 }

@@ -62,6 +62,7 @@ test('nearby set-up', async ({ family, openPhone }) => {
   await pressButton(page, /^Country/);
   await captureScreen(page, 'nearby-04-countries');
   await page.getByRole('searchbox').fill('Ice');
+  await captureScreen(page, 'nearby-04-country-search');
   await page.getByRole('radio', { name: 'Iceland' }).click();
   await captureScreen(page, 'nearby-05-whole-country', getButton(page, /^Country/));
   await pressButton(page, 'Save');

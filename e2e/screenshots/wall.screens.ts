@@ -15,6 +15,7 @@ import { expect, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
 const QUESTION = 'Our son changes school';
+const IMAGE_URL = '**/images/*';
 const FEED_URL = '**/posts?*';
 
 test('wall with demo data', async ({ openPhone }) => {
@@ -25,6 +26,8 @@ test('wall with demo data', async ({ openPhone }) => {
   await captureScreen(page, 'wall-02-photos', getPost(page, 'Three days by the sea'));
   await pressButton(page, 'Photo 2 of 3');
   await captureScreen(page, 'wall-03-viewer');
+  await pressButton(page, 'Zoom in');
+  await captureScreen(page, 'wall-03-viewer-zoomed');
 });
 
 test('wall thread', async ({ family, openPhone }) => {
@@ -116,4 +119,37 @@ test('wall with a long name and a hidden post', async ({ createFamily, openPhone
   await page.goto(`/post/${id}`);
   await expect(getText(page, 'This post is no longer here')).toBeVisible();
   await captureScreen(page, 'wall-19-missing');
+});
+
+test('wall with photos that fail', async ({ family, openPhone }) => {
+  await joinAsParent(family);
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await page.route(IMAGE_URL, (route) => route.abort());
+  await openCommunity(page);
+  const post = getPost(page, 'Three days by the sea');
+  const failedPhotos = post.getByRole('button', { name: /^Photo not loaded/ });
+  await expect(failedPhotos).toHaveCount(3);
+  await captureScreen(page, 'wall-20-failed-photos', post);
+  await page.route(IMAGE_URL, (route) => route.continue(), { times: 1 });
+  await failedPhotos.first().click();
+  await post.getByRole('img', { name: 'Photo 1 of 3' }).first().click();
+  await pressButton(page, 'Next photo');
+  await captureScreen(page, 'wall-21-failed-viewer');
+});
+
+test('wall with unsent text', async ({ family, openPhone }) => {
+  await joinAsParent(family);
+  const page = await openPhone(family, { profileName: 'Maya' });
+  await openCommunity(page);
+  await pressButton(page, 'New post');
+  await fillField(page, 'Your post', 'Has anyone flown with a powerchair?');
+  await pressButton(page, /^(Back|Close)$/);
+  await captureScreen(page, 'wall-22-discard-post');
+  await pressButton(page, 'Discard');
+  await getPost(page, QUESTION)
+    .getByRole('button', { name: /replies$/ })
+    .click();
+  await fillField(page, 'Your reply', 'We asked the school nurse to come along.');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'wall-23-discard-reply');
 });
