@@ -35,15 +35,14 @@ export function ChatList({ header, onFindMembers }: Props): ReactNode {
   useFocusEffect(useCallback(() => resume(), [resume]));
 
   const emptyState = (
-    <Card>
-      <EmptyState
-        icon="chatbubbles-outline"
-        title={t('chat.emptyTitle')}
-        message={t('chat.emptyMessage')}
-        action={{ label: t('community.findMembers'), onPress: onFindMembers }}
-      />
-    </Card>
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('chat.emptyTitle')}
+      message={t('chat.emptyMessage')}
+      action={{ label: t('community.findMembers'), onPress: onFindMembers }}
+    />
   );
+  const placeholder = <QueryView query={query}>{() => emptyState}</QueryView>;
   return (
     <TabFrame>
       <FlatList
@@ -56,7 +55,7 @@ export function ChatList({ header, onFindMembers }: Props): ReactNode {
             <ConnectionNotice />
           </Column>
         }
-        ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
+        ListEmptyComponent={query.status === 'loading' ? placeholder : <Card>{placeholder}</Card>}
         contentContainerStyle={contentStyle}
       />
     </TabFrame>

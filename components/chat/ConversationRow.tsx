@@ -8,6 +8,7 @@ import { useAdapters } from '@/context/AdaptersContext';
 import { useFormatter } from '@/context/FormatContext';
 import type { ConversationSummary } from '@/domain/chat/conversations';
 import { countDaysBetween, toLocalDateTime, type LocalDate } from '@/domain/time';
+import { useHasRoomForAvatar } from '@/hooks/useHasRoomForAvatar';
 import { getThreadHref } from '@/hooks/useStartChat';
 
 import { Avatar } from '../ui/Avatar';
@@ -52,6 +53,7 @@ interface Props {
 
 export function ConversationRow({ summary, today }: Props): ReactNode {
   const { t } = useTranslation();
+  const hasRoomForAvatar = useHasRoomForAvatar();
   const { conversation, latestMessage, unreadCount } = summary;
   const { contact } = conversation;
   const timeLabel = useShortTimeLabel(latestMessage?.sentAt, today);
@@ -71,7 +73,7 @@ export function ConversationRow({ summary, today }: Props): ReactNode {
         onPress={() => router.push(getThreadHref(conversation.id))}
         style={styles.row}
       >
-        <Avatar profile={contact} size={48} />
+        {hasRoomForAvatar && <Avatar profile={contact} size={48} />}
         <Column gap="none" isFlexible>
           <Row>
             <Text variant="bodyStrong" numberOfLines={1} style={styles.flexible}>

@@ -40,7 +40,7 @@ function FailureActions({ conversation, message }: FailureProps): ReactNode {
         {describeError(new AppError(message.failureCode ?? 'unexpected'))}
       </Text>
       <Row wraps justify="flex-end">
-        <Button variant="neutral" label={t('common.discard')} onPress={discard.run} />
+        <Button variant="plainDanger" label={t('common.discard')} onPress={discard.run} />
         {conversation.blockedBy === null && (
           <Button
             variant="secondary"

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { useHasRoomForAvatar } from '@/hooks/useHasRoomForAvatar';
 import type { Member } from '@/services/community/membership';
 
 import { Avatar } from '../ui/Avatar';
@@ -19,9 +20,10 @@ export function AuthorRow({
   detail,
   children,
 }: PropsWithChildren<Props>): ReactNode {
+  const hasRoomForAvatar = useHasRoomForAvatar();
   return (
     <Row style={{ gap: 12 }}>
-      <Avatar profile={author} />
+      {hasRoomForAvatar && <Avatar profile={author} />}
       <Column gap="none" isFlexible>
         <Text variant="bodyStrong" numberOfLines={title ? undefined : 1}>
           {title ?? author.displayName}

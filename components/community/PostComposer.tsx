@@ -16,6 +16,7 @@ import {
 import { countCharacters } from '@/domain/validation';
 import { useAction, useSaveFeedback } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useQueuedPosts } from '@/hooks/usePosts';
 import { useIsOnline } from '@/hooks/useSession';
 import { listPhotoNames } from '@/services/community/postQueue';
@@ -92,6 +93,7 @@ export function PostComposer({ queuedId, startsAsQuestion }: Props): ReactNode {
     control,
     name: ['text', 'isQuestion', 'photoNames'],
   });
+  const isShort = useIsShortWindow();
   const guard = useDiscardGuard(formState.isDirty);
 
   // A failed cleanup is repeated when the composer next closes.
@@ -125,7 +127,7 @@ export function PostComposer({ queuedId, startsAsQuestion }: Props): ReactNode {
         placeholder={t('composer.placeholder')}
         hint={t('composer.characterCount', { used: countCharacters(text), max: MAX_POST_LENGTH })}
         multiline
-        style={{ minHeight: 160, maxHeight: 260 }}
+        style={{ minHeight: isShort ? 96 : 160, maxHeight: 260 }}
       />
       <PhotoField
         names={photoNames}

@@ -65,6 +65,7 @@ function FirstMedicationCard({ profile, onAdd }: { profile: Profile; onAdd(): vo
 
 /** The doses of the active profile and, for a parent or caregiver, of each patient. */
 export function HomeDoses(): ReactNode {
+  const { t } = useTranslation();
   const { activeProfile, subjects } = useActiveProfile();
   const [firstSubject = activeProfile] = subjects;
   const now = useNow();
@@ -83,7 +84,7 @@ export function HomeDoses(): ReactNode {
   }
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} errorNotice={t('doses.loadFailed')}>
       {(logs) => (
         <>
           {logs.some(({ histories }) => histories.length > 0) && (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FONTS, RADIUS, SPACING } from '@/constants/theme';
+import { FONTS, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useAdapters } from '@/context/AdaptersContext';
 import { WARNING_SOURCES } from '@/domain/emergency/sources';
 import { useAction } from '@/hooks/useAction';
@@ -47,6 +47,7 @@ export function CardIdentity({
         <Text
           role="heading"
           variant={name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           color="onAccent"
         >
           {name}

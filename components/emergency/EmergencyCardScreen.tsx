@@ -7,6 +7,7 @@ import type { Profile } from '@/domain/profiles';
 import { useAction } from '@/hooks/useAction';
 import { useDocumentLabels, useShareDocument } from '@/hooks/useDocuments';
 import { useEmergencyCard } from '@/hooks/useEmergencyCard';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useNow } from '@/hooks/useNow';
 import { useSyncSelector } from '@/hooks/useSession';
 import { buildCardContent, listWarnings } from '@/services/emergency/cardContent';
@@ -17,6 +18,7 @@ import { SubScreen } from '../navigation/SubScreen';
 import { Banner } from '../ui/Banner';
 import { Button, IconButton } from '../ui/Button';
 import { ErrorText } from '../ui/Field';
+import { Column } from '../ui/Layout';
 import { LoadingState } from '../ui/States';
 import { CallList } from './CallList';
 import { CardCare, CardIdentity, CardMedicines, CardSources } from './CardSections';
@@ -33,6 +35,8 @@ export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNod
   const sharing = useAction((card: EmergencyCard) =>
     shareDocument(buildCardDocument(card, moment, labels)),
   );
+  const isSideBySide = useIsShortWindow();
+  const buttonStyle = isSideBySide && { flex: 1 };
   const openEditor = (): void => router.push(getCardEditorHref(profile.id));
 
   // The card never waits for this, but a dose that the other parent just recorded then appears.
@@ -43,16 +47,23 @@ export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNod
   const footer = card?.details ? (
     <>
       <ErrorText message={sharing.errorMessage} />
-      {!card.steroidStatus.isConfirmed && (
-        <Button label={t('emergencyCard.confirmSteroids')} onPress={openEditor} />
-      )}
-      <Button
-        variant="secondary"
-        icon="share-outline"
-        label={t('emergencyCard.share')}
-        isLoading={sharing.isRunning}
-        onPress={() => sharing.run(card)}
-      />
+      <Column gap="sm" style={isSideBySide && { flexDirection: 'row-reverse' }}>
+        {!card.steroidStatus.isConfirmed && (
+          <Button
+            label={t('emergencyCard.confirmSteroids')}
+            onPress={openEditor}
+            style={buttonStyle}
+          />
+        )}
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label={t('emergencyCard.share')}
+          isLoading={sharing.isRunning}
+          onPress={() => sharing.run(card)}
+          style={buttonStyle}
+        />
+      </Column>
     </>
   ) : (
     card && <Button icon="create-outline" label={t('emergencyCard.setUp')} onPress={openEditor} />

@@ -136,7 +136,7 @@ export function TrackerShortcuts({ profile, isHiddenWhenEmpty }: Props): ReactNo
       <Text role="heading" variant="heading">
         {t('trackers.ofProfile', { name: profile.displayName })}
       </Text>
-      <QueryView query={query}>
+      <QueryView query={query} errorNotice={t('trackers.loadFailed')}>
         {(overviews) => (
           <>
             {enabled.length === 0 && emptyState}

@@ -7,6 +7,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { Query } from '@/hooks/useRecordQuery';
 
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { IconBadge } from './Icon';
 import { Column } from './Layout';
@@ -25,7 +26,7 @@ export function EmptyState(props: PropsWithChildren<EmptyStateProps>): ReactNode
   return (
     <Column align="center" gap={isShort ? 'sm' : 'md'} style={!isShort && styles.state}>
       <IconBadge icon={icon} size={isShort ? 44 : 72} />
-      <Column gap="xs" style={styles.text}>
+      <Column gap="xs" style={!isShort && styles.text}>
         <Text role="heading" variant="heading" isCentered>
           {title}
         </Text>
@@ -63,13 +64,18 @@ export function ErrorState({ message, onRetry }: { message?: string; onRetry(): 
 
 interface QueryViewProps<Data> {
   query: Query<Data>;
+  /** For one section of a screen: a failure shows this in a banner instead of ErrorState. */
+  errorNotice?: string;
   children(data: Data): ReactNode;
 }
 
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({ query, errorNotice, children }: QueryViewProps<Data>): ReactNode {
+  const { t } = useTranslation();
   if (query.status === 'loading') return <LoadingState />;
-  if (query.status === 'error') return <ErrorState onRetry={query.retry} />;
-  return children(query.data);
+  if (query.status === 'ready') return children(query.data);
+  if (!errorNotice) return <ErrorState onRetry={query.retry} />;
+  const action = { label: t('common.tryAgain'), onPress: query.retry };
+  return <Banner tone="warning" message={errorNotice} action={action} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import { addEntry } from '@/__tests__/support/trackers';
 import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
 import { listTrackers, saveCustomTracker } from '@/services/trackers';
 
-import { fillField, getButton, openMenuItem, openTab, pressButton } from '../support/actions';
+import { fillField, openMenuItem, openTab, pressButton } from '../support/actions';
 import { injectDatabaseFault } from '../support/databaseFaults';
 import { test } from '../support/fixtures';
 import { addSeries, getMorningOf, MONDAY_NOON } from '../support/insights';
@@ -76,11 +76,11 @@ for (const [fault, state] of [
   });
 
   test(`Home in its ${state} state`, async ({ family, openPhone }) => {
-    const page = await openPhone(family);
-    await getButton(page, /^Maya/).waitFor();
+    const page = await openPhone(family, { profileName: 'Maya' });
+    await page.goto('/trackers');
+    await page.getByText('Nothing tracked yet').waitFor();
     await injectDatabaseFault(page, fault);
-    await pressButton(page, /^Maya/);
-    await page.getByRole('heading', { name: 'Home' }).waitFor();
+    await openTab(page, 'Home');
     await captureScreen(page, `home-31-${state}`);
   });
 }

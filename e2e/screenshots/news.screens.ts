@@ -66,7 +66,7 @@ test('get involved', async ({ family, openPhone }) => {
   await page.getByRole('radio', { name: 'An idea' }).click();
   await fillField(page, 'Your feedback', 'Could the dose list show a photo of each medicine?');
   await captureScreen(page, 'involved-03-form');
-  await pressButton(page, /^(Back|Close)$/);
+  await pressButton(page, 'Back');
   await captureScreen(page, 'involved-03-form-discard');
   await pressButton(page, 'Keep editing');
   await pressButton(page, 'Send feedback');

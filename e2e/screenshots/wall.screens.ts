@@ -143,7 +143,7 @@ test('wall with unsent text', async ({ family, openPhone }) => {
   await openCommunity(page);
   await pressButton(page, 'New post');
   await fillField(page, 'Your post', 'Has anyone flown with a powerchair?');
-  await pressButton(page, /^(Back|Close)$/);
+  await pressButton(page, 'Back');
   await captureScreen(page, 'wall-22-discard-post');
   await pressButton(page, 'Discard');
   await getPost(page, QUESTION)

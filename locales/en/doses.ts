@@ -6,6 +6,7 @@ export const doses = {
     returnToToday: 'Back to today',
   },
   doses: {
+    loadFailed: 'Doses could not be loaded. Your data is safe.',
     ofProfile: '{{name}}’s doses',
     firstTitle: 'Add {{name}}’s medicines',
     firstMessage: 'Get reminders and keep a record of each dose',

@@ -1,5 +1,6 @@
 export const trackers = {
   trackers: {
+    loadFailed: 'Trackers could not be loaded. Your data is safe.',
     ofProfile: '{{name}}’s trackers',
     add: 'Add tracker',
     choose: 'Choose trackers',

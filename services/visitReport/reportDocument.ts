@@ -38,7 +38,7 @@ const STYLE = `
   .note { margin-top: 0.4em; }
   .trackers td { padding: 0.6em 1em 0.6em 0; border-bottom: 1px solid ${colors.border}; }
   svg { display: block; width: 100%; height: 10.4em; }
-  .figures { display: flex; margin-bottom: 0.2em; }
+  .figures { display: flex; margin: 0.5em 0 0.2em; }
   .figures div { width: 25%; }
   ol { padding-left: 2em; }
   li { padding: 0.3em 0; border-bottom: 1px solid ${colors.border}; }
