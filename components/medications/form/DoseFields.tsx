@@ -29,7 +29,7 @@ const MIN_COLUMN_WIDTHS = {
   shortUnitAmount: 90,
   longUnitAmount: 144,
   // "micrograms" and its chevron on one line.
-  unit: 148,
+  select: 148,
 };
 
 /** Returns a function that styles a column, which takes a line of its own when text is large. */
@@ -157,7 +157,7 @@ export function UnitFields({ control, showsForm }: Props & { showsForm: boolean 
   return (
     <Row align="flex-start" wraps>
       {showsForm && (
-        <Column style={getColumnStyle('half')}>
+        <Column style={getColumnStyle('select')}>
           <SelectField
             label={t('medicationForm.form')}
             options={MEDICATION_FORMS.map((value) => ({
@@ -169,7 +169,7 @@ export function UnitFields({ control, showsForm }: Props & { showsForm: boolean 
           />
         </Column>
       )}
-      <Column style={getColumnStyle('unit')}>
+      <Column style={getColumnStyle('select')}>
         <SelectField
           label={t('medicationForm.unit')}
           options={DOSE_UNITS.map((value) => ({ value, label: getUnitName(value) }))}
