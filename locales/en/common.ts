@@ -63,10 +63,8 @@ export const common = {
       'Sign in again to share changes with your other phones. Everything you enter is still saved on this one.',
     clockWrong:
       'This phone’s clock looks wrong, so times may be too. Turn on automatic date and time in the phone’s settings.',
-    unreadable_one:
-      '{{count}} item from your account is damaged and could not be opened. Your other data is not affected.',
-    unreadable_other:
-      '{{count}} items from your account are damaged and could not be opened. Your other data is not affected.',
+    unreadable_one: '{{count}} item from your account is damaged and could not be opened.',
+    unreadable_other: '{{count}} items from your account are damaged and could not be opened.',
   },
   validation: {
     required: 'Please fill this in.',
