@@ -30,9 +30,10 @@ export function useConversationSummaries(profileId: string): Query<ConversationS
   return query;
 }
 
-export function useUnreadCount(profileId: string): number {
+/** Returns `undefined` while the count is loading, and if it could not be read. */
+export function useUnreadCount(profileId: string): number | undefined {
   const load = useCallback((chat: ChatService) => chat.countUnreadMessages(profileId), [profileId]);
-  return useChatQuery(load).data ?? 0;
+  return useChatQuery(load).data;
 }
 
 const loadUnsentCount = (chat: ChatService): Promise<number> => chat.countUnsentMessages();

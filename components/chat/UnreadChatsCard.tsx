@@ -14,17 +14,18 @@ import { ListRow } from '../ui/ListRow';
 export function UnreadChatsCard(): ReactNode {
   const { t } = useTranslation();
   const count = useUnreadCount(useActiveProfile().activeProfile.id);
-  const summary = count > 0 ? t('chat.unread', { count }) : t('chat.noUnread');
+  const knownSummary = count ? t('chat.unread', { count }) : t('chat.noUnread');
+  const summary = count === undefined ? t('chat.openHint') : knownSummary;
   return (
     <ListCard>
       <ListRow
         aria-label={`${t('chat.title')}, ${summary}`}
         title={t('chat.title')}
         subtitle={summary}
-        leading={<IconBadge icon={count > 0 ? 'chatbubbles' : 'chatbubbles-outline'} />}
+        leading={<IconBadge icon={count ? 'chatbubbles' : 'chatbubbles-outline'} />}
         trailing={
           <Row>
-            <CountBadge count={count} />
+            <CountBadge count={count ?? 0} />
             <Icon name="chevron-forward" size={20} />
           </Row>
         }

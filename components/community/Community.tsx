@@ -25,7 +25,7 @@ export function Community(): ReactNode {
   const segment = SEGMENTS.find((name) => name === params.section) ?? 'wall';
   const { activeProfile } = useActiveProfile();
   const { status, memberId } = useMembership();
-  const unreadCount = useUnreadCount(activeProfile.id);
+  const unreadCount = useUnreadCount(activeProfile.id) ?? 0;
 
   const options = SEGMENTS.map((value) => {
     const label = t(`community.segments.${value}`);

@@ -10,6 +10,7 @@ export const chat = {
     sessionExpired: 'Sign in again to send and receive messages.',
     unread_one: '{{count}} unread message',
     unread_other: '{{count}} unread messages',
+    openHint: 'Your private messages',
     noUnread: 'No unread messages',
     you: 'You',
     ownPreview: 'You: {{text}}',
