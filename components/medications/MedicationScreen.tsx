@@ -206,7 +206,7 @@ export function MedicationScreen(props: MedicationRecords & { profile: Profile }
           onPlanStep={() => setIntent({ type: 'step' })}
         />
       )}
-      <SupplyCard {...{ profile, history, today }} />
+      {status !== 'ended' && <SupplyCard {...{ profile, history, today }} />}
       <ListCard>
         <ListRow
           leading={<IconBadge icon="calendar" size={44} />}

@@ -49,18 +49,20 @@ export function LogEntry({ profile, tracker, latestEntry, entry }: Props): React
     },
   });
   const guard = useDiscardGuard(formState.isDirty);
-  const returnToTracker = (): void =>
+
+  async function returnToTracker(): Promise<void> {
+    // The history below is reloading. Waiting for that saves a frame with the old entries.
+    await database.waitUntilIdle();
     guard.leaveScreen(() => router.dismissTo(getHistoryHref(tracker.id)));
+  }
 
   const saving = useAction(() =>
     handleSubmit(async (data) => {
       await records.commitWrites([
         buildSave(entryKind, { ...data, id: entry?.id, profileId: profile.id }),
       ]);
-      // The history below reloads now. Returning after that saves a frame with the old entries.
-      await database.waitUntilIdle();
+      await returnToTracker();
       confirmSave(t('entries.saved'));
-      returnToTracker();
     })(),
   );
   const restoration = useAction(
@@ -71,11 +73,11 @@ export function LogEntry({ profile, tracker, latestEntry, entry }: Props): React
   );
   const deletion = useAction(async (deleted: Entry) => {
     await records.commitWrites([buildDeletion(entryKind, deleted)]);
+    await returnToTracker();
     confirmSave(t('entries.deleted'), {
       label: t('common.undo'),
       onPress: () => restoration.run(deleted),
     });
-    returnToTracker();
   });
 
   const footer = (
