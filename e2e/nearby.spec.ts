@@ -28,6 +28,12 @@ async function turnOnNearby(page: Page): Promise<void> {
   await page.getByRole('switch', { name: 'Show in Nearby' }).click();
 }
 
+async function turnOnNearbyWithLocationDenied(page: Page): Promise<void> {
+  await turnOnNearby(page);
+  await pressButton(page, 'Use my rough location');
+  await expect(getText(page, /^Alongside may not use your location/)).toBeVisible();
+}
+
 test('acceptance 10: without the opt-in, Nearby explains it and lists nobody', async ({
   family,
   createFamily,
@@ -66,9 +72,7 @@ test('with location denied, a typed postcode finds members', async ({
   });
   await joinAsParent(family);
   const page = await openPhone(family, { profileName: 'Maya', permissions: [] });
-  await turnOnNearby(page);
-  await pressButton(page, 'Use my rough location');
-  await expect(getText(page, /^Alongside may not use your location/)).toBeVisible();
+  await turnOnNearbyWithLocationDenied(page);
 
   await fillField(page, /^Start of postcode/, 'sw1a 1aa');
   await pressButton(page, 'Save');
@@ -88,9 +92,7 @@ test('with location denied, a country without postcode areas finds members', asy
   });
   await joinAsParent(family);
   const page = await openPhone(family, { profileName: 'Maya', permissions: [] });
-  await turnOnNearby(page);
-  await pressButton(page, 'Use my rough location');
-  await expect(getText(page, /^Alongside may not use your location/)).toBeVisible();
+  await turnOnNearbyWithLocationDenied(page);
 
   await pressButton(page, /^Country/);
   await page.getByRole('searchbox').fill('peru');

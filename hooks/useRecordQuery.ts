@@ -24,7 +24,7 @@ export type Query<Data> = QueryResult<Data> & { retry(): void };
 export function useRecordQuery<Data>(
   load: (records: RecordReader) => Promise<Data>,
   kinds: readonly { name: string }[],
-  { coveredDelayMs = COVERED_RELOAD_DELAY_MS } = {},
+  { reloadsWhileCovered = false } = {},
 ): Query<Data> {
   const { records } = useAccount();
   const navigation = useNavigation();
@@ -50,8 +50,8 @@ export function useRecordQuery<Data>(
     const subscriptions = [
       records.subscribe(({ kindNames }) => {
         if (!kindKey.split(',').some((name) => kindNames.has(name))) return;
-        if (navigation.isFocused() || coveredDelayMs === 0) reloadNow();
-        else reloadTimer ??= setTimeout(reloadNow, coveredDelayMs);
+        if (navigation.isFocused() || reloadsWhileCovered) reloadNow();
+        else reloadTimer ??= setTimeout(reloadNow, COVERED_RELOAD_DELAY_MS);
       }),
       navigation.addListener('focus', () => {
         if (reloadTimer) reloadNow();
@@ -63,7 +63,7 @@ export function useRecordQuery<Data>(
       clearTimeout(reloadTimer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
     };
-  }, [records, navigation, load, kindKey, coveredDelayMs, attemptCount]);
+  }, [records, navigation, load, kindKey, reloadsWhileCovered, attemptCount]);
 
   return { ...result, retry };
 }

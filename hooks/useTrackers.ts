@@ -96,7 +96,7 @@ export function useTrackerHistory(
     [tracker, overlayTracker, startDate, endDate, today],
   );
   // Log Entry returns to this history, which must already show the saved entry.
-  return useRecordQuery(load, [entryKind], { coveredDelayMs: 0 });
+  return useRecordQuery(load, [entryKind], { reloadsWhileCovered: true });
 }
 
 /** Returns `null` if the tracker has no entry, and `undefined` until that is known. */

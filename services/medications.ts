@@ -1,5 +1,6 @@
 import { buildDoseLog, compareMarks, type DoseLog } from '@/domain/medications/doses';
 import {
+  buildHistories,
   buildHistory,
   compareByCreation,
   type MedicationHistory,
@@ -14,7 +15,6 @@ import {
 import type { Profile } from '@/domain/profiles';
 import type { DateRange } from '@/domain/time';
 import type { RecordReader } from '@/storage/recordReader';
-import { groupBy } from '@/utils/collections';
 
 /** findLastTakenMark reads all of a medication's marks only if its last dates have just skips. */
 const RECENT_DATE_COUNT = 7;
@@ -29,18 +29,7 @@ export async function loadMedicationHistories(
     records.listRecords(scheduleKind, { profileId }),
     records.listRecords(statusChangeKind, { profileId }),
   ]);
-  const schedulesById = groupBy(schedules, (schedule) => schedule.medicationId);
-  const changesById = groupBy(statusChanges, (change) => change.medicationId);
-  return medications
-    .sort(compareByCreation)
-    .map((medication) =>
-      buildHistory(
-        medication,
-        schedulesById.get(medication.id) ?? [],
-        changesById.get(medication.id) ?? [],
-      ),
-    )
-    .filter((history) => history !== null);
+  return buildHistories(medications.sort(compareByCreation), schedules, statusChanges);
 }
 
 export async function findMedicationHistory(

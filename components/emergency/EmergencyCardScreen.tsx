@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/context/SessionContext';
 import type { Profile } from '@/domain/profiles';
 import { useAction } from '@/hooks/useAction';
+import { useButtonPairStyles } from '@/hooks/useButtonPairStyles';
 import { useDocumentLabels, useShareDocument } from '@/hooks/useDocuments';
 import { useEmergencyCard } from '@/hooks/useEmergencyCard';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useNow } from '@/hooks/useNow';
 import { useSyncSelector } from '@/hooks/useSession';
 import { buildCardContent, listWarnings } from '@/services/emergency/cardContent';
@@ -35,8 +35,7 @@ export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNod
   const sharing = useAction((card: EmergencyCard) =>
     shareDocument(buildCardDocument(card, moment, labels)),
   );
-  const isSideBySide = useIsShortWindow();
-  const buttonStyle = isSideBySide && { flex: 1 };
+  const buttonStyles = useButtonPairStyles('row-reverse');
   const openEditor = (): void => router.push(getCardEditorHref(profile.id));
 
   // The card never waits for this, but a dose that the other parent just recorded then appears.
@@ -47,12 +46,12 @@ export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNod
   const footer = card?.details ? (
     <>
       <ErrorText message={sharing.errorMessage} />
-      <Column gap="sm" style={isSideBySide && { flexDirection: 'row-reverse' }}>
+      <Column gap="sm" style={buttonStyles.pair}>
         {!card.steroidStatus.isConfirmed && (
           <Button
             label={t('emergencyCard.confirmSteroids')}
             onPress={openEditor}
-            style={buttonStyle}
+            style={buttonStyles.button}
           />
         )}
         <Button
@@ -61,7 +60,7 @@ export function EmergencyCardScreen({ profile }: { profile: Profile }): ReactNod
           label={t('emergencyCard.share')}
           isLoading={sharing.isRunning}
           onPress={() => sharing.run(card)}
-          style={buttonStyle}
+          style={buttonStyles.button}
         />
       </Column>
     </>

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount, useSessionService } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
+import { useButtonPairStyles } from '@/hooks/useButtonPairStyles';
 import { useDataExport } from '@/hooks/useDataExport';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-import { useMessages } from '@/hooks/useMessages';
 import { useSyncSelector } from '@/hooks/useSession';
 
 import { SubScreen } from '../navigation/SubScreen';
@@ -19,7 +18,7 @@ import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ErrorText } from '../ui/Field';
 import { Column } from '../ui/Layout';
-import { EmptyState, ErrorState, LoadingState } from '../ui/States';
+import { EmptyState, RequestState } from '../ui/States';
 import { KeyRestore } from './KeyRestore';
 
 /** While another phone has the next step, the server is polled for its result. */
@@ -62,8 +61,7 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
   const { t } = useTranslation();
   const { email } = useAccount();
   const session = useSessionService();
-  const { describeError } = useMessages();
-  const isSideBySide = useIsShortWindow();
+  const buttonStyles = useButtonPairStyles('row');
   const dataExport = useDataExport();
   const keySetup = useAction(session.startKeySetup, { showsErrorToast: true });
   const hasData = useSyncSelector((status) => status.lastSyncedAt !== null);
@@ -94,20 +92,19 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
   }
 
   const isExportAdvised = hasData && conflict !== 'serverBehind' && dataExport.outcome === null;
-  const buttonStyle = isSideBySide && { flex: 1 };
   const footer = dataExport.isRunning ? (
     <ProgressCard label={t('dataExport.progress')} progress={dataExport.progress} />
   ) : (
     <>
       <ErrorText message={dataExport.errorMessage} />
-      <Column gap="sm" style={isSideBySide && { flexDirection: 'row' }}>
+      <Column gap="sm" style={buttonStyles.pair}>
         {hasData && (
           <Button
             variant={isExportAdvised ? 'primary' : 'secondary'}
             icon="share-outline"
             label={t('keyConflict.export')}
             onPress={() => dataExport.run('everything')}
-            style={buttonStyle}
+            style={buttonStyles.button}
           />
         )}
         {conflict && conflict !== 'awaitingRestore' && (
@@ -117,18 +114,12 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
             onPress={
               conflict === 'awaitingNewKey' && !hasData ? keySetup.run : () => setStep('resolve')
             }
-            style={buttonStyle}
+            style={buttonStyles.button}
           />
         )}
       </Column>
     </>
   );
-  const placeholder =
-    query.error && !query.isFetching ? (
-      <ErrorState message={describeError(query.error)} onRetry={query.refetch} />
-    ) : (
-      <LoadingState />
-    );
   return (
     <SubScreen
       title={t('keyConflict.title')}
@@ -144,7 +135,7 @@ export function KeyConflict({ onClose }: { onClose: (() => void) | null }): Reac
           message={t(`keyConflict.${conflict}.message`)}
         />
       ) : (
-        placeholder
+        <RequestState query={query} />
       )}
       {hasData && conflict && conflict !== 'serverBehind' && (
         <Banner tone="warning" message={t('keyConflict.exportAdvice')} />

@@ -5,20 +5,18 @@ import { useTheme } from '@/context/ThemeContext';
 import { useSaveFeedback } from '@/hooks/useAction';
 import { useDateLabels } from '@/hooks/useDateLabels';
 import { useDevices, type SignedInDevice } from '@/hooks/useDevices';
-import { useMessages } from '@/hooks/useMessages';
 
 import { SubScreen } from '../navigation/SubScreen';
 import { ListCard } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Icon, IconBadge } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { EmptyState, ErrorState, LoadingState } from '../ui/States';
+import { EmptyState, RequestState } from '../ui/States';
 import { Text } from '../ui/Text';
 
 export function DeviceList(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { describeError } = useMessages();
   const { describeInstant } = useDateLabels();
   const confirmSave = useSaveFeedback();
   const { query, revokeDevice } = useDevices();
@@ -38,11 +36,7 @@ export function DeviceList(): ReactNode {
   if (!query.data) {
     return (
       <SubScreen title={t('devices.title')} layout="centered">
-        {query.error && !query.isFetching ? (
-          <ErrorState message={describeError(query.error)} onRetry={query.refetch} />
-        ) : (
-          <LoadingState />
-        )}
+        <RequestState query={query} />
       </SubScreen>
     );
   }

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
+import { useButtonPairStyles } from '@/hooks/useButtonPairStyles';
 import type { DiscardGuard } from '@/hooks/useDiscardGuard';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { Button, type ButtonVariant } from './Button';
 import { ErrorText } from './Field';
@@ -26,25 +26,24 @@ interface Props {
 export function ConfirmSheet(props: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
   const confirmation = useAction(async () => props.onConfirm());
-  const isSideBySide = useIsShortWindow();
-  const buttonStyle = isSideBySide && { flex: 1 };
+  const buttonStyles = useButtonPairStyles('row-reverse');
   const footer = (
     <>
       <ErrorText message={confirmation.errorMessage} />
-      <Column gap="sm" style={isSideBySide && { flexDirection: 'row-reverse' }}>
+      <Column gap="sm" style={buttonStyles.pair}>
         <Button
           label={props.confirmLabel}
           variant={props.confirmVariant ?? 'danger'}
           disabled={props.isConfirmDisabled}
           isLoading={confirmation.isRunning}
           onPress={confirmation.run}
-          style={buttonStyle}
+          style={buttonStyles.button}
         />
         <Button
           label={props.cancelLabel ?? t('common.cancel')}
           variant="neutral"
           onPress={props.onClose}
-          style={buttonStyle}
+          style={buttonStyles.button}
         />
       </Column>
     </>

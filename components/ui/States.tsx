@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACING, type IconName } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useMessages } from '@/hooks/useMessages';
 import type { Query } from '@/hooks/useRecordQuery';
 
 import { Banner } from './Banner';
@@ -60,6 +61,17 @@ export function ErrorState({ message, onRetry }: { message?: string; onRetry(): 
       action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: onRetry }}
     />
   );
+}
+
+interface RequestStateProps {
+  query: { error: unknown; isFetching: boolean; refetch(): unknown };
+}
+
+/** Takes the place of a server query's data: its error, or a spinner while it is fetched. */
+export function RequestState({ query }: RequestStateProps): ReactNode {
+  const { describeError } = useMessages();
+  if (query.isFetching || !query.error) return <LoadingState />;
+  return <ErrorState message={describeError(query.error)} onRetry={query.refetch} />;
 }
 
 interface QueryViewProps<Data> {

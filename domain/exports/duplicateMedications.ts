@@ -1,7 +1,5 @@
-import { groupBy } from '@/utils/collections';
-
 import {
-  buildHistory,
+  buildHistories,
   getNearestSchedule,
   getStatus,
   type MedicationHistory,
@@ -31,15 +29,10 @@ export function listExportedHistories(source: ExportedProfile): MedicationHistor
       .map(({ id, data }) => ({ ...schema.parse(data), id, profileId: source.id }));
   }
 
-  const schedules = groupBy(listRecords(scheduleKind), ({ medicationId }) => medicationId);
-  const changes = groupBy(listRecords(statusChangeKind), ({ medicationId }) => medicationId);
-  return listRecords(medicationKind).flatMap(
-    (medication) =>
-      buildHistory(
-        medication,
-        schedules.get(medication.id) ?? [],
-        changes.get(medication.id) ?? [],
-      ) ?? [],
+  return buildHistories(
+    listRecords(medicationKind),
+    listRecords(scheduleKind),
+    listRecords(statusChangeKind),
   );
 }
 

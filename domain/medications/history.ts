@@ -1,3 +1,5 @@
+import { groupBy } from '@/utils/collections';
+
 import type { LocalDate, LocalDateTime } from '../time';
 import type { Medication, MedicationStatus, Prescription, Schedule, StatusChange } from './records';
 import { serializeRegimen } from './recurrence';
@@ -48,6 +50,25 @@ export function buildHistory(
     timeline: [first, ...rest],
     statusChanges: [...statusChanges].sort(compareByCreation),
   };
+}
+
+/** Joins each of `medications` with its own records, and leaves out those without a schedule. */
+export function buildHistories(
+  medications: readonly Medication[],
+  schedules: readonly Schedule[],
+  statusChanges: readonly StatusChange[],
+): MedicationHistory[] {
+  const schedulesById = groupBy(schedules, (schedule) => schedule.medicationId);
+  const changesById = groupBy(statusChanges, (change) => change.medicationId);
+  return medications
+    .map((medication) =>
+      buildHistory(
+        medication,
+        schedulesById.get(medication.id) ?? [],
+        changesById.get(medication.id) ?? [],
+      ),
+    )
+    .filter((history) => history !== null);
 }
 
 /** Returns the last schedule that has started by `date`, or the first one before any has. */

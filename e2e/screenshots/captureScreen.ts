@@ -48,10 +48,3 @@ export async function captureScreen(page: Page, name: string, anchor?: Locator):
   await writeScreenshot(page, `${name}-large-text`, anchor);
   await setFontScale(page, 1);
 }
-
-/** Scrolls whatever is under the middle of the screen. */
-export async function scrollDown(page: Page, distance = 2000): Promise<void> {
-  const { width = 0, height = 0 } = page.viewportSize() ?? {};
-  await page.mouse.move(width / 2, height / 2);
-  await page.mouse.wheel(0, distance);
-}

@@ -1,20 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.accounts.models import Account, Profile
+from app.accounts.models import Account, build_profile_foreign_key
 from app.database import Base
 
 
 class Record(Base):
     __tablename__ = "records"
-    __table_args__ = (
-        ForeignKeyConstraint(
-            ["account_id", "profile_id"], [Profile.account_id, Profile.id], ondelete="CASCADE"
-        ),
-        Index(None, "account_id", "revision"),
-    )
+    __table_args__ = (build_profile_foreign_key(), Index(None, "account_id", "revision"))
 
     account_id: Mapped[UUID] = mapped_column(
         ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
